@@ -1,0 +1,2 @@
+export { localizeDigits, normalizeDigits } from './digits';
+export * from './language';

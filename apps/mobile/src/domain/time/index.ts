@@ -1,0 +1,3 @@
+export * from './duration';
+export * from './iso-date';
+export * from './time-zone';

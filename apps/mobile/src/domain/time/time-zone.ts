@@ -1,0 +1,43 @@
+import { fromAbsolute, parseDate, Time, toCalendarDateTime } from '@internationalized/date';
+import { memoize } from '../cache';
+import { DAY_MS } from './duration';
+import { getUtcDate, type IsoDate } from './iso-date';
+
+/** A wall-clock time; `hour` is 0 to 23. */
+export interface ClockTime {
+  hour: number;
+  minute: number;
+}
+
+// Intl calls cross into Java on Android, so the offset is cached for each UTC day.
+const getOffsetAtUtcMidnight = memoize(
+  (epochDay: number, tz: string): number => fromAbsolute(epochDay * DAY_MS, tz).offset,
+  (epochDay, tz) => `${epochDay} ${tz}`,
+  512,
+);
+
+/** Returns the milliseconds by which `tz` (an IANA name) is ahead of UTC at `instant`. */
+export function getUtcOffsetMs(instant: Date, tz: string): number {
+  const epochDay = Math.floor(instant.getTime() / DAY_MS);
+  const offsetMs = getOffsetAtUtcMidnight(epochDay, tz);
+  const hasTransition = offsetMs !== getOffsetAtUtcMidnight(epochDay + 1, tz);
+  return hasTransition ? fromAbsolute(instant.getTime(), tz).offset : offsetMs;
+}
+
+export function getLocalDate(instant: Date, tz: string): IsoDate {
+  return getUtcDate(instant.getTime() + getUtcOffsetMs(instant, tz));
+}
+
+export function getClockTime(instant: Date, tz: string): ClockTime {
+  const shifted = new Date(instant.getTime() + getUtcOffsetMs(instant, tz));
+  return { hour: shifted.getUTCHours(), minute: shifted.getUTCMinutes() };
+}
+
+/** Returns the instant of `time` on `date` in `tz`. A time that DST skips moves forward. */
+export function convertToInstant(date: IsoDate, time: ClockTime, tz: string): Date {
+  return toCalendarDateTime(parseDate(date), new Time(time.hour, time.minute)).toDate(tz);
+}
+
+export function getStartOfDay(date: IsoDate, tz: string): Date {
+  return parseDate(date).toDate(tz);
+}
