@@ -1,0 +1,36 @@
+import type { Services } from '../../src/services';
+import type { FakeEnvironment } from './environment';
+import { createAlertFakes } from './alerts';
+import { createApiFakes } from './api';
+import { createBackupFakes } from './backup';
+import { createBillingFakes } from './billing';
+import { createCoreFakes, type HostServices } from './core';
+import { createFeedFakes } from './feed';
+import { createLearningFakes } from './learning';
+import { createLibraryFakes } from './library';
+import { createMosqueFakes } from './mosque';
+import { createQiblaFakes } from './qibla';
+import { createQuranFakes } from './quran';
+import { createWellbeingFakes } from './wellbeing';
+
+/** Creates the services of the browser preview and of the screen tests. */
+export function createFakeServices(
+  environment: FakeEnvironment,
+  hostServices: HostServices,
+): Services {
+  const core = createCoreFakes(environment, hostServices);
+  const base = { ...core, ...createApiFakes(environment, core) };
+  return {
+    ...base,
+    ...createAlertFakes(environment, base),
+    ...createBackupFakes(environment, base),
+    ...createBillingFakes(environment, base),
+    ...createFeedFakes(environment, base),
+    ...createLearningFakes(environment, base),
+    ...createLibraryFakes(environment, base),
+    ...createMosqueFakes(environment, base),
+    ...createQiblaFakes(environment, base),
+    ...createQuranFakes(environment, base),
+    ...createWellbeingFakes(environment, base),
+  };
+}

@@ -1,0 +1,31 @@
+import type { Services } from '../services';
+import { createAlertAdapters } from './alerts';
+import { createApiAdapters } from './api';
+import { createBackupAdapters } from './backup';
+import { createBillingAdapters } from './billing';
+import { createCoreAdapters } from './core';
+import { createFeedAdapters } from './feed';
+import { createLearningAdapters } from './learning';
+import { createLibraryAdapters } from './library';
+import { createMosqueAdapters } from './mosque';
+import { createQiblaAdapters } from './qibla';
+import { createQuranAdapters } from './quran';
+import { createWellbeingAdapters } from './wellbeing';
+
+export function createAdapters(): Services {
+  const core = createCoreAdapters();
+  const base = { ...core, ...createApiAdapters(core) };
+  return {
+    ...base,
+    ...createAlertAdapters(base),
+    ...createBackupAdapters(base),
+    ...createBillingAdapters(base),
+    ...createFeedAdapters(base),
+    ...createLearningAdapters(base),
+    ...createLibraryAdapters(base),
+    ...createMosqueAdapters(base),
+    ...createQiblaAdapters(base),
+    ...createQuranAdapters(base),
+    ...createWellbeingAdapters(base),
+  };
+}

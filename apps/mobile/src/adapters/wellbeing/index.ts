@@ -1,0 +1,6 @@
+import type { WellbeingServices } from '../../services/wellbeing';
+import type { BaseServices } from '../../services/services';
+
+export function createWellbeingAdapters(_base: BaseServices): WellbeingServices {
+  return {};
+}

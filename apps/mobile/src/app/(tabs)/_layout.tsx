@@ -1,0 +1,15 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { HouseIcon } from 'phosphor-react-native/src/icons/House';
+import type { ReactNode } from 'react';
+import { useTabOptions } from '../../features/shell';
+import { useLocalization } from '../../i18n';
+
+export default function TabsLayout(): ReactNode {
+  const { t } = useLocalization();
+  const createTabOptions = useTabOptions();
+  return (
+    <Tabs>
+      <Tabs.Screen name="index" options={createTabOptions(t('common.tabs.home'), HouseIcon)} />
+    </Tabs>
+  );
+}

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { GearIcon } from 'phosphor-react-native/src/icons/Gear';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { convertToHijriDate } from '../../domain/hijri';
+import { getLocationLabel, type LocationSetting } from '../../domain/location';
+import { getPrayerName, type PrayerStatus } from '../../domain/prayer';
+import { useLocalization } from '../../i18n';
+import { hijriSettingsValue, useValue } from '../../store';
+import {
+  Countdown,
+  Icon,
+  IconButton,
+  MIN_TOUCH_SIZE,
+  Row,
+  Sky,
+  SPACING,
+  Text,
+  Touchable,
+} from '../../ui';
+
+/** How far the first card reaches up into the hero. */
+export const CARD_OVERLAP = 36;
+
+interface HomeHeroProps {
+  location: LocationSetting;
+  status: PrayerStatus;
+}
+
+export function HomeHero({ location, status }: HomeHeroProps): ReactNode {
+  const { t, language, formatDate, formatHijriDate, formatTime } = useLocalization();
+  const hijriSettings = useValue(hijriSettingsValue);
+  const { today, next, current } = status;
+  const cityLabel = getLocationLabel(location, language);
+  const dates = `${formatHijriDate(convertToHijriDate(today.date, hijriSettings))} · ${formatDate(today.date, 'short')}`;
+
+  return (
+    <View style={styles.hero}>
+      <Sky period={status.skyPeriod} horizonHeight={CARD_OVERLAP} />
+      <Row gap={0} style={styles.header}>
+        <Touchable
+          label={t('home.changeLocation', { city: cityLabel, dates })}
+          onPress={() => router.push('/settings/location')}
+          style={styles.location}
+        >
+          <Row gap={6}>
+            <Icon icon={MapPinIcon} size={18} color="onImage" weight="fill" />
+            <Text weight="semibold" color="onImage" numberOfLines={1} style={styles.city}>
+              {cityLabel}
+            </Text>
+          </Row>
+          <Text variant="label" color="onImage">
+            {dates}
+          </Text>
+        </Touchable>
+        <IconButton
+          icon={GearIcon}
+          color="onImage"
+          label={t('settings.title')}
+          onPress={() => router.push('/settings')}
+        />
+      </Row>
+
+      <View style={styles.countdown}>
+        <Text variant="heading" weight="medium" color="onImage">
+          {t(`home.countdownTitles.${getPrayerName(next.prayer, next.date)}`)}
+        </Text>
+        <Countdown target={next.time} variant="display" color="onImage" />
+        <Text variant="label" color="onImage">
+          {current
+            ? t('home.currentPrayer', {
+                prayer: t(`prayer.names.${getPrayerName(current.prayer, current.date)}`),
+                time: formatTime(current.end, location.tz),
+              })
+            : t('home.startsAt', { time: formatTime(next.time, location.tz) })}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { paddingStart: SPACING.lg + SPACING.xs, paddingBottom: CARD_OVERLAP + 48 },
+  header: { paddingTop: SPACING.sm, paddingEnd: SPACING.sm },
+  location: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  city: { flexShrink: 1 },
+  countdown: { marginTop: SPACING.xl, paddingEnd: SPACING.lg },
+});

@@ -1,0 +1,1 @@
+export { LocationNeeded } from './location-needed';

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  getPrayerName,
+  listPrayerOccurrences,
+  type PrayerDay,
+  type PrayerOccurrence,
+} from '../../domain/prayer';
+import { useLocalization } from '../../i18n';
+import { Icon, RADIUS, Row, SPACING, Text, useTheme } from '../../ui';
+import { PRAYER_ICONS } from './prayer-icons';
+
+interface PrayerStripProps {
+  day: PrayerDay;
+  tz: string;
+  /** Is highlighted if it falls on `day`, and dims the prayers before it. */
+  next?: PrayerOccurrence;
+}
+
+/** The five prayers of one day, side by side. */
+export function PrayerStrip({ day, tz, next }: PrayerStripProps): ReactNode {
+  const { t, formatTime } = useLocalization();
+  const { colors } = useTheme();
+  return (
+    <Row gap={0}>
+      {listPrayerOccurrences(day).map(({ prayer, date, time }) => {
+        const isNext = next?.prayer === prayer && next.date === date;
+        const restingColor = next && time < next.time ? 'textMuted' : 'text';
+        const color = isNext ? 'onPrimary' : restingColor;
+        return (
+          <View key={prayer} style={[styles.prayer, isNext && { backgroundColor: colors.primary }]}>
+            <Text
+              variant="caption"
+              weight="medium"
+              color={color}
+              align="center"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+            >
+              {t(`prayer.names.${getPrayerName(prayer, date)}`)}
+            </Text>
+            <Icon icon={PRAYER_ICONS[prayer]} size={22} color={color} weight="duotone" />
+            <Text
+              weight="semibold"
+              color={color}
+              align="center"
+              isTabular
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+            >
+              {formatTime(time, tz, { omitDayPeriod: true })}
+            </Text>
+          </View>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  prayer: {
+    flex: 1,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm + 2,
+    borderRadius: RADIUS.button,
+  },
+});

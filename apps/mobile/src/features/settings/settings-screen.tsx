@@ -1,0 +1,35 @@
+import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
+import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
+import type { ReactNode } from 'react';
+import { LANGUAGE_OPTIONS, useLocalization } from '../../i18n';
+import { languageValue, themeValue, useStore, useValue } from '../../store';
+import { ListCard, Screen, SectionTitle, SelectRow } from '../../ui';
+
+const THEMES = ['system', 'light', 'dark'] as const;
+
+export function SettingsScreen(): ReactNode {
+  const { t, language } = useLocalization();
+  const store = useStore();
+  const theme = useValue(themeValue);
+  return (
+    <Screen title={t('settings.title')}>
+      <SectionTitle>{t('settings.appearance')}</SectionTitle>
+      <ListCard>
+        <SelectRow
+          icon={TranslateIcon}
+          title={t('settings.language')}
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          onChange={(value) => store.setValue(languageValue, value)}
+        />
+        <SelectRow
+          icon={CircleHalfIcon}
+          title={t('settings.theme')}
+          options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+          value={theme}
+          onChange={(value) => store.setValue(themeValue, value)}
+        />
+      </ListCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+export { AppProviders } from './app-providers';
+export { AppStack } from './app-stack';
+export { NotFoundScreen } from './not-found-screen';
+export { RouteErrorBoundary } from './route-error-boundary';
+export { useTabOptions } from './use-tab-options';

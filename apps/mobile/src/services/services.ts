@@ -1,0 +1,27 @@
+import type { AlertServices } from './alerts';
+import type { ApiServices } from './api';
+import type { BackupServices } from './backup';
+import type { BillingServices } from './billing';
+import type { CoreServices } from './core';
+import type { FeedServices } from './feed';
+import type { LearningServices } from './learning';
+import type { LibraryServices } from './library';
+import type { MosqueServices } from './mosque';
+import type { QiblaServices } from './qibla';
+import type { QuranServices } from './quran';
+import type { WellbeingServices } from './wellbeing';
+
+/** The services that the features' adapters build on. */
+export type BaseServices = CoreServices & ApiServices;
+
+export type Services = BaseServices &
+  AlertServices &
+  BackupServices &
+  BillingServices &
+  FeedServices &
+  LearningServices &
+  LibraryServices &
+  MosqueServices &
+  QiblaServices &
+  QuranServices &
+  WellbeingServices;

@@ -1,0 +1,33 @@
+import type { z } from 'zod';
+
+interface Definition<Data> {
+  /** The name on disk. Renaming it, or narrowing `schema`, needs a migration. */
+  name: string;
+  /** Describes JSON data: instants are ISO strings, and money is a decimal string. */
+  schema: z.ZodType<Data>;
+  /** False for caches and for data that belongs to this phone or to the signed-in account. */
+  isBackedUp: boolean;
+}
+
+/** A set of rows by id. */
+export interface TableDefinition<Row> extends Definition<Row> {
+  kind: 'table';
+}
+
+/** A single setting. */
+export interface ValueDefinition<Value> extends Definition<Value> {
+  kind: 'value';
+  defaultValue: Value;
+}
+
+type DefinitionOptions<Data> = Omit<Definition<Data>, 'isBackedUp'> & { isBackedUp?: boolean };
+
+export function defineTable<Row>(options: DefinitionOptions<Row>): TableDefinition<Row> {
+  return { kind: 'table', isBackedUp: true, ...options };
+}
+
+export function defineValue<Value>(
+  options: DefinitionOptions<Value> & { defaultValue: NoInfer<Value> },
+): ValueDefinition<Value> {
+  return { kind: 'value', isBackedUp: true, ...options };
+}

@@ -1,0 +1,37 @@
+import type { Icon as PhosphorIcon } from 'phosphor-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLocalization } from '../../i18n';
+import { useTheme } from '../theme/theme-context';
+import type { ColorName } from '../theme/tokens';
+
+/** Import each one from `phosphor-react-native/src/icons/<Name>`; the barrel bundles them all. */
+export type IconSource = PhosphorIcon;
+
+export interface IconProps {
+  icon: IconSource;
+  size?: number;
+  color?: ColorName;
+  weight?: 'regular' | 'bold' | 'duotone' | 'fill';
+  /** Mirrors the icon in a right-to-left layout. */
+  isDirectional?: boolean;
+}
+
+export function Icon({
+  icon: Glyph,
+  size = 24,
+  color = 'text',
+  weight = 'regular',
+  isDirectional = false,
+}: IconProps): ReactNode {
+  const { colors } = useTheme();
+  const { direction } = useLocalization();
+  return (
+    <View
+      aria-hidden
+      style={isDirectional && direction === 'rtl' && { transform: [{ scaleX: -1 }] }}
+    >
+      <Glyph size={size} color={colors[color]} weight={weight} />
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+import { defineScreenshots } from './support/screenshots';
+
+defineScreenshots('settings', [
+  { name: 'overview', path: '/settings' },
+  {
+    name: 'language',
+    path: '/settings',
+    prepare: ({ page, t }) => page.getByRole('button', { name: t('settings.language') }).click(),
+  },
+  { name: 'not-found', path: '/no-such-page' },
+]);
