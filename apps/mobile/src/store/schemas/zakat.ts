@@ -1,1 +1,4 @@
-export {};
+import { zakatRecordSchema } from '../../domain/zakat';
+import { defineTable } from '../definitions';
+
+export const zakatRecordsTable = defineTable({ name: 'zakatRecords', schema: zakatRecordSchema });
