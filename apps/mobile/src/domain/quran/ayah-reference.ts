@@ -1,0 +1,26 @@
+export const SURAH_COUNT = 114;
+export const AYAH_COUNT = 6236;
+export const JUZ_COUNT = 30;
+/** Pages of the Madinah mushaf. */
+export const PAGE_COUNT = 604;
+
+export interface AyahReference {
+  surah: number;
+  ayah: number;
+}
+
+/** Consecutive ayahs of one surah, both ends included. */
+export interface AyahRange {
+  surah: number;
+  firstAyah: number;
+  lastAyah: number;
+}
+
+/** Returns "2:255", with ASCII digits. */
+export function formatAyahReference({ surah, ayah }: AyahReference): string {
+  return `${surah}:${ayah}`;
+}
+
+export function isSameAyah(first: AyahReference, second: AyahReference): boolean {
+  return first.surah === second.surah && first.ayah === second.ayah;
+}

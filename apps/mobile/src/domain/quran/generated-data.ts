@@ -1,0 +1,19 @@
+// The files come from scripts/generate-quran.ts. Each is required on first use, so that Home
+// renders without evaluating them.
+/* eslint-disable @typescript-eslint/no-require-imports */
+
+/** An ayah index counts from 0 for 1:1 to 6235 for 114:6. */
+export interface QuranStructure {
+  surahs: { startIndex: number; ayahCount: number; isMakkan: boolean }[];
+  juzStartIndexes: number[];
+  pageStartIndexes: number[];
+  sajdahIndexes: number[];
+}
+
+export function loadStructure(): QuranStructure {
+  return require('./generated/structure.json') as QuranStructure;
+}
+
+export function loadAyahTexts(): readonly string[] {
+  return require('./generated/ayahs.json') as string[];
+}
