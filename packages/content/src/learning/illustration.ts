@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+/** The drawings that the app contains. */
+export const illustrationIdSchema = z.enum([
+  'standing',
+  'takbir',
+  'folded-hands',
+  'bowing',
+  'upright',
+  'prostration',
+  'sitting',
+  'tashahhud',
+  'salam',
+  'supplication',
+  'water',
+  'hands',
+  'mouth',
+  'nose',
+  'face',
+  'arms',
+  'head',
+  'ears',
+  'feet',
+  'shower',
+  'earth',
+  'dry-face',
+  'dry-arms',
+  'mosque',
+  'night',
+  'congregation',
+  'minbar',
+  'quran',
+  'shroud',
+  'bier',
+  'funeral-prayer',
+  'grave',
+]);
+export type IllustrationId = z.infer<typeof illustrationIdSchema>;
