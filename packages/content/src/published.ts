@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { contentIdSchema } from './common';
+import { duaSchema } from './dua';
+import { hadithSchema } from './hadith';
+import { courseSchema } from './learning';
+
+/** A recording of the guide text `id`. `path` is relative to the API's address. */
+export const clipSchema = z.object({
+  id: contentIdSchema,
+  path: z.string().regex(/^\/content\/clips\/[0-9a-f]{64}$/),
+});
+export type Clip = z.infer<typeof clipSchema>;
+
+/** The schema of each kind of document that an operator can publish. */
+export const PUBLISHED_SCHEMAS = {
+  hadith: hadithSchema,
+  dua: duaSchema,
+  course: courseSchema,
+  clip: clipSchema,
+};
+export type PublishedKind = keyof typeof PUBLISHED_SCHEMAS;
+export type PublishedItem<Kind extends PublishedKind> = z.infer<(typeof PUBLISHED_SCHEMAS)[Kind]>;
