@@ -1,0 +1,5 @@
+export * from './alert-settings';
+export * from './notification-route';
+export * from './notification-schedule';
+export * from './planned-notification';
+export * from './stale-notifications';

@@ -1,0 +1,23 @@
+import { HOUR_MS } from '../time';
+
+export const TEST_NOTIFICATION_ID = 'test';
+
+/** Without the exact-alarm permission, Android delivers an alarm up to an hour late. */
+const MAX_DELIVERY_DELAY_MS = HOUR_MS;
+
+/**
+ * Returns the ids of the `pending` notifications to cancel: those that `schedule` lacks, except
+ * the test alert and those that are due and still awaiting delivery.
+ */
+export function listStaleNotificationIds(
+  pending: { id: string; time: Date }[],
+  schedule: { id: string }[],
+  now: Date,
+): string[] {
+  const retainedIds = new Set([TEST_NOTIFICATION_ID, ...schedule.map(({ id }) => id)]);
+  const isAwaitingDelivery = (time: Date): boolean =>
+    time <= now && now.getTime() - time.getTime() < MAX_DELIVERY_DELAY_MS;
+  return pending
+    .filter(({ id, time }) => !retainedIds.has(id) && !isAwaitingDelivery(time))
+    .map(({ id }) => id);
+}

@@ -1,0 +1,5 @@
+export { AlertEffects } from './alert-effects';
+export { ALERT_TYPE_ICONS } from './alert-type-icons';
+export { AlertsBanner } from './alerts-banner';
+export { NotificationPermissionStep } from './notification-permission-step';
+export { PrayerAlertOptions } from './prayer-alert-options';
