@@ -1,0 +1,20 @@
+import Big from 'big.js';
+import type { CartItem } from './cart';
+import type { Product } from './product';
+
+export interface CartProblem {
+  kind: 'unavailable' | 'soldOut' | 'shortfall' | 'priceChanged';
+  /** The change to the item that resolves the problem. */
+  resolution: Partial<CartItem>;
+}
+
+/** Compares `item` with `product` as it is now, which is undefined if the shop withdrew it. */
+export function findCartProblem(item: CartItem, product: Product | undefined): CartProblem | null {
+  if (!product) return { kind: 'unavailable', resolution: { quantity: 0 } };
+  const { stock, price, currency } = product;
+  if (stock === 0) return { kind: 'soldOut', resolution: { quantity: 0 } };
+  if (stock < item.quantity) return { kind: 'shortfall', resolution: { quantity: stock } };
+  if (currency !== item.currency || !new Big(price).eq(item.unitPrice))
+    return { kind: 'priceChanged', resolution: { unitPrice: price, currency } };
+  return null;
+}
