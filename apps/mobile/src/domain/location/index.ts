@@ -1,1 +1,3 @@
 export * from './location-setting';
+export * from './moves';
+export { parseDegrees } from './parse-degrees';

@@ -4,3 +4,4 @@ export * from './prayer-status';
 export * from './prayer-windows';
 export { HIGH_LATITUDE_DEGREES } from './solar-day';
 export { METHOD_DEFINITIONS } from './methods';
+export * from './infer-prayer-settings';

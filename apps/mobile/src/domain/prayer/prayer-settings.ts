@@ -33,6 +33,14 @@ export const prayerSettingsSchema = z.object({
 });
 export type PrayerSettings = z.infer<typeof prayerSettingsSchema>;
 
+export const NO_OFFSETS: PrayerSettings['offsets'] = {
+  fajr: 0,
+  dhuhr: 0,
+  asr: 0,
+  maghrib: 0,
+  isha: 0,
+};
+
 // Each country has its authority's method, or the one with the closest angles. Others use MWL.
 const COUNTRIES_BY_METHOD: Partial<Record<Method, string[]>> = {
   Karachi: ['BD', 'PK', 'IN', 'AF', 'NP', 'LK', 'MM'],
@@ -49,7 +57,7 @@ export function createDefaultPrayerSettings(countryCode: string): PrayerSettings
     method: METHODS.find((method) => COUNTRIES_BY_METHOD[method]?.includes(countryCode)) ?? 'MWL',
     asr: HANAFI_ASR_COUNTRIES.includes(countryCode) ? 'hanafi' : 'standard',
     highLatitudeRule: 'twilightAngle',
-    offsets: { fajr: 0, dhuhr: 0, asr: 0, maghrib: 0, isha: 0 },
+    offsets: NO_OFFSETS,
     alerts: { fajr: 'azan', dhuhr: 'azan', asr: 'azan', maghrib: 'azan', isha: 'azan' },
     // The margins that the Islamic Foundation of Bangladesh prints.
     sehriPrecautionMinutes: countryCode === 'BD' ? 1 : 0,

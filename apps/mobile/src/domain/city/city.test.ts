@@ -1,0 +1,60 @@
+import { createPositionLocation, listNearbyTimeZones, searchCities } from '.';
+
+test.each([
+  ['istanbul', 'Istanbul'],
+  ['İSTANBUL', 'Istanbul'],
+  ['ıstanbul', 'Istanbul'],
+  ['ঢাকা', 'Dhaka'],
+  ['مكة', 'Makkah'],
+  ['مكه', 'Makkah'],
+  ['mecca', 'Makkah'],
+  ['القاهره', 'Cairo'],
+  ['chittagong', 'Chattogram'],
+  ['coxs bazar', 'Cox’s Bazar'],
+  ['কক্সবাজার', 'Cox’s Bazar'],
+  ['gazipur', 'Gazipur'],
+  ['kurigram', 'Kurigram'],
+  ['sanliurfa', 'Şanlıurfa'],
+  ['tromso', 'Tromsø'],
+  ['islamabad', 'Islamabad'],
+  ['dhak', 'Dhaka'],
+  ['moymonsing', 'Mymensingh'],
+  ['  new   york ', 'New York City'],
+])('"%s" finds %s first', (query, expectedName) => {
+  expect(searchCities(query)[0].name).toBe(expectedName);
+});
+
+test.each([
+  ['london', 'Europe/London'],
+  ['london, canada', 'America/Toronto'],
+  ['london ontario', 'America/Toronto'],
+  ['hyderabad, pakistan', 'Asia/Karachi'],
+])('"%s" is in %s', (query, expectedTimeZone) => {
+  expect(searchCities(query)[0].tz).toBe(expectedTimeZone);
+});
+
+test.each(['', '   ', '|', '#12', '1234', 'zzzzqqqqxxxx'])('"%s" finds nothing', (query) => {
+  expect(searchCities(query)).toEqual([]);
+});
+
+describe('a position', () => {
+  const BENAPOLE = { lat: 23.04, lon: 88.9 };
+
+  test('keeps its own coordinates', () => {
+    expect(createPositionLocation(BENAPOLE, 'Asia/Dhaka', 'gps')).toMatchObject(BENAPOLE);
+  });
+
+  test('near a border takes the country of its time zone', () => {
+    expect(createPositionLocation(BENAPOLE, 'Asia/Dhaka', 'gps').countryCode).toBe('BD');
+  });
+
+  test('near a border has the zones of both countries', () => {
+    expect(listNearbyTimeZones(BENAPOLE).sort()).toEqual(['Asia/Dhaka', 'Asia/Kolkata']);
+  });
+
+  test('far from any city takes the nearest name', () => {
+    expect(createPositionLocation({ lat: 89, lon: 15 }, 'Europe/Oslo', 'gps').cityLabel).toBe(
+      'Longyearbyen',
+    );
+  });
+});
