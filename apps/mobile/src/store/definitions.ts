@@ -12,6 +12,11 @@ interface Definition<Data> {
 /** A set of rows by id. */
 export interface TableDefinition<Row> extends Definition<Row> {
   kind: 'table';
+  /**
+   * Combines a row on this phone with a backup's row of the same id; importing the same backup
+   * again must change nothing. Without it, the phone's row is kept.
+   */
+  mergeRows?(localRow: Row, importedRow: Row): Row;
 }
 
 /** A single setting. */
@@ -22,7 +27,9 @@ export interface ValueDefinition<Value> extends Definition<Value> {
 
 type DefinitionOptions<Data> = Omit<Definition<Data>, 'isBackedUp'> & { isBackedUp?: boolean };
 
-export function defineTable<Row>(options: DefinitionOptions<Row>): TableDefinition<Row> {
+export function defineTable<Row>(
+  options: DefinitionOptions<Row> & Pick<TableDefinition<NoInfer<Row>>, 'mergeRows'>,
+): TableDefinition<Row> {
   return { kind: 'table', isBackedUp: true, ...options };
 }
 
