@@ -1,13 +1,7 @@
-// Writes the Quran text and its structure to src/domain/quran/generated/, which git ignores.
+// Writes the Quran text, its structure and its search terms to src/domain/quran/generated/, which git ignores.
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-
-interface SourceAyah {
-  /** Tanzil Uthmani 1.1. */
-  text: string;
-  /** Close to modern spelling; never displayed. */
-  textSimple: string;
-}
+import { buildWordTable, type SourceAyah } from '../src/domain/quran/search/word-table';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../src/domain/quran/generated');
 
@@ -36,6 +30,7 @@ async function generateQuran(): Promise<void> {
     'ayahs.json',
     ayahs.map(({ text }) => text),
   );
+  writeJson('word-table.json', buildWordTable(ayahs));
   writeJson('structure.json', {
     surahs: SurahList.slice(1, -1).map(([firstAyahId, ayahCount, , , , isMakkan]) => ({
       startIndex: firstAyahId - 1,

@@ -1,5 +1,6 @@
 import { AYAH_COUNT, type AyahReference } from './ayah-reference';
 import { loadStructure } from './generated-data';
+import { findSectionNumber } from './section-number';
 import { getSurah, isValidAyahReference } from './surah';
 
 /** Returns the zero-based position of an ayah in the whole Quran. */
@@ -12,13 +13,21 @@ export function getAyahIndex(reference: AyahReference): number {
   return startIndex + ayah - 1;
 }
 
+let cachedReferences: AyahReference[] | undefined;
+
+/** Returns every ayah's reference, by ayah index. */
+export function listAyahReferences(): readonly AyahReference[] {
+  return (cachedReferences ??= loadStructure().surahs.flatMap(({ ayahCount }, surahIndex) =>
+    Array.from({ length: ayahCount }, (_, index) => ({ surah: surahIndex + 1, ayah: index + 1 })),
+  ));
+}
+
 export function getAyahReference(ayahIndex: number): AyahReference {
-  if (!Number.isInteger(ayahIndex) || ayahIndex < 0 || ayahIndex >= AYAH_COUNT) {
+  const reference = listAyahReferences()[ayahIndex];
+  if (!reference) {
     throw new RangeError(`ayahIndex must be from 0 to ${AYAH_COUNT - 1}, got ${ayahIndex}`);
   }
-  const startIndexes = loadStructure().surahs.map(({ startIndex }) => startIndex);
-  const surah = findSectionNumber(startIndexes, ayahIndex);
-  return { surah, ayah: ayahIndex - getSurah(surah).startIndex + 1 };
+  return reference;
 }
 
 export function getJuzNumber(reference: AyahReference): number {
@@ -39,12 +48,6 @@ export function getPageStart(page: number): AyahReference {
 
 export function isSajdahAyah(reference: AyahReference): boolean {
   return loadStructure().sajdahIndexes.includes(getAyahIndex(reference));
-}
-
-/** Returns the one-based number of the last section that starts at or before `ayahIndex`. */
-function findSectionNumber(startIndexes: readonly number[], ayahIndex: number): number {
-  const nextSectionIndex = startIndexes.findIndex((startIndex) => startIndex > ayahIndex);
-  return nextSectionIndex === -1 ? startIndexes.length : nextSectionIndex;
 }
 
 function getSectionStart(startIndexes: readonly number[], sectionNumber: number): AyahReference {

@@ -2,6 +2,8 @@
 // renders without evaluating them.
 /* eslint-disable @typescript-eslint/no-require-imports */
 
+import type { WordTable } from './search/word-table';
+
 /** An ayah index counts from 0 for 1:1 to 6235 for 114:6. */
 export interface QuranStructure {
   surahs: { startIndex: number; ayahCount: number; isMakkan: boolean }[];
@@ -16,4 +18,8 @@ export function loadStructure(): QuranStructure {
 
 export function loadAyahTexts(): readonly string[] {
   return require('./generated/ayahs.json') as string[];
+}
+
+export function loadWordTable(): WordTable {
+  return require('./generated/word-table.json') as WordTable;
 }

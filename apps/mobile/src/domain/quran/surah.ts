@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Language } from '../language';
 import { SURAH_COUNT, type AyahReference } from './ayah-reference';
 import { loadStructure } from './generated-data';
@@ -34,3 +35,7 @@ export function isValidAyahReference({ surah, ayah }: AyahReference): boolean {
 export function hasBasmalaHeading(surah: number): boolean {
   return surah !== 1 && surah !== 9;
 }
+
+export const ayahReferenceSchema = z
+  .object({ surah: z.int(), ayah: z.int() })
+  .refine(isValidAyahReference, 'surah and ayah must name an existing ayah');

@@ -1,0 +1,73 @@
+import { getJuzNumber, getJuzStart, getPageNumber } from './ayah-position';
+import { type AyahRange, isSameAyah } from './ayah-reference';
+import { getAyahText } from './ayah-text';
+import { getSurah } from './surah';
+
+/** One row of the reader: consecutive ayahs on one page. */
+export interface Passage extends AyahRange {
+  page: number;
+  /** True if no later ayah of the surah is on this page. */
+  endsPage: boolean;
+  /** The juz that starts with this passage, if any. */
+  startedJuz: number | null;
+}
+
+export function listAyahNumbers({ firstAyah, lastAyah }: AyahRange): number[] {
+  return Array.from({ length: lastAyah - firstAyah + 1 }, (_, index) => firstAyah + index);
+}
+
+export function getSurahRange(surah: number): AyahRange {
+  return { surah, firstAyah: 1, lastAyah: getSurah(surah).ayahCount };
+}
+
+/** Returns one passage for each ayah of `surah`. */
+export function listAyahPassages(surah: number): Passage[] {
+  const ayahs = listAyahNumbers(getSurahRange(surah));
+  const pages = ayahs.map((ayah) => getPageNumber({ surah, ayah }));
+  return ayahs.map((ayah, index) => {
+    const juz = getJuzNumber({ surah, ayah });
+    const juzStart = getJuzStart(juz);
+    return {
+      surah,
+      firstAyah: ayah,
+      lastAyah: ayah,
+      page: pages[index] as number,
+      endsPage: pages[index] !== pages[index + 1],
+      startedJuz: isSameAyah(juzStart, { surah, ayah }) ? juz : null,
+    };
+  });
+}
+
+/**
+ * Returns one passage for each page of `surah`. A juz and `anchorAyah` also start a passage: a list
+ * can scroll to a row exactly, but not to a line inside a paragraph.
+ */
+export function listPagePassages(surah: number, anchorAyah: number): Passage[] {
+  const passages: Passage[] = [];
+  for (const passage of listAyahPassages(surah)) {
+    const previous = passages.at(-1);
+    const startsPassage = passage.firstAyah === anchorAyah || passage.startedJuz !== null;
+    if (!previous || previous.endsPage || startsPassage) passages.push(passage);
+    else Object.assign(previous, { lastAyah: passage.lastAyah, endsPage: passage.endsPage });
+  }
+  return passages;
+}
+
+export function findPassageIndex(passages: readonly Passage[], ayah: number): number {
+  return passages.findIndex(({ lastAyah }) => lastAyah >= ayah);
+}
+
+/** Estimates, from the length of the text, where `ayah` lies in `range`, as fractions of 1. */
+export function estimateAyahExtent(
+  range: AyahRange,
+  ayah: number,
+): { offset: number; length: number } {
+  const lengths = listAyahNumbers(range).map(
+    (number) => getAyahText({ surah: range.surah, ayah: number }).length,
+  );
+  const sumLengths = (count: number): number =>
+    lengths.slice(0, count).reduce((sum, length) => sum + length, 0);
+  const index = ayah - range.firstAyah;
+  const totalLength = sumLengths(lengths.length);
+  return { offset: sumLengths(index) / totalLength, length: (lengths[index] ?? 0) / totalLength };
+}

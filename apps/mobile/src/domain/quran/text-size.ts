@@ -1,0 +1,3 @@
+/** The reader's Arabic font size. At the maximum, the longest word still fits a 320 dp screen. */
+export const MIN_TEXT_SIZE = 20;
+export const MAX_TEXT_SIZE = 48;

@@ -1,0 +1,3 @@
+export * from './playback-order';
+export * from './reciter';
+export * from './stored-surah';
