@@ -1,0 +1,80 @@
+// Command dev runs the API and the worker with demo data and a mailer that prints.
+// Its subcommands are those of the production binary, applied to the development database.
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+	"time"
+
+	"github.com/spf13/cobra"
+	"golang.org/x/sync/errgroup"
+
+	"islamicallone/server/dev"
+	"islamicallone/server/internal/app"
+	"islamicallone/server/internal/cli"
+	"islamicallone/server/internal/platform/database"
+	"islamicallone/server/internal/platform/httpapi"
+)
+
+var mailer = dev.NewMailer(os.Stdout)
+
+func main() {
+	root := &cobra.Command{
+		Use:   "dev",
+		Short: "Run the development server",
+		Args:  cobra.NoArgs,
+		RunE:  cli.OpenApp(openApp).RunWithApp(runServer),
+	}
+	cli.AddCommands(root, openApp)
+	os.Exit(cli.Execute(root))
+}
+
+func openApp(ctx context.Context) (*app.App, error) {
+	settings, err := dev.LoadConfig()
+	if err != nil {
+		return nil, err
+	}
+	if err := dev.CreateDatabaseIfAbsent(ctx, settings.DatabaseURL); err != nil {
+		return nil, fmt.Errorf("PostgreSQL is not available; start it, or set DATABASE_URL in .env (see .env.example): %w", err)
+	}
+	pool, err := database.Connect(ctx, settings.DatabaseURL)
+	if err != nil {
+		return nil, err
+	}
+	if err := database.Migrate(ctx, pool); err != nil {
+		pool.Close()
+		return nil, err
+	}
+	return app.New(app.Dependencies{
+		Config: settings,
+		Pool:   pool,
+		Logger: slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Mailer: mailer,
+		Now:    time.Now,
+	}), nil
+}
+
+func runServer(command *cobra.Command, _ []string, application *app.App) error {
+	group, ctx := errgroup.WithContext(command.Context())
+	if err := dev.Seed(ctx, application); err != nil {
+		return err
+	}
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", application.Config.HTTPAddress)
+	if err != nil {
+		return fmt.Errorf("set DEV_PORT in .env to a free port: %w", err)
+	}
+	command.Printf("API: http://%s\nDemo accounts: %s (member), %s (operator). Sign-in codes are printed here.\n",
+		listener.Addr(), dev.MemberEmail, dev.OperatorEmail)
+
+	group.Go(func() error { return httpapi.Serve(ctx, listener, dev.NewHandler(application, mailer)) })
+	if err := dev.PingRedis(ctx, application.Config.RedisURL); err != nil {
+		command.PrintErrf("Redis is not available, so jobs wait until the next start. Start it, or set REDIS_URL in .env (see .env.example): %v\n", err)
+	} else {
+		group.Go(func() error { return application.RunWorker(ctx) })
+	}
+	return group.Wait()
+}

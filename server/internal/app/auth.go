@@ -1,0 +1,6 @@
+package app
+
+func wireAuth(app *App) {
+	app.Auth.RegisterRoutes(app.API)
+	app.Auth.RegisterJobs(app.Jobs)
+}

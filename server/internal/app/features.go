@@ -1,0 +1,8 @@
+package app
+
+// features lists the function that wires each feature. Each is in a file of its own.
+var features = []func(*App){
+	wireHealth,
+	wireAuth,
+	wireAccount,
+}

@@ -1,0 +1,65 @@
+package auth
+
+import (
+	"context"
+	"crypto/rand"
+	"crypto/sha256"
+	"errors"
+	"fmt"
+	"net/http"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"islamicallone/server/internal/auth/queries"
+	"islamicallone/server/internal/platform/httpapi"
+)
+
+const (
+	// SessionLifetime is how long a session lasts without use.
+	SessionLifetime = 90 * 24 * time.Hour
+	// renewalInterval keeps renewal to one write a day for each session.
+	renewalInterval = 24 * time.Hour
+)
+
+var errUnauthorized = httpapi.NewError(http.StatusUnauthorized, "unauthorized", "session token is missing, expired or revoked")
+
+// CreateSession returns a new session token for the user. Only its hash is stored.
+func (service *Service) CreateSession(ctx context.Context, userID uuid.UUID) (string, error) {
+	token := rand.Text()
+	params := queries.InsertSessionParams{TokenHash: hashToken(token), UserID: userID, ExpiresAt: service.now().Add(SessionLifetime)}
+	if err := service.queries.InsertSession(ctx, params); err != nil {
+		return "", fmt.Errorf("create session: %w", err)
+	}
+	return token, nil
+}
+
+// Authenticate returns the user whom token belongs to, and renews the session.
+func (service *Service) Authenticate(ctx context.Context, token string) (User, error) {
+	now, tokenHash := service.now(), hashToken(token)
+	session, err := service.queries.GetSession(ctx, queries.GetSessionParams{TokenHash: tokenHash, Now: now})
+	if errors.Is(err, pgx.ErrNoRows) {
+		return User{}, errUnauthorized
+	}
+	if err != nil {
+		return User{}, fmt.Errorf("load session: %w", err)
+	}
+	if expiresAt := now.Add(SessionLifetime); expiresAt.Sub(session.ExpiresAt) > renewalInterval {
+		if err := service.queries.RenewSession(ctx, queries.RenewSessionParams{TokenHash: tokenHash, ExpiresAt: expiresAt}); err != nil {
+			return User{}, fmt.Errorf("renew session: %w", err)
+		}
+	}
+	return newUser(session.User, session.IsSuspended), nil
+}
+
+// RevokeSession ends the session of token, if it has one.
+func (service *Service) RevokeSession(ctx context.Context, token string) error {
+	return service.queries.DeleteSession(ctx, hashToken(token))
+}
+
+// hashToken needs no key, because a token has 128 random bits.
+func hashToken(token string) []byte {
+	hash := sha256.Sum256([]byte(token))
+	return hash[:]
+}

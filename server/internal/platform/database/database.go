@@ -1,0 +1,67 @@
+// Package database connects to PostgreSQL and migrates it.
+package database
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5/stdlib"
+	"github.com/pressly/goose/v3"
+	"github.com/pressly/goose/v3/lock"
+
+	"islamicallone/server/migrations"
+)
+
+const connectTimeout = 10 * time.Second
+
+// SQLSTATE codes, from appendix A of the PostgreSQL manual.
+const (
+	ForeignKeyViolation      = "23503"
+	UniqueViolation          = "23505"
+	CharacterNotInRepertoire = "22021"
+	UntranslatableCharacter  = "22P05"
+)
+
+// Connect opens a pool and checks that the database answers.
+// The pool_max_conns parameter of databaseURL sets the size of the pool.
+func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+	pool, err := pgxpool.New(ctx, databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	pingContext, cancel := context.WithTimeout(ctx, connectTimeout)
+	defer cancel()
+	if err := pool.Ping(pingContext); err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
+	}
+	return pool, nil
+}
+
+// Migrate applies the pending migrations. Concurrent calls wait for each other.
+func Migrate(ctx context.Context, pool *pgxpool.Pool) error {
+	locker, err := lock.NewPostgresSessionLocker()
+	if err != nil {
+		return fmt.Errorf("create migration lock: %w", err)
+	}
+	provider, err := goose.NewProvider(goose.DialectPostgres, stdlib.OpenDBFromPool(pool), migrations.Files,
+		goose.WithSessionLocker(locker), goose.WithAllowOutofOrder(true))
+	if err != nil {
+		return fmt.Errorf("read migrations: %w", err)
+	}
+	_, err = provider.Up(ctx)
+	if err = errors.Join(err, provider.Close()); err != nil {
+		return fmt.Errorf("apply migrations: %w", err)
+	}
+	return nil
+}
+
+// HasErrorCode reports whether err is a PostgreSQL error with the SQLSTATE code.
+func HasErrorCode(err error, code string) bool {
+	postgresError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && postgresError.Code == code
+}
