@@ -8,8 +8,8 @@ export interface CartProblem {
   resolution: Partial<CartItem>;
 }
 
-/** Compares `item` with `product` as it is now, which is undefined if the shop withdrew it. */
-export function findCartProblem(item: CartItem, product: Product | undefined): CartProblem | null {
+/** Compares `item` with `product` as it is now, which is null if the shop withdrew it. */
+export function findCartProblem(item: CartItem, product: Product | null): CartProblem | null {
   if (!product) return { kind: 'unavailable', resolution: { quantity: 0 } };
   const { stock, price, currency } = product;
   if (stock === 0) return { kind: 'soldOut', resolution: { quantity: 0 } };

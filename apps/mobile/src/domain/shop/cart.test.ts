@@ -61,7 +61,7 @@ test('totals are exact decimals and include the delivery fee', () => {
 });
 
 test.each([
-  ['unavailable', undefined, { quantity: 0 }],
+  ['unavailable', null, { quantity: 0 }],
   ['soldOut', { ...PRODUCT, stock: 0 }, { quantity: 0 }],
   ['shortfall', { ...PRODUCT, stock: 2 }, { quantity: 2 }],
   ['priceChanged', { ...PRODUCT, price: '1200.00' }, { unitPrice: '1200.00', currency: 'BDT' }],

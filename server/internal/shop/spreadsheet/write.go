@@ -1,0 +1,42 @@
+package spreadsheet
+
+import (
+	"encoding/csv"
+	"io"
+	"regexp"
+)
+
+// Without it, Excel reads a CSV file in the system's code page.
+const byteOrderMark = "\uFEFF"
+
+// A spreadsheet that splits on semicolons or tabs starts a cell after those, and after a line
+// break, even inside our quotes.
+var formulaStart = regexp.MustCompile(`(^|[;\t\r\n])([\p{Z}"]*[=+\-@＝＋－＠])`)
+
+// Writer writes CSV in which no cell can run as a formula.
+type Writer struct {
+	records *csv.Writer
+}
+
+// NewWriter starts a UTF-8 file on output.
+func NewWriter(output io.Writer) (*Writer, error) {
+	records := csv.NewWriter(output)
+	records.UseCRLF = true
+	_, err := io.WriteString(output, byteOrderMark)
+	return &Writer{records: records}, err
+}
+
+// WriteRow puts an apostrophe before any text that could start a formula.
+func (writer *Writer) WriteRow(cells ...string) error {
+	escapedCells := make([]string, len(cells))
+	for index, cell := range cells {
+		escapedCells[index] = formulaStart.ReplaceAllString(cell, "$1'$2")
+	}
+	return writer.records.Write(escapedCells)
+}
+
+// Flush writes the buffered rows to the output.
+func (writer *Writer) Flush() error {
+	writer.records.Flush()
+	return writer.records.Error()
+}
