@@ -7,9 +7,15 @@ export const MAX_FRACTION_DIGITS = 6;
 export type AmountError = 'empty' | 'negative' | 'malformed' | 'tooLong';
 export type AmountResult = { amount: Big; error?: never } | { amount?: never; error: AmountError };
 
+interface Digits {
+  integer: string;
+  fraction: string;
+}
+
 /** Keyboards and pasted text add these around Arabic numbers. */
 const BIDI_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const MINUS_SIGN = /^[-−–]\s*[\d.,]|[\d.,]\s*[-−–]$/;
+const GROUP_LENGTH = 3;
 const ARABIC_DECIMAL_MARK = '٫';
 /** Spaces and the Arabic thousands separator group digits in every language. */
 const UNAMBIGUOUS_GROUP_SEPARATORS = /[\s٬]/g;
@@ -23,17 +29,25 @@ function readInteger(text: string, groupSeparator: string): string | null {
   return GROUPED_INTEGER.test(spacedText) ? spacedText.replaceAll(' ', '') : null;
 }
 
-function splitDigits(
-  text: string,
-  decimalMark: string,
-  groupSeparator: string,
-): { integer: string; fraction: string } | null {
+function splitDigits(text: string, decimalMark: string, groupSeparator: string): Digits | null {
   const [integerText = '', fraction = '', ...rest] = text
     .replaceAll(ARABIC_DECIMAL_MARK, decimalMark)
     .split(decimalMark);
   const integer = readInteger(integerText, groupSeparator);
   const isValid = integer !== null && /^\d*$/.test(fraction) && rest.length === 0;
   return isValid && integer + fraction !== '' ? { integer, fraction } : null;
+}
+
+/** Refuses "1,00000" and "1234,567" in English, which are more likely badly grouped than decimal. */
+function splitOppositeDigits(
+  text: string,
+  decimalMark: string,
+  groupSeparator: string,
+): Digits | null {
+  const digits = splitDigits(text, groupSeparator, decimalMark);
+  const couldBeGrouped =
+    digits && Number(digits.integer) > 0 && digits.fraction.length >= GROUP_LENGTH;
+  return couldBeGrouped ? null : digits;
 }
 
 /**
@@ -52,7 +66,7 @@ export function readAmount(typedText: string, language: Language): AmountResult 
   const [decimalMark, groupSeparator] = language === 'tr' ? [',', '.'] : ['.', ','];
   const digits =
     splitDigits(text, decimalMark, groupSeparator) ??
-    splitDigits(text, groupSeparator, decimalMark);
+    splitOppositeDigits(text, decimalMark, groupSeparator);
   if (!digits) return { error: 'malformed' };
 
   const { integer, fraction } = digits;

@@ -1,1 +1,3 @@
+export * from './calculate-zakat';
+export * from './fitra';
 export * from './zakat-record';

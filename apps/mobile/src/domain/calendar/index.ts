@@ -1,0 +1,3 @@
+export * from './events';
+export * from './fasting-days';
+export * from './month-grid';

@@ -1,0 +1,5 @@
+export * from './calculate-shares';
+export * from './distribute-estate';
+export * from './heirs';
+export * from './other-relatives';
+export * from './share-rules';

@@ -1,0 +1,3 @@
+export * from './dhikr';
+export * from './tasbih-history';
+export * from './tasbih-session';
