@@ -29,7 +29,7 @@ export function createFakeServices(
     ...createLearningFakes(environment, base),
     ...createLibraryFakes(environment, base),
     ...createMosqueFakes(environment, base),
-    ...createQiblaFakes(environment, base),
+    ...createQiblaFakes(environment),
     ...createQuranFakes(environment, base),
     ...createWellbeingFakes(environment, base),
   };

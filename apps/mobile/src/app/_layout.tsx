@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useLocationTracking } from '../features/location';
 import { AppStack } from '../features/shell';
+import { isOnboardedValue, useValue } from '../store';
 
 export { RouteErrorBoundary as ErrorBoundary } from '../features/shell';
 
@@ -8,9 +10,17 @@ export { RouteErrorBoundary as ErrorBoundary } from '../features/shell';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactNode {
+  const isOnboarded = useValue(isOnboardedValue);
+  useLocationTracking();
+
   return (
     <AppStack>
-      <Stack.Screen name="(tabs)" />
+      <Stack.Protected guard={isOnboarded}>
+        <Stack.Screen name="(tabs)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isOnboarded}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
     </AppStack>
   );
 }

@@ -20,6 +20,7 @@ export * from './components/search-field';
 export * from './components/section-title';
 export * from './components/select-row';
 export * from './components/shortcut-tile';
+export * from './components/stepper-row';
 export * from './components/stepper';
 export * from './components/switch-row';
 export * from './components/text-field';

@@ -66,3 +66,12 @@ export function createDefaultPrayerSettings(countryCode: string): PrayerSettings
     sunriseForbiddenMinutes: countryCode === 'TR' ? 45 : 15,
   };
 }
+
+/** Whether `a` and `b` have the same method, Asr and offsets. */
+export function haveSameCalculation(a: PrayerSettings, b: PrayerSettings): boolean {
+  return (
+    a.method === b.method &&
+    a.asr === b.asr &&
+    PRAYERS.every((prayer) => a.offsets[prayer] === b.offsets[prayer])
+  );
+}

@@ -3,8 +3,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LocationSetting } from '../../domain/location';
 import { LightStatusBar, SKY_GRADIENTS, SPACING } from '../../ui';
-import { usePrayerStatus } from '../prayer';
+import { MovePrompt } from '../location';
+import { TimesNotes, usePrayerStatus } from '../prayer';
+import { ForbiddenTimeBanner } from './forbidden-time-banner';
 import { CARD_OVERLAP, HomeHero } from './home-hero';
+import { HomeShortcuts } from './home-shortcuts';
 import { TodayCard } from './today-card';
 
 export function HomeContent({ location }: { location: LocationSetting }): ReactNode {
@@ -18,6 +21,10 @@ export function HomeContent({ location }: { location: LocationSetting }): ReactN
         <HomeHero location={location} status={status} />
         <View style={styles.sections}>
           <TodayCard location={location} status={status} />
+          <MovePrompt location={location} />
+          <ForbiddenTimeBanner window={status.activeWindow} tz={location.tz} />
+          <TimesNotes days={[status.today]} location={location} />
+          <HomeShortcuts />
         </View>
       </ScrollView>
     </>

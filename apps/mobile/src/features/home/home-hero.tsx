@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
 import { GearIcon } from 'phosphor-react-native/src/icons/Gear';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactNode } from 'react';
@@ -54,6 +55,12 @@ export function HomeHero({ location, status }: HomeHeroProps): ReactNode {
             {dates}
           </Text>
         </Touchable>
+        <IconButton
+          icon={CompassIcon}
+          color="onImage"
+          label={t('qibla.title')}
+          onPress={() => router.push('/qibla')}
+        />
         <IconButton
           icon={GearIcon}
           color="onImage"

@@ -1,3 +1,9 @@
 export { PRAYER_ICONS } from './prayer-icons';
 export { usePrayerStatus } from './use-prayer-status';
 export { PrayerStrip } from './prayer-strip';
+export { CalculationFields } from './calculation-fields';
+export { CalculationScreen } from './calculation-screen';
+export { MatchMosqueScreen } from './match-mosque-screen';
+export { PrayerTimesScreen } from './prayer-times-screen';
+export { TimesNotes } from './times-notes';
+export { TimetableScreen } from './timetable-screen';

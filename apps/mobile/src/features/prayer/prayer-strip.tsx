@@ -8,6 +8,7 @@ import {
 } from '../../domain/prayer';
 import { useLocalization } from '../../i18n';
 import { Icon, RADIUS, Row, SPACING, Text, useTheme } from '../../ui';
+import { getEstimateMark } from './estimate-mark';
 import { PRAYER_ICONS } from './prayer-icons';
 
 interface PrayerStripProps {
@@ -37,7 +38,7 @@ export function PrayerStrip({ day, tz, next }: PrayerStripProps): ReactNode {
               numberOfLines={1}
               maxFontSizeMultiplier={1.1}
             >
-              {t(`prayer.names.${getPrayerName(prayer, date)}`)}
+              {t(`prayer.names.${getPrayerName(prayer, date)}`) + getEstimateMark(day, prayer)}
             </Text>
             <Icon icon={PRAYER_ICONS[prayer]} size={22} color={color} weight="duotone" />
             <Text

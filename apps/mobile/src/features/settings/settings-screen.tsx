@@ -1,9 +1,12 @@
+import { router } from 'expo-router';
+import { BooksIcon } from 'phosphor-react-native/src/icons/Books';
 import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import type { ReactNode } from 'react';
 import { LANGUAGE_OPTIONS, useLocalization } from '../../i18n';
 import { languageValue, themeValue, useStore, useValue } from '../../store';
-import { ListCard, Screen, SectionTitle, SelectRow } from '../../ui';
+import { ListCard, ListRow, Screen, SectionTitle, SelectRow } from '../../ui';
+import { PrayerSection } from './prayer-section';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 
@@ -13,6 +16,7 @@ export function SettingsScreen(): ReactNode {
   const theme = useValue(themeValue);
   return (
     <Screen title={t('settings.title')}>
+      <PrayerSection />
       <SectionTitle>{t('settings.appearance')}</SectionTitle>
       <ListCard>
         <SelectRow
@@ -28,6 +32,14 @@ export function SettingsScreen(): ReactNode {
           options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
           value={theme}
           onChange={(value) => store.setValue(themeValue, value)}
+        />
+      </ListCard>
+      <SectionTitle>{t('settings.more')}</SectionTitle>
+      <ListCard>
+        <ListRow
+          icon={BooksIcon}
+          title={t('settings.sources.title')}
+          onPress={() => router.push('/settings/sources')}
         />
       </ListCard>
     </Screen>

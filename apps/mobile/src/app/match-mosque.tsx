@@ -1,0 +1,1 @@
+export { MatchMosqueScreen as default } from '../features/prayer';

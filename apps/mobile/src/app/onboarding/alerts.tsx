@@ -1,0 +1,1 @@
+export { AlertsStep as default } from '../../features/onboarding';

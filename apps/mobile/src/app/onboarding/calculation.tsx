@@ -1,0 +1,1 @@
+export { CalculationStep as default } from '../../features/onboarding';

@@ -1,0 +1,1 @@
+export { HijriSettingsScreen as default } from '../../features/settings';

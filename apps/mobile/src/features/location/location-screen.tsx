@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { getLocationLabel, type LocationSetting } from '../../domain/location';
+import { useLocalization } from '../../i18n';
+import { locationValue, useStore, useValue } from '../../store';
+import { applyCountryDefaults } from '../../tasks/apply-country-defaults';
+import { navigateBack, Screen } from '../../ui';
+import { LocationPicker } from './location-picker';
+
+export function LocationScreen(): ReactNode {
+  const { t, language } = useLocalization();
+  const store = useStore();
+  const currentLocation = useValue(locationValue);
+
+  const selectLocation = (location: LocationSetting): void => {
+    if (!currentLocation) applyCountryDefaults(store, location);
+    store.setValue(locationValue, location);
+    navigateBack();
+  };
+
+  return (
+    <Screen
+      title={t('location.title')}
+      subtitle={currentLocation ? getLocationLabel(currentLocation, language) : undefined}
+    >
+      <LocationPicker onSelect={selectLocation} />
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import type { LocationSetting } from '../../domain/location';
+import {
+  calculatePrayerDay,
+  type InferenceResult,
+  type PrayerDay,
+  PRAYERS,
+  type PrayerSettings,
+} from '../../domain/prayer';
+import { MINUTE_MS } from '../../domain/time';
+import { useLocalization } from '../../i18n';
+import { Banner, Button, ListCard, ListRow, Sheet } from '../../ui';
+import { formatOffset } from './format-offset';
+
+interface MatchResultSheetProps {
+  result: InferenceResult;
+  /** The day of the typed times, under the settings that are in force. */
+  currentDay: PrayerDay;
+  location: LocationSetting;
+  onApply(settings: PrayerSettings): void;
+  onClose(): void;
+}
+
+export function MatchResultSheet({
+  result,
+  currentDay,
+  location,
+  onApply,
+  onClose,
+}: MatchResultSheetProps): ReactNode {
+  const { t, formatTime } = useLocalization();
+
+  if (result.kind !== 'matched') {
+    const prayers =
+      result.kind === 'outOfRange'
+        ? result.prayers.map((prayer) => t(`prayer.names.${prayer}`)).join(' · ')
+        : '';
+    return (
+      <Sheet title={t(`prayer.match.${result.kind}.title`)} isOpen onClose={onClose}>
+        <Banner message={t(`prayer.match.${result.kind}.message`, { prayers })} />
+        <Button label={t('prayer.match.editTimes')} onPress={onClose} />
+      </Sheet>
+    );
+  }
+
+  const { settings } = result;
+  const day = calculatePrayerDay(currentDay.date, location, settings);
+  const sehriDelayMinutes = (day.sehriEnd.getTime() - currentDay.sehriEnd.getTime()) / MINUTE_MS;
+  return (
+    <Sheet title={t('prayer.match.matched')} isOpen onClose={onClose}>
+      <ListCard>
+        <ListRow
+          title={t(`prayer.methods.${settings.method}`)}
+          subtitle={`${t('prayer.calculation.asr')}: ${t(`prayer.asrMethods.${settings.asr}`)}`}
+        />
+        {PRAYERS.map((prayer) => (
+          <ListRow
+            key={prayer}
+            title={`${t(`prayer.names.${prayer}`)} · ${formatTime(day[prayer], location.tz)}`}
+            value={formatOffset(settings.offsets[prayer], t)}
+          />
+        ))}
+      </ListCard>
+      {sehriDelayMinutes > 0 && (
+        <Banner message={t('prayer.match.sehriDelay', { minutes: sehriDelayMinutes })} />
+      )}
+      <Button label={t('prayer.match.apply')} onPress={() => onApply(settings)} />
+    </Sheet>
+  );
+}
