@@ -65,7 +65,7 @@ export function CoordinatesForm({
             label={t('location.coordinates.timeZone')}
             options={timeZones.map((value) => ({ value, label: value.replaceAll('_', ' ') }))}
             value={tz}
-            onChange={setChosenTimeZone}
+            onChange={(value) => setChosenTimeZone(value)}
           />
         </>
       )}
