@@ -1,6 +1,21 @@
+import { ISTANBUL, OSLO } from '../apps/mobile/test/locations';
+import { locationValue } from '../apps/mobile/src/store';
 import { defineScreenshots } from './support/screenshots';
 
 defineScreenshots('home', [
   { name: 'day', path: '/' },
-  { name: 'night', path: '/', scenario: { now: '2027-02-20T04:30:00+06:00' } },
+  { name: 'ramadan-night', path: '/', scenario: { now: '2027-02-20T04:30:00+06:00' } },
+  { name: 'dawn-friday', path: '/', scenario: { now: '2027-01-15T06:00:00+06:00' } },
+  { name: 'forbidden-time', path: '/', scenario: { now: '2027-01-10T17:20:00+06:00' } },
+  {
+    name: 'estimated',
+    path: '/',
+    scenario: { location: OSLO, now: '2027-06-21T12:00:00Z' },
+  },
+  {
+    name: 'long-move',
+    path: '/',
+    scenario: { seed: (store) => store.setValue(locationValue, ISTANBUL) },
+  },
+  { name: 'store-unreadable', path: '/', scenario: { options: { storeReadFails: true } } },
 ]);

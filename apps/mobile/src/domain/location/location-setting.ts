@@ -1,6 +1,7 @@
 import { getDistance } from 'geolib';
 import { z } from 'zod';
 import { type Language, LANGUAGES } from '../language';
+import { isTimeZone } from '../time';
 
 export interface Coordinates {
   lat: number;
@@ -16,7 +17,7 @@ export const locationSettingSchema = z.object({
   /** ISO 3166 alpha-2. */
   countryCode: z.string().optional(),
   /** IANA time zone name. */
-  tz: z.string(),
+  tz: z.string().refine(isTimeZone),
   source: z.enum(['gps', 'manual']),
 });
 export type LocationSetting = z.infer<typeof locationSettingSchema>;

@@ -41,3 +41,13 @@ export function convertToInstant(date: IsoDate, time: ClockTime, tz: string): Da
 export function getStartOfDay(date: IsoDate, tz: string): Date {
   return parseDate(date).toDate(tz);
 }
+
+/** Whether this phone knows `tz` as an IANA time zone name. */
+export function isTimeZone(tz: string): boolean {
+  try {
+    getOffsetAtUtcMidnight(0, tz);
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -1,0 +1,105 @@
+import { MAKKAH, REYKJAVIK, TROMSO } from '../apps/mobile/test/locations';
+import { PRAYERS } from '../apps/mobile/src/domain/prayer';
+import { defineScreenshots } from './support/screenshots';
+
+const isFreshInstall = { isFreshInstall: true };
+
+const pressButton =
+  (key) =>
+  ({ page, t }) =>
+    page
+      .getByRole('button', { name: t(key) })
+      .first()
+      .click();
+const searchCity =
+  (query) =>
+  ({ page }) =>
+    page.getByRole('searchbox').fill(query);
+
+const submitMosqueTimes =
+  (times) =>
+  async ({ page, t }) => {
+    for (const [index, prayer] of PRAYERS.entries())
+      await page.getByRole('textbox', { name: t(`prayer.names.${prayer}`) }).fill(times[index]);
+    await pressButton('prayer.match.submit')({ page, t });
+  };
+
+const waitForReading = ({ page, t }) =>
+  page.getByText(t('qibla.starting')).waitFor({ state: 'hidden' });
+
+defineScreenshots('onboarding', [
+  { name: 'language', path: '/', scenario: isFreshInstall },
+  { name: 'location', path: '/onboarding/location', scenario: isFreshInstall },
+  {
+    name: 'location-blocked',
+    path: '/onboarding/location',
+    scenario: { ...isFreshInstall, options: { locationPermissionAnswer: 'blocked' } },
+    prepare: pressButton('location.gps.action'),
+  },
+  {
+    name: 'cities',
+    path: '/onboarding/location',
+    scenario: isFreshInstall,
+    prepare: searchCity('ma'),
+  },
+  {
+    name: 'no-city',
+    path: '/onboarding/location',
+    scenario: isFreshInstall,
+    prepare: searchCity('zzzzqqqq'),
+  },
+  {
+    name: 'coordinates',
+    path: '/onboarding/location',
+    scenario: isFreshInstall,
+    prepare: pressButton('location.coordinates.title'),
+  },
+  {
+    name: 'calculation',
+    path: '/onboarding/location',
+    scenario: isFreshInstall,
+    prepare: pressButton('location.gps.action'),
+  },
+]);
+
+defineScreenshots('prayer', [
+  { name: 'times', path: '/prayer-times' },
+  {
+    name: 'times-after-midnight',
+    path: '/prayer-times?date=2027-06-21',
+    scenario: { location: REYKJAVIK },
+  },
+  { name: 'times-polar', path: '/prayer-times', scenario: { location: TROMSO } },
+  { name: 'sheet', path: '/prayer-times', prepare: pressButton('prayer.next') },
+  { name: 'timetable', path: '/timetable' },
+  { name: 'match', path: '/match-mosque' },
+  {
+    name: 'match-result',
+    path: '/match-mosque',
+    prepare: submitMosqueTimes(['5:23', '12:09', '3:53', '5:32', '6:49']),
+  },
+  {
+    name: 'match-congregation',
+    path: '/match-mosque',
+    prepare: submitMosqueTimes(['6:00', '1:30', '4:15', '5:35', '7:30']),
+  },
+]);
+
+defineScreenshots('qibla', [
+  { name: 'turn', path: '/qibla', prepare: waitForReading },
+  {
+    name: 'aligned',
+    path: '/qibla',
+    scenario: { options: { magneticHeading: 278 } },
+    prepare: waitForReading,
+  },
+  {
+    name: 'calibrate',
+    path: '/qibla',
+    scenario: { options: { fieldMicrotesla: 90 } },
+    prepare: waitForReading,
+  },
+  { name: 'near-kaaba', path: '/qibla', scenario: { location: MAKKAH }, prepare: waitForReading },
+  { name: 'no-compass', path: '/qibla', scenario: { options: { hasCompass: false } } },
+  { name: 'location-needed', path: '/qibla', scenario: { location: null } },
+]);
