@@ -2,6 +2,7 @@
 export * from './account';
 export * from './alerts';
 export * from './billing';
+export * from './faraidh';
 export * from './feed';
 export * from './learning';
 export * from './library';
