@@ -5,7 +5,7 @@ import {
 } from '../domain/notifications';
 import { createLocalization } from '../i18n';
 import type { Services } from '../services';
-import type { NotificationScheduler } from '../services/alerts';
+import type { NotificationScheduler, PendingNotification } from '../services/alerts';
 import {
   getLanguage,
   hijriSettingsValue,
@@ -17,6 +17,7 @@ import {
   ramadanAlertsValue,
   remindersTable,
   type StoreReader,
+  zakatRecordsTable,
 } from '../store';
 import { createNotificationRequest } from './notification-request';
 import type { TaskContext } from './task-context';
@@ -30,12 +31,16 @@ export const SCHEDULE_DEPENDENCIES = [
   preAlertMinutesValue,
   ramadanAlertsValue,
   remindersTable,
+  zakatRecordsTable,
 ];
 
-const lastRuns = new WeakMap<NotificationScheduler, Promise<void>>();
+const lastRuns = new WeakMap<NotificationScheduler, Promise<unknown>>();
 
 /** Starts `run` after the previous one has settled, so that their native calls never interleave. */
-function enqueueRun(scheduler: NotificationScheduler, run: () => Promise<void>): Promise<void> {
+function enqueueRun<Result>(
+  scheduler: NotificationScheduler,
+  run: () => Promise<Result>,
+): Promise<Result> {
   const result = (lastRuns.get(scheduler) ?? Promise.resolve()).then(run, run);
   lastRuns.set(scheduler, result);
   return result;
@@ -52,7 +57,9 @@ function readScheduleInput({ services, store }: TaskContext<StoreReader>): Sched
     preAlertMinutes: store.getValue(preAlertMinutesValue),
     ramadanAlerts: store.getValue(ramadanAlertsValue),
     reminders: store.getRows(remindersTable),
-    zakatReminderDates: [],
+    zakatReminderDates: [...store.getRows(zakatRecordsTable).values()].flatMap(
+      ({ reminderDate }) => reminderDate ?? [],
+    ),
   };
 }
 
@@ -88,4 +95,11 @@ export function rescheduleAlertsInBackground(services: Services): Promise<void> 
   return enqueueRun(services.notificationScheduler, async () =>
     applySchedule({ services, store: await openStoreReader(services) }),
   );
+}
+
+/** Waits for the runs in progress, so that it never lists half of a schedule. */
+export function listPendingAlerts(
+  scheduler: NotificationScheduler,
+): Promise<PendingNotification[]> {
+  return enqueueRun(scheduler, () => scheduler.listPending());
 }

@@ -9,7 +9,7 @@ export const NOTIFICATION_ROUTES: Record<NotificationSubject['kind'], string> = 
   iftar: '/ramadan',
   durood: '/tasbih',
   custom: '/reminders',
-  zakat: '/zakat',
+  zakat: '/zakat/records',
   renewal: '/',
   test: '/alert-diagnostics',
 };

@@ -45,7 +45,7 @@ export function createWeekCalendar(input: WeekCalendarInput): WeekCalendar {
 
 /** Returns the reminder's occurrences in `calendar` in order, past ones included. */
 export function listReminderTimes(
-  { timing, days }: Reminder,
+  { timing, days }: Pick<Reminder, 'timing' | 'days'>,
   calendar: WeekCalendar,
 ): { date: IsoDate; time: Date }[] {
   const isSelected = (date: IsoDate): boolean => days.includes(getWeekday(date));

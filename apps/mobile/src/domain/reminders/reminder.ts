@@ -1,8 +1,7 @@
 import { z } from 'zod';
-import { PRAYERS } from '../prayer';
 
 export const REMINDER_KINDS = ['durood', 'custom'] as const;
-export const REMINDER_ANCHORS = ['fajr', 'sunrise', ...PRAYERS.slice(1)] as const;
+export const REMINDER_ANCHORS = ['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
 export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 export const MAX_REMINDER_LABEL_LENGTH = 60;
 export const MAX_REMINDER_OFFSET_MINUTES = 180;
@@ -39,3 +38,33 @@ export const reminderSchema = z
     message: 'label must not be empty when kind is custom',
   });
 export type Reminder = z.infer<typeof reminderSchema>;
+
+export const DEFAULT_TIMINGS: Record<ReminderTiming['type'], ReminderTiming> = {
+  clock: { type: 'clock', hour: 9, minute: 0 },
+  prayer: { type: 'prayer', anchor: 'fajr', offsetMinutes: -30 },
+};
+
+export const DEFAULT_REMINDER: Reminder = {
+  kind: 'durood',
+  label: '',
+  timing: DEFAULT_TIMINGS.clock,
+  days: ALL_WEEKDAYS,
+  isAlarm: false,
+  enabled: true,
+};
+
+/** Orders clock reminders by time, followed by the others by prayer and offset. */
+export function compareReminders(
+  { timing: first }: Reminder,
+  { timing: second }: Reminder,
+): number {
+  if (first.type === 'clock' && second.type === 'clock') {
+    return first.hour - second.hour || first.minute - second.minute;
+  }
+  if (first.type === 'prayer' && second.type === 'prayer') {
+    const anchorOrder =
+      REMINDER_ANCHORS.indexOf(first.anchor) - REMINDER_ANCHORS.indexOf(second.anchor);
+    return anchorOrder || first.offsetMinutes - second.offsetMinutes;
+  }
+  return first.type === 'clock' ? -1 : 1;
+}

@@ -1,3 +1,5 @@
+export { AlertDiagnosticsRow } from './alert-diagnostics-row';
+export { AlertDiagnosticsScreen } from './alert-diagnostics-screen';
 export { AlertEffects } from './alert-effects';
 export { ALERT_TYPE_ICONS } from './alert-type-icons';
 export { AlertsBanner } from './alerts-banner';

@@ -16,6 +16,7 @@ export const routineItemsValue = defineValue({
 export const routineLogTable = defineTable({
   name: 'routineLog',
   schema: z.record(z.iso.date(), z.array(z.string())),
+  mergeRows: (localRow, importedRow) => ({ ...importedRow, ...localRow }),
 });
 
 export const ramadanAlertsValue = defineValue({

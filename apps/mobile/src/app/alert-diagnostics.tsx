@@ -1,0 +1,1 @@
+export { AlertDiagnosticsScreen as default } from '../features/alerts';

@@ -1,0 +1,1 @@
+export { RamadanAlertsScreen as default } from '../../features/ramadan';

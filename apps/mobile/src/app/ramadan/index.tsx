@@ -1,0 +1,1 @@
+export { RamadanScreen as default } from '../../features/ramadan';

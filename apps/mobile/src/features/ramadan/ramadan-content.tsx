@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { LocationSetting } from '../../domain/location';
+import { findRamadanDay, getRamadanYear } from '../../domain/ramadan';
+import { useLocalization } from '../../i18n';
+import { hijriSettingsValue, useToday, useValue } from '../../store';
+import {
+  ChipGroup,
+  Gradient,
+  IconButton,
+  LightStatusBar,
+  ScreenHeader,
+  SKY_GRADIENTS,
+  Skyline,
+  SPACING,
+  useBottomInset,
+  useTheme,
+} from '../../ui';
+import { FastTracker } from './fast-tracker';
+import { RamadanHero } from './ramadan-hero';
+import { RoutineChecklist } from './routine-checklist';
+import { Timetable } from './timetable';
+import { useFastCountdown } from './use-fast-countdown';
+
+const SKYLINE_COLOR = '#120D24';
+const TABS = ['tracker', 'timetable', 'routine'] as const;
+/** The light colour stays behind the skyline, which keeps the white text above it legible. */
+const GRADIENT_OFFSETS = [0, 0.7, 1];
+
+export function RamadanContent({ location }: { location: LocationSetting }): ReactNode {
+  const { t } = useLocalization();
+  const { colors } = useTheme();
+  const bottomInset = useBottomInset();
+  const today = useToday();
+  const hijriSettings = useValue(hijriSettingsValue);
+  const { boundary, ramadanDay } = useFastCountdown(location);
+  const year = getRamadanYear(today, hijriSettings);
+  const [tab, setTab] = useState<(typeof TABS)[number]>(
+    findRamadanDay(today, hijriSettings) ? 'tracker' : 'timetable',
+  );
+  const skyColors = SKY_GRADIENTS[ramadanDay && boundary === 'iftar' ? 'dusk' : 'night'];
+
+  return (
+    <View style={{ flex: 1, backgroundColor: colors.background, paddingBottom: bottomInset }}>
+      <LightStatusBar />
+      <View style={{ backgroundColor: skyColors[0] }}>
+        <ScreenHeader
+          isOnImage
+          title={t('ramadan.titleWithYear', { year })}
+          actions={
+            <IconButton
+              icon={BellIcon}
+              color="onImage"
+              label={t('ramadan.alerts.title')}
+              onPress={() => router.push('/ramadan/alerts')}
+            />
+          }
+        />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <View style={styles.sky}>
+          <Gradient colors={skyColors} offsets={GRADIENT_OFFSETS} />
+          <Skyline color={SKYLINE_COLOR} opacity={0.6} />
+          <RamadanHero year={year} location={location} />
+        </View>
+        <View style={styles.content}>
+          <ChipGroup
+            label={t('ramadan.title')}
+            options={TABS.map((value) => ({ value, label: t(`ramadan.tabs.${value}`) }))}
+            value={tab}
+            onChange={(value) => setTab(value)}
+          />
+          {tab === 'tracker' && <FastTracker latestYear={year} />}
+          {tab === 'timetable' && <Timetable year={year} location={location} />}
+          {tab === 'routine' && <RoutineChecklist />}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sky: { overflow: 'hidden' },
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xl,
+  },
+});

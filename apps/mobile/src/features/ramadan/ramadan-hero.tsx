@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getLocationLabel, type LocationSetting } from '../../domain/location';
+import { getRamadanStart } from '../../domain/ramadan';
+import { countDaysBetween } from '../../domain/time';
+import { useLocalization } from '../../i18n';
+import { hijriSettingsValue, useToday, useValue } from '../../store';
+import { Countdown, SPACING, Text } from '../../ui';
+import { useFastCountdown } from './use-fast-countdown';
+
+interface RamadanHeroProps {
+  year: number;
+  location: LocationSetting;
+}
+
+/** The text over the sky: the countdown of the fast, or the days left until Ramadan of `year`. */
+export function RamadanHero({ year, location }: RamadanHeroProps): ReactNode {
+  const { t, language, formatDate } = useLocalization();
+  const { boundary, validUntil, ramadanDay } = useFastCountdown(location);
+  const startDate = getRamadanStart(year, useValue(hijriSettingsValue));
+  const daysLeft = countDaysBetween(useToday(), startDate);
+
+  if (ramadanDay) {
+    return (
+      <View style={styles.hero}>
+        <Text variant="heading" weight="medium" color="onImage">
+          {t(`ramadan.countdownTitles.${boundary}`)}
+        </Text>
+        <Countdown target={validUntil} variant="display" color="onImage" />
+        <Text variant="label" color="onImage">
+          {ramadanDay.isMoonDependent
+            ? t('ramadan.moonDependent')
+            : `${t('ramadan.day', { day: ramadanDay.day })} · ${getLocationLabel(location, language)}`}
+        </Text>
+      </View>
+    );
+  }
+  // Between the last iftar and midnight, `year` is still that of the Ramadan that has ended.
+  if (daysLeft < 0) {
+    return (
+      <View style={styles.hero}>
+        <Text variant="title" color="onImage">
+          {t('ramadan.eidGreeting')}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.hero}>
+      <Text variant="heading" weight="medium" color="onImage">
+        {t('ramadan.startsIn')}
+      </Text>
+      <Text variant="display" color="onImage" numberOfLines={1} adjustsFontSizeToFit>
+        {t('common.dayCount', { count: daysLeft })}
+      </Text>
+      <Text variant="label" color="onImage">
+        {t('ramadan.expectedOn', { date: formatDate(startDate, 'long') })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    minHeight: 170,
+    paddingHorizontal: SPACING.lg + SPACING.xs,
+    paddingTop: SPACING.xs,
+    paddingBottom: 56,
+  },
+});
