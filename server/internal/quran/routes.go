@@ -1,0 +1,107 @@
+package quran
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net/http"
+	"time"
+
+	"github.com/danielgtaylor/huma/v2"
+	"github.com/go-chi/chi/v5"
+	"github.com/go-chi/chi/v5/middleware"
+	"github.com/jackc/pgx/v5"
+
+	"islamicallone/server/internal/platform/httpapi"
+)
+
+const (
+	gzipLevel = 5
+	// translationDownloadsPerMinute is for each IP address. Each download compresses up to 3 MB.
+	translationDownloadsPerMinute = 60
+)
+
+// Reciter is a voice with at least one complete surah.
+type Reciter struct {
+	ID         string  `json:"id"`
+	Name       string  `json:"name"`
+	ArabicName string  `json:"arabicName" doc:"May be empty."`
+	IsPremium  bool    `json:"isPremium"`
+	Surahs     []int32 `json:"surahs"     doc:"The surahs of which every ayah is recorded."`
+}
+
+// TranslationSummary describes a translation without its text.
+type TranslationSummary struct {
+	ID        string `json:"id"`
+	Language  string `json:"language" doc:"ISO 639 code."`
+	Title     string `json:"title"`
+	Credit    string `json:"credit"`
+	Version   string `json:"version"`
+	SizeBytes int32  `json:"sizeBytes" doc:"Uncompressed size of the text and footnotes."`
+}
+
+// Translation has one text and one footnote string for each ayah, from 1:1 to 114:6.
+type Translation struct {
+	TranslationSummary
+	Texts     []string `json:"texts"`
+	Footnotes []string `json:"footnotes"`
+}
+
+// RegisterRoutes adds the lists to api, and the files to router.
+func (service *Service) RegisterRoutes(api huma.API, router chi.Router) {
+	httpapi.Register(api, huma.Operation{
+		OperationID: "listReciters", Method: http.MethodGet, Path: "/reciters", Summary: "List the reciters, free ones first",
+	}, service.handleListReciters)
+	httpapi.Register(api, huma.Operation{
+		OperationID: "listTranslations", Method: http.MethodGet, Path: "/translations", Summary: "List the Quran translations",
+	}, service.handleListTranslations)
+
+	router.With(
+		httpapi.LimitRate(translationDownloadsPerMinute, time.Minute, httpapi.GetClientIP).Middleware,
+		middleware.Compress(gzipLevel),
+	).Get("/translations/{id}", service.handleGetTranslation)
+	router.Get("/audio/{reciter}/{fileName}", service.handleGetAudio)
+	router.Head("/audio/{reciter}/{fileName}", service.handleGetAudio)
+}
+
+func (service *Service) handleListReciters(ctx context.Context, _ *struct{}) (*httpapi.Response[[]Reciter], error) {
+	rows, err := service.queries.ListReciters(ctx)
+	if err != nil {
+		return nil, fmt.Errorf("list reciters: %w", err)
+	}
+	reciters := make([]Reciter, len(rows))
+	for index, row := range rows {
+		reciters[index] = Reciter(row)
+	}
+	return httpapi.Respond(reciters), nil
+}
+
+func (service *Service) handleListTranslations(ctx context.Context, _ *struct{}) (*httpapi.Response[[]TranslationSummary], error) {
+	rows, err := service.queries.ListTranslations(ctx)
+	if err != nil {
+		return nil, fmt.Errorf("list translations: %w", err)
+	}
+	summaries := make([]TranslationSummary, len(rows))
+	for index, row := range rows {
+		summaries[index] = TranslationSummary(row)
+	}
+	return httpapi.Respond(summaries), nil
+}
+
+func (service *Service) handleGetTranslation(w http.ResponseWriter, r *http.Request) {
+	row, err := service.queries.GetTranslation(r.Context(), chi.URLParam(r, "id"))
+	if errors.Is(err, pgx.ErrNoRows) {
+		err = httpapi.NewNotFoundError("translation")
+	}
+	if err != nil {
+		httpapi.WriteError(w, r, err)
+		return
+	}
+	httpapi.WriteJSON(w, http.StatusOK, Translation{
+		TranslationSummary: TranslationSummary{
+			ID: row.ID, Language: row.Language, Title: row.Title, Credit: row.Credit, Version: row.Version, SizeBytes: row.SizeBytes,
+		},
+		Texts:     row.Texts,
+		Footnotes: row.Footnotes,
+	})
+}
