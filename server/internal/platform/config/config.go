@@ -18,6 +18,10 @@ type Config struct {
 	SecretKey string `env:"SECRET_KEY,notEmpty"`
 	// MediaDirectory holds uploads and recitation audio. Every process must see the same one.
 	MediaDirectory string `env:"MEDIA_DIRECTORY,notEmpty"`
+	// MediaUserQuotaBytes limits the uploads that one member keeps.
+	MediaUserQuotaBytes int64 `env:"MEDIA_USER_QUOTA_BYTES" envDefault:"1073741824"`
+	// MediaMinFreeBytes is the free space in MediaDirectory below which uploads are refused.
+	MediaMinFreeBytes uint64 `env:"MEDIA_MIN_FREE_BYTES" envDefault:"2147483648"`
 	// ContactEmail is the operator's public address.
 	ContactEmail string `env:"CONTACT_EMAIL,notEmpty"`
 
