@@ -4,7 +4,7 @@ import { openApp, test } from './app';
 
 const REGULAR_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 44, bottom: 20 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
-const LARGE_TEXT_SCALE = 1.5;
+const LARGE_TEXT_SCALE = 2;
 
 const VARIANTS = [
   ...LANGUAGES.flatMap((language) =>
@@ -20,12 +20,19 @@ const VARIANTS = [
   { name: 'en-large', language: 'en', theme: 'light', hasLargeText: true, ...REGULAR_PHONE },
 ];
 
-/** A browser has no system font scale, so this enlarges the text variants that follow it. */
-function enlargeText(scale) {
-  for (const { style } of document.querySelectorAll('[style*="font-size"]')) {
-    const fontSize = parseFloat(style.fontSize);
-    if (fontSize < 12 || fontSize > 18) continue;
-    style.fontSize = `${fontSize * scale}px`;
+/** A browser has no system font scale, so this applies one, within the limit of each `Text`. */
+function enlargeText(systemScale) {
+  for (const element of document.querySelectorAll('[style*="font-size"]')) {
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+    let fiber = element[fiberKey];
+    while (fiber && !('maxFontSizeMultiplier' in (fiber.memoizedProps ?? {}))) {
+      fiber = typeof fiber.return?.type === 'string' ? null : fiber.return;
+    }
+    const { maxFontSizeMultiplier = systemScale, allowFontScaling = true } =
+      fiber?.memoizedProps ?? {};
+    const scale = allowFontScaling ? Math.min(systemScale, maxFontSizeMultiplier) : 1;
+    const { style } = element;
+    style.fontSize = `${parseFloat(style.fontSize) * scale}px`;
     if (style.lineHeight) style.lineHeight = `${parseFloat(style.lineHeight) * scale}px`;
   }
 }
@@ -48,6 +55,8 @@ export function defineScreenshots(feature, states) {
           typeof scenario === 'function' ? await scenario({ page, language }) : scenario;
         await openApp(page, path, { language, theme, ...stateScenario });
         await prepare?.({ page, language, t: createLocalization(language, false).t });
+        // Deferred renders and fonts settle before the capture.
+        await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
         await page.evaluate(() => document.fonts.ready);
         if (variant.hasLargeText) await page.evaluate(enlargeText, LARGE_TEXT_SCALE);
         await page.screenshot({

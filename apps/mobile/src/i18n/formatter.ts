@@ -55,6 +55,8 @@ export interface Formatter {
   formatCountdown(durationMs: number): string;
   /** "2 h 14 min". */
   formatDuration(totalMinutes: number): string;
+  /** "Dhaka · Sun 10 Jan". Empty parts are left out. */
+  joinDetails(...parts: (string | false | null | undefined)[]): string;
 }
 
 const getDateTimeFormat = memoize(
@@ -87,6 +89,8 @@ export function createFormatter(language: Language, uses24HourClock: boolean): F
     formatDigits,
     formatClockTime,
     formatHijriMonth,
+    // Beside Arabic digits, a middle dot reads as a zero.
+    joinDetails: (...parts) => parts.filter(Boolean).join(language === 'ar' ? '، ' : ' · '),
     formatNumber: (value, fractionDigitCount) => formatDecimal(value, language, fractionDigitCount),
     formatTime: (instant, tz, options) => formatClockTime(getClockTime(instant, tz), options),
     // Hermes on iOS ignores numberingSystem, so the digits are mapped here.

@@ -52,6 +52,13 @@ describe('a position', () => {
     expect(listNearbyTimeZones(BENAPOLE).sort()).toEqual(['Asia/Dhaka', 'Asia/Kolkata']);
   });
 
+  test.each([
+    ['Dhaka', { lat: 23.7289, lon: 90.3944 }],
+    ['Savar', { lat: 23.85, lon: 90.26 }],
+  ])('in %s takes that name', (expectedName, position) => {
+    expect(createPositionLocation(position, 'Asia/Dhaka', 'gps').cityLabel).toBe(expectedName);
+  });
+
   test('far from any city takes the nearest name', () => {
     expect(createPositionLocation({ lat: 89, lon: 15 }, 'Europe/Oslo', 'gps').cityLabel).toBe(
       'Longyearbyen',

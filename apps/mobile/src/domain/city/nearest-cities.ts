@@ -3,7 +3,13 @@ import { type City, loadCityData, readCity } from './city-data';
 
 /** Beyond this, a city's name or zone says little about a position. */
 const NEARBY_KM = 100;
+const RESIDENTS_PER_SQUARE_KM = 20_000;
 const KM_PER_DEGREE_OF_LATITUDE = 111;
+
+/** Estimates a city's extent, so that central Dhaka is not named after one of its neighbourhoods. */
+function estimateRadiusKm({ populationMagnitude }: City): number {
+  return Math.sqrt(10 ** populationMagnitude / (Math.PI * RESIDENTS_PER_SQUARE_KM));
+}
 
 /** Returns the cities within 100 km, nearest first; in a desert or at sea, the nearest one. */
 function findNearbyCities(position: Coordinates, radiusKm = NEARBY_KM): [City, ...City[]] {
@@ -13,7 +19,10 @@ function findNearbyCities(position: Coordinates, radiusKm = NEARBY_KM): [City, .
     .rows.flatMap((row, rowIndex) =>
       Math.abs(parseFloat(row) - position.lat) <= maxLatitudeDifference ? readCity(rowIndex) : [],
     )
-    .map((city) => ({ city, distanceKm: calculateDistanceKm(position, city) }))
+    .map((city) => ({
+      city,
+      distanceKm: calculateDistanceKm(position, city) - estimateRadiusKm(city),
+    }))
     .filter(({ distanceKm }) => distanceKm <= radiusKm)
     .sort((a, b) => a.distanceKm - b.distanceKm)
     .map(({ city }) => city);

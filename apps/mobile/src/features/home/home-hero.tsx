@@ -30,11 +30,14 @@ interface HomeHeroProps {
 }
 
 export function HomeHero({ location, status }: HomeHeroProps): ReactNode {
-  const { t, language, formatDate, formatHijriDate, formatTime } = useLocalization();
+  const { t, language, formatDate, formatHijriDate, formatTime, joinDetails } = useLocalization();
   const hijriSettings = useValue(hijriSettingsValue);
   const { today, next, current } = status;
   const cityLabel = getLocationLabel(location, language);
-  const dates = `${formatHijriDate(convertToHijriDate(today.date, hijriSettings))} · ${formatDate(today.date, 'short')}`;
+  const dates = joinDetails(
+    formatHijriDate(convertToHijriDate(today.date, hijriSettings)),
+    formatDate(today.date, 'short'),
+  );
 
   return (
     <View style={styles.hero}>

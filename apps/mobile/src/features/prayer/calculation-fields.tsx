@@ -16,7 +16,7 @@ import { TimesNotes } from './times-notes';
 
 /** The method and the Asr choice, under a preview of today's times. */
 export function CalculationFields({ location }: { location: LocationSetting }): ReactNode {
-  const { t, formatNumber } = useLocalization();
+  const { t, formatNumber, joinDetails } = useLocalization();
   const store = useStore();
   const settings = useValue(prayerSettingsValue);
   const day = calculatePrayerDay(useToday(), location, settings);
@@ -29,7 +29,7 @@ export function CalculationFields({ location }: { location: LocationSetting }): 
       'angle' in isha
         ? t('prayer.calculation.angles', { fajr, isha: formatNumber(isha.angle) })
         : t('prayer.calculation.interval', { fajr, minutes: isha.intervalMinutes });
-    return method === localMethod ? `${t('prayer.calculation.usualHere')} · ${rule}` : rule;
+    return joinDetails(method === localMethod && t('prayer.calculation.usualHere'), rule);
   };
 
   return (

@@ -28,12 +28,12 @@ export function MatchResultSheet({
   onApply,
   onClose,
 }: MatchResultSheetProps): ReactNode {
-  const { t, formatTime } = useLocalization();
+  const { t, formatTime, joinDetails } = useLocalization();
 
   if (result.kind !== 'matched') {
     const prayers =
       result.kind === 'outOfRange'
-        ? result.prayers.map((prayer) => t(`prayer.names.${prayer}`)).join(' · ')
+        ? joinDetails(...result.prayers.map((prayer) => t(`prayer.names.${prayer}`)))
         : '';
     return (
       <Sheet title={t(`prayer.match.${result.kind}.title`)} isOpen onClose={onClose}>
@@ -56,7 +56,7 @@ export function MatchResultSheet({
         {PRAYERS.map((prayer) => (
           <ListRow
             key={prayer}
-            title={`${t(`prayer.names.${prayer}`)} · ${formatTime(day[prayer], location.tz)}`}
+            title={joinDetails(t(`prayer.names.${prayer}`), formatTime(day[prayer], location.tz))}
             value={formatOffset(settings.offsets[prayer], t)}
           />
         ))}

@@ -19,7 +19,7 @@ interface PrayerRowProps {
 }
 
 export function PrayerRow({ day, prayer, tz, isNext, onPress }: PrayerRowProps): ReactNode {
-  const { t, formatDate, formatTime } = useLocalization();
+  const { t, formatDate, formatTime, joinDetails } = useLocalization();
   const { colors } = useTheme();
   const { alerts, offsets } = useValue(prayerSettingsValue);
   const alertType = alerts[prayer];
@@ -44,7 +44,7 @@ export function PrayerRow({ day, prayer, tz, isNext, onPress }: PrayerRowProps):
         <Text weight="semibold">{name + getEstimateMark(day, prayer)}</Text>
         {notes.length > 0 && (
           <Text variant="caption" color="textMuted">
-            {notes.join(' · ')}
+            {joinDetails(...notes)}
           </Text>
         )}
       </View>

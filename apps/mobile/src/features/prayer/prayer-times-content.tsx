@@ -19,7 +19,7 @@ import { MAX_DATE, MIN_DATE, useDateParameter } from './use-date-parameter';
 import { usePrayerStatus } from './use-prayer-status';
 
 export function PrayerTimesContent({ location }: { location: LocationSetting }): ReactNode {
-  const { t, formatDate, formatHijriDate, formatTime } = useLocalization();
+  const { t, formatDate, formatHijriDate, formatTime, joinDetails } = useLocalization();
   const { DatePicker } = useServices().pickers;
   const { date, today, setDate } = useDateParameter();
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
@@ -31,7 +31,7 @@ export function PrayerTimesContent({ location }: { location: LocationSetting }):
   return (
     <Screen
       title={t('prayer.title')}
-      subtitle={`${formatDate(date, 'long')} · ${formatHijriDate(hijriDate)}`}
+      subtitle={joinDetails(formatDate(date, 'dayMonth'), formatHijriDate(hijriDate))}
       actions={
         <>
           <IconButton

@@ -8,5 +8,10 @@ export function Row({
   style,
   ...props
 }: ViewProps & { gap?: number }): ReactNode {
-  return <View {...props} style={[{ flexDirection: 'row', alignItems: 'center', gap }, style]} />;
+  return (
+    <View
+      {...props}
+      style={[{ flexDirection: 'row', alignItems: 'center', columnGap: gap, rowGap: gap }, style]}
+    />
+  );
 }
