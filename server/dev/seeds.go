@@ -3,4 +3,5 @@ package dev
 // seeds lists each feature's demo data, in the order that it is created. Each is in a file of its own.
 var seeds = []seed{
 	{name: "accounts", run: seedAccounts},
+	{name: "recitation", run: seedRecitation},
 }

@@ -5,4 +5,5 @@ var features = []func(*App){
 	wireHealth,
 	wireAuth,
 	wireAccount,
+	wireQuran,
 }

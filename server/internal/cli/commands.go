@@ -6,4 +6,6 @@ import "github.com/spf13/cobra"
 var commands = []func(OpenApp) *cobra.Command{
 	newMigrateCommand,
 	newCreateOperatorCommand,
+	newImportRecitationCommand,
+	newImportTranslationCommand,
 }
