@@ -20,7 +20,7 @@ var defaultEnvironment = map[string]string{
 	"SECRET_KEY":    "development-key-that-protects-nothing",
 	"CONTACT_EMAIL": "support@example.com",
 	"DEV_HOST":      "127.0.0.1",
-	"DEV_PORT":      "8090",
+	"DEV_PORT":      "8080",
 }
 
 // LoadConfig reads the environment, with a default for every variable.

@@ -1,0 +1,25 @@
+import { displayNameSchema, emailSchema, extractSignInCode } from '.';
+
+test.each([
+  ['012', '012'],
+  ['012 345', '012345'],
+  ['০১২৩৪৫', '012345'],
+  ['٠١٢٣٤٥', '012345'],
+  ['0123456', '012345'],
+  ['Valid for 10 minutes: 012345', '012345'],
+  ['abc', ''],
+])('extracts from "%s" the code "%s"', (text, expectedCode) => {
+  expect(extractSignInCode(text)).toBe(expectedCode);
+});
+
+test('trims and lower-cases an email address', () => {
+  expect(emailSchema.parse(' Member@Example.COM ')).toBe('member@example.com');
+});
+
+test.each([
+  ['  ', false],
+  ['🕌'.repeat(50), true],
+  ['অ'.repeat(51), false],
+])('validates the display name "%s" as %s', (name, expectedResult) => {
+  expect(displayNameSchema.safeParse(name).success).toBe(expectedResult);
+});
