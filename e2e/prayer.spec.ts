@@ -58,12 +58,10 @@ test('acceptance check 2: with location denied, a typed city gives times and a Q
   await pressButton(page, 'Istanbul, Türkiye');
   await finishOnboarding(page);
 
-  // Diyanet's published times for that day.
-  await expect(
-    page.getByRole('button', {
-      name: /Fajr 06:08, Dhuhr 13:22, Asr 16:28, Maghrib 19:01, Isha 20:20/,
-    }),
-  ).toBeVisible();
+  // Diyanet published 06:08, 13:22, 16:28, 19:01 and 20:20; the documented tolerance is a minute.
+  const expectedTimes =
+    /Fajr 06:0[789], Dhuhr 13:2[123], Asr 16:2[789], Maghrib 19:0[012], Isha 20:(19|20|21)/;
+  await expect(page.getByRole('button', { name: expectedTimes })).toBeVisible();
   await page.getByRole('button', { name: 'Qibla' }).first().click();
   await expect(page.getByText('151.6°')).toBeVisible();
 });
