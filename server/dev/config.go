@@ -33,8 +33,12 @@ func LoadConfig() (config.Config, error) {
 	if err != nil {
 		return config.Config{}, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
-	// The path is relative to server/. Each database has its own files.
-	environment["MEDIA_DIRECTORY"] = cmp.Or(environment["MEDIA_DIRECTORY"], filepath.Join("..", ".data", connection.Database))
+	environment["MEDIA_DIRECTORY"] = cmp.Or(environment["MEDIA_DIRECTORY"], getMediaDirectory(connection.Database))
 	environment["HTTP_ADDRESS"] = net.JoinHostPort(environment["DEV_HOST"], environment["DEV_PORT"])
 	return config.Load(environment)
+}
+
+// getMediaDirectory returns a path relative to server/. Each database has its own files.
+func getMediaDirectory(databaseName string) string {
+	return filepath.Join("..", ".data", databaseName)
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"net/url"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -21,7 +22,21 @@ func ConnectToMaintenanceDatabase(ctx context.Context, databaseURL string) (*pgx
 	}
 	poolConfig.ConnConfig.Database = "postgres"
 	poolConfig.ConnConfig.ConnectTimeout = connectTimeout
-	return pgx.ConnectConfig(ctx, poolConfig.ConnConfig)
+	connection, err := pgx.ConnectConfig(ctx, poolConfig.ConnConfig)
+	if err != nil {
+		return nil, fmt.Errorf("PostgreSQL is not available; start it, or set DATABASE_URL in .env (see .env.example): %w", err)
+	}
+	return connection, nil
+}
+
+// ReplaceDatabaseName returns the URL of another database on the server of databaseURL.
+func ReplaceDatabaseName(databaseURL, name string) (string, error) {
+	parsedURL, err := url.Parse(databaseURL)
+	if err != nil || parsedURL.Scheme == "" || parsedURL.Query().Has("dbname") {
+		return "", errors.New("DATABASE_URL must have the form postgres://user@host:port/database")
+	}
+	parsedURL.Path = "/" + name
+	return parsedURL.String(), nil
 }
 
 // HasDatabase reports whether the server of connection has a database with the name.

@@ -16,6 +16,7 @@ import (
 	"islamicallone/server/dev"
 	"islamicallone/server/internal/app"
 	"islamicallone/server/internal/cli"
+	"islamicallone/server/internal/platform/config"
 	"islamicallone/server/internal/platform/database"
 	"islamicallone/server/internal/platform/httpapi"
 )
@@ -29,6 +30,12 @@ func main() {
 		Args:  cobra.NoArgs,
 		RunE:  cli.OpenApp(openApp).RunWithApp(runServer),
 	}
+	root.AddCommand(&cobra.Command{
+		Use:   "e2e",
+		Short: "Run the development server on a new database, for the end-to-end tests",
+		Args:  cobra.NoArgs,
+		RunE:  cli.OpenApp(openEndToEndApp).RunWithApp(runServer),
+	})
 	cli.AddCommands(root, openApp)
 	os.Exit(cli.Execute(root))
 }
@@ -38,8 +45,20 @@ func openApp(ctx context.Context) (*app.App, error) {
 	if err != nil {
 		return nil, err
 	}
+	return openAppWithConfig(ctx, settings)
+}
+
+func openEndToEndApp(ctx context.Context) (*app.App, error) {
+	settings, err := dev.ResetEndToEndData(ctx)
+	if err != nil {
+		return nil, err
+	}
+	return openAppWithConfig(ctx, settings)
+}
+
+func openAppWithConfig(ctx context.Context, settings config.Config) (*app.App, error) {
 	if err := dev.CreateDatabaseIfAbsent(ctx, settings.DatabaseURL); err != nil {
-		return nil, fmt.Errorf("PostgreSQL is not available; start it, or set DATABASE_URL in .env (see .env.example): %w", err)
+		return nil, err
 	}
 	pool, err := database.Connect(ctx, settings.DatabaseURL)
 	if err != nil {

@@ -6,7 +6,6 @@ import (
 	"crypto/sha256"
 	"fmt"
 	"io/fs"
-	"net/url"
 	"strings"
 	"testing"
 
@@ -71,7 +70,7 @@ func withMaintenanceConnection(t testing.TB, serverURL string, run func(context.
 	// t.Context() ends before cleanup functions run.
 	ctx := context.Background()
 	connection, err := dev.ConnectToMaintenanceDatabase(ctx, serverURL)
-	require.NoError(t, err, "the tests need PostgreSQL; start it, or set DATABASE_URL")
+	require.NoError(t, err)
 	defer func() { require.NoError(t, connection.Close(ctx)) }()
 	run(ctx, connection)
 }
@@ -92,8 +91,7 @@ func hashMigrations(t testing.TB) string {
 
 func replaceDatabaseName(t testing.TB, serverURL, name string) string {
 	t.Helper()
-	databaseURL, err := url.Parse(serverURL)
+	databaseURL, err := dev.ReplaceDatabaseName(serverURL, name)
 	require.NoError(t, err)
-	databaseURL.Path = "/" + name
-	return databaseURL.String()
+	return databaseURL
 }
