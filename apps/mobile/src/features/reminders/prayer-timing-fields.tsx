@@ -5,7 +5,7 @@ import {
   type ReminderTiming,
 } from '../../domain/reminders';
 import { useLocalization } from '../../i18n';
-import { ListCard, ListRow, SelectRow, Stepper } from '../../ui';
+import { ListCard, SelectRow, StepperRow } from '../../ui';
 
 const RELATIONS = ['before', 'at', 'after'] as const;
 const RELATION_SIGNS = { before: -1, at: 0, after: 1 };
@@ -45,18 +45,13 @@ export function PrayerTimingFields({ value, onChange }: PrayerTimingFieldsProps)
         onChange={(nextSign) => setOffset(nextSign * (minutes || DEFAULT_OFFSET_MINUTES))}
       />
       {sign !== 0 && (
-        <ListRow
+        <StepperRow
           title={t('reminders.minutes')}
-          trailing={
-            <Stepper
-              label={t('reminders.minutes')}
-              value={minutes}
-              min={STEP_MINUTES}
-              max={MAX_REMINDER_OFFSET_MINUTES}
-              step={STEP_MINUTES}
-              onChange={(nextMinutes) => setOffset(sign * nextMinutes)}
-            />
-          }
+          value={minutes}
+          min={STEP_MINUTES}
+          max={MAX_REMINDER_OFFSET_MINUTES}
+          step={STEP_MINUTES}
+          onChange={(nextMinutes) => setOffset(sign * nextMinutes)}
         />
       )}
     </ListCard>

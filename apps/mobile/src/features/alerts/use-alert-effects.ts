@@ -6,8 +6,8 @@ import { useStore } from '../../store';
 import { SCHEDULE_DEPENDENCIES } from '../../tasks/reschedule-alerts';
 import { useReschedule } from './use-reschedule';
 
-/** Keeps the notifications scheduled, and opens the route of a tapped one. Mount it once. */
-export function AlertEffects(): null {
+/** Keeps the notifications scheduled, and opens the route of a tapped one. Call it once. */
+export function useAlertEffects(): void {
   const { notificationScheduler } = useServices();
   const store = useStore();
   const reschedule = useReschedule();
@@ -44,6 +44,4 @@ export function AlertEffects(): null {
       }),
     [notificationScheduler],
   );
-
-  return null;
 }
