@@ -2,9 +2,21 @@ import type { BackupServices } from '../../../src/services/backup';
 import type { BaseServices } from '../../../src/services/services';
 import type { FakeEnvironment } from '../environment';
 
+/** Option: `pickedFileText`, the file that the picker returns; null cancels. Sharing a file sets it. */
 export function createBackupFakes(
-  _environment: FakeEnvironment,
+  { getOption, setOption, recordEvent }: FakeEnvironment,
   _base: BaseServices,
 ): BackupServices {
-  return {};
+  return {
+    backupFiles: {
+      async shareFile(fileName, json) {
+        recordEvent('shareFile', { fileName, json });
+        setOption('pickedFileText', json);
+      },
+      async pickFile() {
+        const text = getOption<string | null>('pickedFileText', null);
+        return text === null ? null : { sizeBytes: text.length, readText: async () => text };
+      },
+    },
+  };
 }

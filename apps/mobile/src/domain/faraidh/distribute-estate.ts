@@ -3,7 +3,7 @@ import Fraction from 'fraction.js';
 import { z } from 'zod';
 import { decimalSchema, roundMoney } from '../money';
 import { type Adjustment, calculateInheritanceShares, type Claim } from './calculate-shares';
-import { heirsSchema } from './heirs';
+import { heirsSchema, listPresentGroups } from './heirs';
 import {
   getRelativeStatus,
   OTHER_RELATIVES,
@@ -35,6 +35,10 @@ export interface Distribution {
   /** The estate minus all the rounded amounts. */
   roundingDifference: Big;
   otherRelatives: (RelativeStatus & { relative: OtherRelative })[];
+}
+
+export function hasSurvivors({ heirs, otherRelatives }: FaraidhCase): boolean {
+  return listPresentGroups(heirs).length + otherRelatives.length > 0;
 }
 
 function calculateAmount(estate: Big, share: Fraction): Big {

@@ -1,0 +1,1 @@
+export { FaraidhScreen as default } from '../../features/faraidh';

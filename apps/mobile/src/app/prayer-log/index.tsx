@@ -1,0 +1,1 @@
+export { PrayerLogScreen as default } from '../../features/prayer-log';

@@ -1,0 +1,1 @@
+export { MakeUpScreen as default } from '../../features/prayer-log';

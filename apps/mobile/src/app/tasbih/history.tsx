@@ -1,0 +1,1 @@
+export { TasbihHistoryScreen as default } from '../../features/tasbih';

@@ -1,0 +1,1 @@
+export { FitraScreen as default } from '../../features/zakat';

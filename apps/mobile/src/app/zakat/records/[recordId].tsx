@@ -1,0 +1,1 @@
+export { ZakatRecordScreen as default } from '../../../features/zakat';

@@ -1,0 +1,1 @@
+export { ZakatRecordsScreen as default } from '../../../features/zakat';

@@ -1,0 +1,2 @@
+export { FaraidhScreen } from './faraidh-screen';
+export { SharesScreen } from './shares-screen';

@@ -1,0 +1,2 @@
+export { MakeUpScreen } from './make-up-screen';
+export { PrayerLogScreen } from './prayer-log-screen';

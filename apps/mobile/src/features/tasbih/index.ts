@@ -1,0 +1,2 @@
+export { TasbihHistoryScreen } from './tasbih-history-screen';
+export { TasbihScreen } from './tasbih-screen';

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { TasbihProgress } from '../../domain/tasbih';
+import { useLocalization } from '../../i18n';
+import { SPACING, Text } from '../../ui';
+import { BeadRing } from './bead-ring';
+import { DhikrHeading } from './dhikr-heading';
+
+/** Below this window height the texts shrink, to leave room for the ring. */
+const COMPACT_HEIGHT = 700;
+const MAX_RING_SIZE = 360;
+const MAX_DISPLAY_COUNT = 9999;
+
+interface TapAreaProps {
+  progress: TasbihProgress;
+  onTap(): void;
+}
+
+/** Not a `Touchable`: dimming the whole screen ten times a second would flicker. */
+export function TapArea({ progress, onTap }: TapAreaProps): ReactNode {
+  const { t, formatNumber } = useLocalization();
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const { dhikrId, count, target, round, isTargetReached } = progress;
+  const targetText =
+    target === null
+      ? t('tasbih.noTarget')
+      : t('tasbih.progress', { target: formatNumber(target), round });
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${t('tasbih.count')}: ${formatNumber(count)}, ${targetText}`}
+      onPress={onTap}
+      style={styles.area}
+    >
+      {({ pressed }) => (
+        <>
+          <DhikrHeading dhikrId={dhikrId} isCompact={isCompact} />
+          <View style={styles.ring}>
+            <BeadRing count={count} target={target} isPressed={pressed} />
+            <Text
+              variant={count > MAX_DISPLAY_COUNT ? 'title' : 'display'}
+              align="center"
+              isTabular
+            >
+              {formatNumber(count)}
+            </Text>
+            <Text
+              variant={isCompact ? 'caption' : 'label'}
+              color="textMuted"
+              align="center"
+              maxFontSizeMultiplier={1.2}
+            >
+              {targetText}
+            </Text>
+          </View>
+          <Text
+            variant="label"
+            color={isTargetReached ? 'primary' : 'textMuted'}
+            align="center"
+            aria-live="polite"
+            maxFontSizeMultiplier={1.4}
+          >
+            {t(isTargetReached ? 'tasbih.targetReached' : 'tasbih.tapHint')}
+          </Text>
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, justifyContent: 'center', gap: SPACING.md, paddingHorizontal: SPACING.xl },
+  ring: { flex: 1, maxHeight: MAX_RING_SIZE, justifyContent: 'center' },
+});

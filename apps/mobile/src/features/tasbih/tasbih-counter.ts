@@ -1,0 +1,32 @@
+import {
+  changeDailyCount,
+  createTasbihMonth,
+  createTasbihSession,
+  type TasbihSession,
+} from '../../domain/tasbih';
+import type { IsoDate } from '../../domain/time';
+import { type AppStore, tasbihHistoryTable, tasbihSessionsTable } from '../../store';
+
+/**
+ * Counts a tap (1) or undoes one (-1), in the session and in the history of `date`. It reads the
+ * store rather than rendered state, so taps that arrive between two renders all count.
+ */
+export function changeCount(
+  store: AppStore,
+  dhikrId: string,
+  date: IsoDate,
+  change: 1 | -1,
+): TasbihSession {
+  const session = store.getRow(tasbihSessionsTable, dhikrId) ?? createTasbihSession(dhikrId);
+  const changedSession = { ...session, count: session.count + change };
+  if (changedSession.count < 0) return session;
+
+  const emptyMonth = createTasbihMonth(dhikrId, date);
+  const monthId = `${emptyMonth.month}/${dhikrId}`;
+  const month = store.getRow(tasbihHistoryTable, monthId) ?? emptyMonth;
+  store.runTransaction(() => {
+    store.setRow(tasbihSessionsTable, dhikrId, changedSession);
+    store.setRow(tasbihHistoryTable, monthId, changeDailyCount(month, date, change));
+  });
+  return changedSession;
+}
