@@ -1,3 +1,4 @@
+// Package spreadsheet handles what spreadsheet programs do to CSV: code pages on saving, and formulas on opening.
 package spreadsheet
 
 import (
@@ -12,17 +13,17 @@ import (
 	"golang.org/x/text/transform"
 )
 
-// decodeText reads UTF-8, UTF-16 with a byte order mark, or the Windows code page of Excel's
-// plain "CSV" format.
-func decodeText(file []byte) (string, error) {
+// DecodeText converts UTF-16 with a byte order mark, or the Windows code page of Excel's plain
+// "CSV" format, to UTF-8.
+func DecodeText(file []byte) ([]byte, error) {
 	decoded, _, err := transform.Bytes(unicode.BOMOverride(detectEncoding(file).NewDecoder()), file)
 	if err != nil {
-		return "", fmt.Errorf("the file's encoding cannot be read: %w", err)
+		return nil, fmt.Errorf("the file's encoding cannot be read: %w", err)
 	}
 	if bytes.IndexByte(decoded, 0) >= 0 {
-		return "", errors.New("the file is not text; save it as CSV UTF-8")
+		return nil, errors.New("the file is a workbook or another binary file; save it as CSV UTF-8")
 	}
-	return string(decoded), nil
+	return decoded, nil
 }
 
 // detectEncoding relies on Arabic words having only non-ASCII letters, while Turkish and Western

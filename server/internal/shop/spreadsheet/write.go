@@ -13,21 +13,31 @@ const byteOrderMark = "\uFEFF"
 // break, even inside our quotes.
 var formulaStart = regexp.MustCompile(`(^|[;\t\r\n])([\p{Z}"]*[=+\-@＝＋－＠])`)
 
+var digitsOnly = regexp.MustCompile(`^[0-9]+$`)
+
 // Writer writes CSV in which no cell can run as a formula.
 type Writer struct {
 	records *csv.Writer
 }
 
-// NewWriter starts a UTF-8 file on output.
-func NewWriter(output io.Writer) (*Writer, error) {
-	records := csv.NewWriter(output)
-	records.UseCRLF = true
-	_, err := io.WriteString(output, byteOrderMark)
-	return &Writer{records: records}, err
+// NewWriter starts a UTF-8 file on output, with header as its first row.
+func NewWriter(output io.Writer, header []string) (*Writer, error) {
+	if _, err := io.WriteString(output, byteOrderMark); err != nil {
+		return nil, err
+	}
+	writer := &Writer{records: csv.NewWriter(output)}
+	writer.records.UseCRLF = true
+	return writer, writer.WriteRow(header)
+}
+
+// KeepDigits marks an identifier that has only digits as text. As a number it would lose its
+// leading zeros and be rounded.
+func KeepDigits(identifier string) string {
+	return digitsOnly.ReplaceAllString(identifier, "'$0")
 }
 
 // WriteRow puts an apostrophe before any text that could start a formula.
-func (writer *Writer) WriteRow(cells ...string) error {
+func (writer *Writer) WriteRow(cells []string) error {
 	escapedCells := make([]string, len(cells))
 	for index, cell := range cells {
 		escapedCells[index] = formulaStart.ReplaceAllString(cell, "$1'$2")
