@@ -1,5 +1,6 @@
 import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
+import { API_PORT, API_URL, runningApiUrl } from './e2e/support/api-url';
 
 const PREVIEW_PORT = Number(process.env.E2E_PREVIEW_PORT ?? 8092);
 /** A running preview to test in place of a fresh export, such as that of `npm run dev`. */
@@ -9,6 +10,19 @@ function findChromium(): string {
   const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
   return process.env.CHROMIUM_PATH ?? execSync(command, { encoding: 'utf8' }).trim();
 }
+
+const apiServer = {
+  command: 'npm run dev:server -- e2e',
+  env: { DEV_HOST: '127.0.0.1', DEV_PORT: String(API_PORT) },
+  url: `${API_URL}/readyz`,
+  timeout: 600_000,
+};
+
+const previewServer = {
+  command: `npm run preview:export && sirv apps/mobile/dev/dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+  port: PREVIEW_PORT,
+  timeout: 600_000,
+};
 
 export default defineConfig({
   testDir: 'e2e',
@@ -30,13 +44,5 @@ export default defineConfig({
     { name: 'e2e', testMatch: '**/*.spec.ts' },
     { name: 'screenshots', testMatch: '**/*.screenshots.ts' },
   ],
-  webServer: runningPreviewUrl
-    ? []
-    : [
-        {
-          command: `npm run preview:export && sirv apps/mobile/dev/dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
-          port: PREVIEW_PORT,
-          timeout: 600_000,
-        },
-      ],
+  webServer: [...(runningApiUrl ? [] : [apiServer]), ...(runningPreviewUrl ? [] : [previewServer])],
 });

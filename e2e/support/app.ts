@@ -1,12 +1,13 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { createPhone } from '../../apps/mobile/test/scenario';
+import { API_URL } from './api-url';
 
 export { expect };
 
 /** Opens the preview at `path`. `scenario` is that of `createPhone`; its clock runs from `now`. */
 export async function openApp(page, path = '/', scenario = {}) {
   const { environment, options, now } = await createPhone(scenario);
-  const optionItems = Object.entries(options).map(([name, value]) => [
+  const optionItems = Object.entries({ apiUrl: API_URL, ...options }).map(([name, value]) => [
     `option.${name}`,
     JSON.stringify(value),
   ]);

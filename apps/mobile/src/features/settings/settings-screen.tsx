@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { LANGUAGE_OPTIONS, useLocalization } from '../../i18n';
 import { languageValue, themeValue, useStore, useValue } from '../../store';
 import { ListCard, ListRow, Screen, SectionTitle, SelectRow } from '../../ui';
+import { AccountRow } from '../account';
 import { PrayerSection } from './prayer-section';
 
 const THEMES = ['system', 'light', 'dark'] as const;
@@ -16,6 +17,9 @@ export function SettingsScreen(): ReactNode {
   const theme = useValue(themeValue);
   return (
     <Screen title={t('settings.title')}>
+      <ListCard>
+        <AccountRow />
+      </ListCard>
       <PrayerSection />
       <SectionTitle>{t('settings.appearance')}</SectionTitle>
       <ListCard>

@@ -3,6 +3,8 @@ import { type ReactNode, useEffect } from 'react';
 import { type Services, ServicesContext } from '../../services';
 import { StoreContext } from '../../store';
 import { FONT_SOURCES } from '../../ui';
+import { SessionEffects } from '../account';
+import { ApiProvider } from '../api';
 import { AppearanceProvider } from './appearance-provider';
 import { StoredAppearanceProvider } from './stored-appearance-provider';
 import { StoreLoadError } from './store-load-error';
@@ -30,7 +32,12 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
     <ServicesContext value={services}>
       {'store' in result ? (
         <StoreContext value={result.store}>
-          <StoredAppearanceProvider>{children}</StoredAppearanceProvider>
+          <StoredAppearanceProvider>
+            <ApiProvider>
+              <SessionEffects />
+              {children}
+            </ApiProvider>
+          </StoredAppearanceProvider>
         </StoreContext>
       ) : (
         <AppearanceProvider language={null} theme="system">
