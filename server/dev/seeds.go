@@ -4,4 +4,5 @@ package dev
 var seeds = []seed{
 	{name: "accounts", run: seedAccounts},
 	{name: "recitation", run: seedRecitation},
+	{name: "feed", run: seedFeed},
 }

@@ -6,4 +6,6 @@ var features = []func(*App){
 	wireAuth,
 	wireAccount,
 	wireQuran,
+	wireMedia,
+	wireFeed,
 }
