@@ -5,6 +5,7 @@ var features = []func(*App){
 	wireHealth,
 	wireAuth,
 	wireAccount,
+	wireContent,
 	wireQuran,
 	wireMedia,
 	wireFeed,
