@@ -9,4 +9,7 @@ var features = []func(*App){
 	wireQuran,
 	wireMedia,
 	wireFeed,
+	wireShop,
+	wireQuran,
+	wireMedia,
 }
