@@ -1,7 +1,14 @@
+// Lets this file import other TypeScript files.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { assertAssetsExist, ASSET_DIRECTORY, findAzanSounds } from './scripts/release-assets';
 
 const APPLICATION_ID = 'app.islamicallone';
 const BRAND_COLOR = '#0B6B55';
+
+const isRelease = process.env.APP_VARIANT === 'release';
+if (isRelease) assertAssetsExist(ASSET_DIRECTORY);
+const azanSounds = findAzanSounds(ASSET_DIRECTORY);
 
 const config: ExpoConfig = {
   name: 'Islamic All One',
@@ -12,7 +19,11 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID },
+  extra: { hasAzanSound: azanSounds.length > 0 },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
   android: {
     package: APPLICATION_ID,
     // Without it, expo-sensors samples the compass only five times a second on Android 12 and later.
@@ -29,6 +40,16 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-sqlite',
     'expo-localization',
+    'expo-background-task',
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: BRAND_COLOR,
+        sounds: ['./assets/alarm_tone.wav', ...azanSounds],
+        mode: isRelease ? 'production' : 'development',
+      },
+    ],
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],
     [

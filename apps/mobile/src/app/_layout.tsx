@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useAlertEffects } from '../features/alerts';
 import { useLocationTracking } from '../features/location';
 import { AppStack } from '../features/shell';
 import { isOnboardedValue, useValue } from '../store';
@@ -12,6 +13,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout(): ReactNode {
   const isOnboarded = useValue(isOnboardedValue);
   useLocationTracking();
+  useAlertEffects();
 
   return (
     <AppStack>

@@ -22,6 +22,7 @@ export * from './components/select-row';
 export * from './components/shortcut-tile';
 export * from './components/stepper-row';
 export * from './components/stepper';
+export * from './components/switch-indicator';
 export * from './components/switch-row';
 export * from './components/text-field';
 export * from './components/text';

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LocationSetting } from '../../domain/location';
 import { LightStatusBar, SKY_GRADIENTS, SPACING } from '../../ui';
+import { AlertsBanner } from '../alerts';
 import { MovePrompt } from '../location';
 import { TimesNotes, usePrayerStatus } from '../prayer';
 import { ForbiddenTimeBanner } from './forbidden-time-banner';
@@ -21,6 +22,7 @@ export function HomeContent({ location }: { location: LocationSetting }): ReactN
         <HomeHero location={location} status={status} />
         <View style={styles.sections}>
           <TodayCard location={location} status={status} />
+          <AlertsBanner />
           <MovePrompt location={location} />
           <ForbiddenTimeBanner window={status.activeWindow} tz={location.tz} />
           <TimesNotes days={[status.today]} location={location} />

@@ -20,6 +20,7 @@ import {
   Text,
   Touchable,
 } from '../../ui';
+import { FastCountdownLine } from '../ramadan';
 
 /** How far the first card reaches up into the hero. */
 export const CARD_OVERLAP = 36;
@@ -85,6 +86,7 @@ export function HomeHero({ location, status }: HomeHeroProps): ReactNode {
               })
             : t('home.startsAt', { time: formatTime(next.time, location.tz) })}
         </Text>
+        <FastCountdownLine location={location} />
       </View>
     </View>
   );

@@ -14,6 +14,7 @@ import {
   useValue,
 } from '../../store';
 import { ListCard, ListRow, SectionTitle } from '../../ui';
+import { AlertDiagnosticsRow } from '../alerts';
 
 export function PrayerSection(): ReactNode {
   const { t, language, formatHijriDate } = useLocalization();
@@ -46,6 +47,7 @@ export function PrayerSection(): ReactNode {
           subtitle={formatHijriDate(hijriDate)}
           onPress={() => router.push('/settings/hijri')}
         />
+        <AlertDiagnosticsRow />
       </ListCard>
     </>
   );

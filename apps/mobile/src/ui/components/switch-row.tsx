@@ -1,14 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { useLocalization } from '../../i18n';
-import { useTheme } from '../theme/theme-context';
-import { MOTION_DURATION_MS, RADIUS } from '../theme/tokens';
 import { ListRow, type ListRowProps } from './list-row';
-
-const THUMB_SIZE = 22;
-const THUMB_TRAVEL = 20;
-const TRACK_PADDING = 3;
+import { SwitchIndicator } from './switch-indicator';
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
   isOn: boolean;
@@ -16,12 +8,8 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
   onChange(isOn: boolean): void;
 }
 
-/** The whole row is the control. The system switch would ignore the app's own layout direction. */
+/** The whole row is the control. */
 export function SwitchRow({ isOn, isDisabled, onChange, ...rowProps }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
-  const { direction } = useLocalization();
-  const isMotionReduced = useReducedMotion();
-  const onOffset = direction === 'rtl' ? -THUMB_TRAVEL : THUMB_TRAVEL;
   return (
     <ListRow
       {...rowProps}
@@ -29,30 +17,7 @@ export function SwitchRow({ isOn, isDisabled, onChange, ...rowProps }: SwitchRow
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}
-      trailing={
-        <View style={[styles.track, { backgroundColor: isOn ? colors.primary : colors.border }]}>
-          <Animated.View
-            style={[
-              styles.thumb,
-              {
-                backgroundColor: isOn ? colors.onPrimary : colors.textMuted,
-                transform: [{ translateX: isOn ? onOffset : 0 }],
-                transitionProperty: 'transform',
-                transitionDuration: isMotionReduced ? 0 : MOTION_DURATION_MS,
-              },
-            ]}
-          />
-        </View>
-      }
+      trailing={<SwitchIndicator isOn={isOn} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  track: {
-    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
-    padding: TRACK_PADDING,
-    borderRadius: RADIUS.pill,
-  },
-  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: RADIUS.pill },
-});
