@@ -8,7 +8,7 @@ export type Migration = (rawStore: Store) => void;
 export const MIGRATIONS: readonly Migration[] = [];
 
 const FIRST_FORMAT_VERSION = 1;
-const FORMAT_VERSION_ROW = 'formatVersion';
+export const FORMAT_VERSION_ROW = 'formatVersion';
 
 export class NewerFormatError extends Error {
   constructor(storedVersion: number, supportedVersion: number) {

@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { HouseIcon } from 'phosphor-react-native/src/icons/House';
+import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
 import type { ReactNode } from 'react';
 import { useTabOptions } from '../../features/shell';
 import { useLocalization } from '../../i18n';
@@ -10,6 +11,10 @@ export default function TabsLayout(): ReactNode {
   return (
     <Tabs>
       <Tabs.Screen name="index" options={createTabOptions(t('common.tabs.home'), HouseIcon)} />
+      <Tabs.Screen
+        name="tools"
+        options={createTabOptions(t('common.tabs.tools'), SquaresFourIcon)}
+      />
     </Tabs>
   );
 }

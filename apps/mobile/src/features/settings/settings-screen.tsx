@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
 import { BooksIcon } from 'phosphor-react-native/src/icons/Books';
 import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
@@ -40,6 +41,11 @@ export function SettingsScreen(): ReactNode {
       </ListCard>
       <SectionTitle>{t('settings.more')}</SectionTitle>
       <ListCard>
+        <ListRow
+          icon={ArchiveIcon}
+          title={t('backup.title')}
+          onPress={() => router.push('/backup')}
+        />
         <ListRow
           icon={BooksIcon}
           title={t('settings.sources.title')}
