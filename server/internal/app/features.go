@@ -10,6 +10,4 @@ var features = []func(*App){
 	wireMedia,
 	wireFeed,
 	wireShop,
-	wireQuran,
-	wireMedia,
 }
