@@ -12,12 +12,12 @@ interface FastDaySheetProps {
 }
 
 export function FastDaySheet({ ramadanDay, onClose }: FastDaySheetProps): ReactNode {
-  const { t, formatDate } = useLocalization();
+  const { t, formatDate, joinDetails } = useLocalization();
   const store = useStore();
   const { year, day, date, isMoonDependent } = ramadanDay;
   const rowId = getFastDayId(year, day);
   const fastDay = useRow(fastDaysTable, rowId);
-  const title = `${t('ramadan.day', { day })} · ${formatDate(date, 'short')}`;
+  const title = joinDetails(t('ramadan.day', { day }), formatDate(date, 'short'));
 
   function selectState(state: FastState): void {
     const isMadeUp = state !== 'fasted' && fastDay?.isMadeUp === true;

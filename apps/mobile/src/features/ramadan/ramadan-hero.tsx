@@ -15,7 +15,7 @@ interface RamadanHeroProps {
 
 /** The text over the sky: the countdown of the fast, or the days left until Ramadan of `year`. */
 export function RamadanHero({ year, location }: RamadanHeroProps): ReactNode {
-  const { t, language, formatDate } = useLocalization();
+  const { t, language, formatDate, joinDetails } = useLocalization();
   const { boundary, validUntil, ramadanDay } = useFastCountdown(location);
   const startDate = getRamadanStart(year, useValue(hijriSettingsValue));
   const daysLeft = countDaysBetween(useToday(), startDate);
@@ -30,7 +30,10 @@ export function RamadanHero({ year, location }: RamadanHeroProps): ReactNode {
         <Text variant="label" color="onImage">
           {ramadanDay.isMoonDependent
             ? t('ramadan.moonDependent')
-            : `${t('ramadan.day', { day: ramadanDay.day })} · ${getLocationLabel(location, language)}`}
+            : joinDetails(
+                t('ramadan.day', { day: ramadanDay.day }),
+                getLocationLabel(location, language),
+              )}
         </Text>
       </View>
     );

@@ -23,7 +23,7 @@ interface TimetableProps {
 }
 
 export function Timetable({ year, location }: TimetableProps): ReactNode {
-  const { t, language, formatDate, formatDigits, formatTime } = useLocalization();
+  const { t, language, formatDate, formatDigits, formatTime, joinDetails } = useLocalization();
   const { shareText } = useTextActions();
   const today = useToday();
   const prayerSettings = useValue(prayerSettingsValue);
@@ -52,7 +52,7 @@ export function Timetable({ year, location }: TimetableProps): ReactNode {
   ];
 
   function shareTimetable(): void {
-    const heading = [t('ramadan.titleWithYear', { year }), city, method].join(' · ');
+    const heading = joinDetails(t('ramadan.titleWithYear', { year }), city, method);
     shareText([heading, '', ...rows.map(({ line }) => line), '', ...notes].join('\n'));
   }
 

@@ -19,8 +19,9 @@ export function formatTiming(timing: ReminderTiming, localization: Localization)
   });
 }
 
-export function formatWeekdays(days: number[], { t, formatWeekday }: Localization): string {
+export function formatWeekdays(days: number[], localization: Localization): string {
+  const { t, formatWeekday, joinDetails } = localization;
   const selectedDays = ALL_WEEKDAYS.filter((day) => days.includes(day));
   if (selectedDays.length === ALL_WEEKDAYS.length) return t('reminders.everyDay');
-  return selectedDays.map(formatWeekday).join(' · ');
+  return joinDetails(...selectedDays.map(formatWeekday));
 }
