@@ -1,11 +1,21 @@
 import { readData } from '@islamic-all-one/api-client';
 import type { Profile } from '../domain/account';
 import type { Language } from '../domain/language';
-import { profileValue, type TableDefinition, type ValueDefinition } from '../store';
+import {
+  pendingCheckoutValue,
+  profileValue,
+  recipientValue,
+  type TableDefinition,
+  type ValueDefinition,
+} from '../store';
 import type { TaskContext } from './task-context';
 
 /** The stored data that belongs to the account. It is reset when the session ends. */
-const ACCOUNT_DATA: (TableDefinition<unknown> | ValueDefinition<unknown>)[] = [profileValue];
+const ACCOUNT_DATA: (TableDefinition<unknown> | ValueDefinition<unknown>)[] = [
+  profileValue,
+  pendingCheckoutValue,
+  recipientValue,
+];
 
 export async function signIn(
   { services, store }: TaskContext,

@@ -1,33 +1,30 @@
 import { z } from 'zod';
-import { LANGUAGES } from '../../domain/language';
-import { decimalSchema } from '../../domain/money';
-import { cartItemSchema, recipientSchema } from '../../domain/shop';
+import { cartItemSchema, checkoutSchema, recipientSchema } from '../../domain/shop';
 import { defineValue } from '../definitions';
 
 export const cartValue = defineValue({
   name: 'cart',
   schema: z.object({
     items: z.array(cartItemSchema),
-    /** A submission of `items` whose result is unknown. `items` must not change while it is set. */
-    pendingOrder: z
-      .object({
-        idempotencyKey: z.string(),
-        userId: z.string(),
-        recipient: recipientSchema,
-        currency: z.string(),
-        deliveryFee: decimalSchema,
-        language: z.enum(LANGUAGES),
-      })
-      .nullable(),
+    /** Set by the first submission of `items`, and cleared when they change. */
+    idempotencyKey: z.string().nullable(),
   }),
-  defaultValue: { items: [], pendingOrder: null },
+  defaultValue: { items: [], idempotencyKey: null },
   isBackedUp: false,
 });
 
-/** Fills the checkout form of the same user next time. */
-export const lastRecipientValue = defineValue({
-  name: 'lastRecipient',
-  schema: z.object({ userId: z.string(), recipient: recipientSchema }).nullable(),
+/** A submission whose result is unknown. The cart must not change while there is one. */
+export const pendingCheckoutValue = defineValue({
+  name: 'pendingCheckout',
+  schema: checkoutSchema.nullable(),
+  defaultValue: null,
+  isBackedUp: false,
+});
+
+/** Fills the checkout form next time. */
+export const recipientValue = defineValue({
+  name: 'recipient',
+  schema: recipientSchema.nullable(),
   defaultValue: null,
   isBackedUp: false,
 });

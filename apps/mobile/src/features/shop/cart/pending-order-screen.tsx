@@ -1,0 +1,44 @@
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import type { ReactNode } from 'react';
+import { calculateTotals, type Checkout } from '../../../domain/shop';
+import { useLocalization } from '../../../i18n';
+import { useServices } from '../../../services';
+import { cartValue, useValue } from '../../../store';
+import { Banner, Button, Screen } from '../../../ui';
+import { useOrderSubmission } from '../checkout/use-order-submission';
+import { OrderSummary } from '../order-summary';
+
+/** Replaces the cart while the result of an order is unknown. */
+export function PendingOrderScreen({ checkout }: { checkout: Checkout }): ReactNode {
+  const { t } = useLocalization();
+  const { toaster } = useServices();
+  const { items } = useValue(cartValue);
+  const { isSubmitting, submitCheckout } = useOrderSubmission((message) =>
+    toaster.showError(message),
+  );
+  return (
+    <Screen
+      title={t('shop.cart.title')}
+      footer={
+        <Button
+          label={t('shop.pending.finish')}
+          isLoading={isSubmitting}
+          onPress={() => submitCheckout(checkout)}
+        />
+      }
+    >
+      {!isSubmitting && (
+        <Banner
+          icon={CloudSlashIcon}
+          title={t('shop.pending.title')}
+          message={t('shop.pending.message')}
+        />
+      )}
+      <OrderSummary
+        items={items}
+        totals={calculateTotals(items, checkout.deliveryFee)}
+        currency={checkout.currency}
+      />
+    </Screen>
+  );
+}

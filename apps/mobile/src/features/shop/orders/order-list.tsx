@@ -1,0 +1,56 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLocalization } from '../../../i18n';
+import { ListSkeleton, SPACING, StateView } from '../../../ui';
+import { ApiErrorState } from '../../api';
+import { returnToShop } from '../navigation';
+import { PageFooter } from '../page-footer';
+import { useOrders } from '../queries';
+import { usePagedList } from '../use-paged-list';
+import { OrderCard } from './order-card';
+
+const ESTIMATED_ROW_HEIGHT = 152;
+
+export function OrderList(): ReactNode {
+  const { t } = useLocalization();
+  const query = useOrders();
+  const listProps = usePagedList(query);
+
+  if (query.isPending) return <ListSkeleton />;
+  if (!query.data)
+    return <ApiErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  if (query.data.length === 0) {
+    return (
+      <StateView
+        icon={PackageIcon}
+        title={t('shop.orders.emptyTitle')}
+        message={t('shop.orders.emptyMessage')}
+        action={{ label: t('shop.browse'), onPress: returnToShop }}
+      />
+    );
+  }
+  return (
+    <LegendList
+      {...listProps}
+      testID="order-list"
+      data={query.data}
+      recycleItems
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      keyExtractor={(order) => order.id}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <OrderCard order={item} />
+        </View>
+      )}
+      contentContainerStyle={styles.content}
+      ListFooterComponent={<PageFooter query={query} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  row: { paddingBottom: SPACING.md },
+});

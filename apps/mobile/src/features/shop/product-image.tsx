@@ -1,0 +1,36 @@
+import { Image } from 'expo-image';
+import { ShoppingBagIcon } from 'phosphor-react-native/src/icons/ShoppingBag';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useServices } from '../../services';
+import { Icon, MOTION_DURATION_MS, useTheme } from '../../ui';
+
+interface ProductImageProps {
+  /** A path on the API server. */
+  path: string | undefined;
+  isFullSize?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A square. Its icon shows while the image loads, and if there is none. */
+export function ProductImage({ path, isFullSize = false, style }: ProductImageProps): ReactNode {
+  const { colors } = useTheme();
+  const { apiUrl } = useServices();
+  return (
+    <View aria-hidden style={[styles.frame, { backgroundColor: colors.primarySubtle }, style]}>
+      <Icon icon={ShoppingBagIcon} size={28} color="primary" weight="duotone" />
+      {path ? (
+        <Image
+          source={{ uri: apiUrl + (isFullSize ? path : `${path}/thumbnail`) }}
+          recyclingKey={path}
+          transition={MOTION_DURATION_MS}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});
