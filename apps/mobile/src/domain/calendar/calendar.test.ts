@@ -87,3 +87,7 @@ test('covers January 2027 with six weeks that start on Sunday', () => {
     '2027-01-31',
   ]);
 });
+
+test('recommends no Monday fast on the day before Ramadan', () => {
+  expect(getFastingDay('2027-02-08', { ...hijriSettings, adjustmentDays: -1 })).toBeNull();
+});

@@ -2,9 +2,10 @@ import { convertToHijriDate, type HijriSettings } from '../hijri';
 import { getWeekday, type IsoDate } from '../time';
 import { HIJRI_MONTHS } from './hijri-months';
 
-const { muharram, ramadan, shawwal, dhuAlHijjah } = HIJRI_MONTHS;
+const { muharram, shaban, ramadan, shawwal, dhuAlHijjah } = HIJRI_MONTHS;
 const MONDAY = 1;
 const THURSDAY = 4;
+const SHABAN_FIRST_DOUBTFUL_DAY = 29;
 
 export type FastingRuling = 'obligatory' | 'recommended' | 'forbidden';
 
@@ -45,6 +46,9 @@ export function getFastingDay(date: IsoDate, settings: HijriSettings): FastingDa
     (fast) => (fast.month ?? month) === month && day >= fast.days[0] && day <= fast.days[1],
   );
   if (datedFast) return { ruling: datedFast.ruling, reason: datedFast.reason };
+
+  // Ramadan is not to be preceded by a fast of a day or two (Sahih al-Bukhari 1914).
+  if (month === shaban && day >= SHABAN_FIRST_DOUBTFUL_DAY) return null;
 
   // Abu Dawud 2436.
   const isWeeklyFast = [MONDAY, THURSDAY].includes(getWeekday(date));

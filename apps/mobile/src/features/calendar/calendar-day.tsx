@@ -12,7 +12,7 @@ import { useLocalization } from '../../i18n';
 import { Icon, MIN_TOUCH_SIZE, RADIUS, Row, Text, Touchable, useTheme } from '../../ui';
 import { getEventMarker, getFastingMarker, MARKERS } from './markers';
 
-const MARKER_SIZE = 10;
+const MARKER_SIZE = 12;
 
 interface CalendarDayProps {
   date: IsoDate;

@@ -1,5 +1,4 @@
 import { BowlFoodIcon } from 'phosphor-react-native/src/icons/BowlFood';
-import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
 import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
@@ -11,7 +10,7 @@ import type { IconProps, IconSource } from '../../ui';
 export const MARKERS = {
   event: { icon: StarIcon, color: 'accent', weight: 'fill' },
   night: { icon: MoonIcon, color: 'accent', weight: 'fill' },
-  fast: { icon: CircleIcon, color: 'primary', weight: 'bold' },
+  fast: { icon: BowlFoodIcon, color: 'primary', weight: 'fill' },
   forbidden: { icon: XIcon, color: 'danger', weight: 'bold' },
 } satisfies Record<string, IconProps>;
 

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { PRAYERS } from '../../domain/prayer';
-import { getPrayerState, type PrayerLog } from '../../domain/prayer-log';
+import { StyleSheet } from 'react-native';
+import { type Prayer, PRAYERS } from '../../domain/prayer';
+import { getPrayerState, type PrayerLog, type PrayerState } from '../../domain/prayer-log';
 import { getDayOfMonth, type IsoDate } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, Text, Touchable, useTheme } from '../../ui';
 import { StateDot } from './state-dot';
+import { StateRing } from './state-ring';
 
-/** A week stacks a day's five dots; a month wraps them into rows of three and two. */
-const DOT_SIZES = { week: 18, month: 11 };
-const MONTH_DOT_GAP = 1;
+const DOT_SIZE = 18;
 
 interface LogDayProps {
   log: PrayerLog;
@@ -30,12 +29,20 @@ export function LogDay({
 }: LogDayProps): ReactNode {
   const { t, formatDate, formatDigits } = useLocalization();
   const { colors } = useTheme();
-  const states = PRAYERS.map(
-    (prayer) =>
-      ({ prayer, state: isFuture ? 'unmarked' : getPrayerState(log, date, prayer) }) as const,
+  const getState = (prayer: Prayer): PrayerState =>
+    isFuture ? 'unmarked' : getPrayerState(log, date, prayer);
+  const spokenStates = PRAYERS.map(
+    (prayer) => `${t(`prayer.names.${prayer}`)}: ${t(`prayerLog.states.${getState(prayer)}`)}`,
   );
-  const spokenStates = states.map(
-    ({ prayer, state }) => `${t(`prayer.names.${prayer}`)}: ${t(`prayerLog.states.${state}`)}`,
+  const dayNumber = (
+    <Text
+      variant="label"
+      weight="semibold"
+      color={isSelected ? 'primary' : 'text'}
+      maxFontSizeMultiplier={1.2}
+    >
+      {formatDigits(getDayOfMonth(date))}
+    </Text>
   );
   return (
     <Touchable
@@ -45,19 +52,16 @@ export function LogDay({
       onPress={onPress}
       style={[styles.day, { borderColor: isSelected ? colors.primary : 'transparent' }]}
     >
-      <Text
-        variant="label"
-        weight="semibold"
-        color={isSelected ? 'primary' : 'text'}
-        maxFontSizeMultiplier={1.3}
-      >
-        {formatDigits(getDayOfMonth(date))}
-      </Text>
-      <View style={styles[period]}>
-        {states.map(({ prayer, state }) => (
-          <StateDot key={prayer} state={state} size={DOT_SIZES[period]} />
-        ))}
-      </View>
+      {period === 'month' ? (
+        <StateRing states={PRAYERS.map(getState)}>{dayNumber}</StateRing>
+      ) : (
+        <>
+          {dayNumber}
+          {PRAYERS.map((prayer) => (
+            <StateDot key={prayer} state={getState(prayer)} size={DOT_SIZE} />
+          ))}
+        </>
+      )}
     </Touchable>
   );
 }
@@ -65,19 +69,11 @@ export function LogDay({
 const styles = StyleSheet.create({
   day: {
     alignItems: 'center',
-    gap: 2,
+    justifyContent: 'center',
+    gap: SPACING.xs,
     minHeight: MIN_TOUCH_SIZE,
-    paddingTop: 2,
-    paddingBottom: SPACING.xs,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.small,
     borderWidth: 1.5,
-  },
-  week: { gap: SPACING.xs },
-  month: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: MONTH_DOT_GAP,
-    width: 3 * DOT_SIZES.month + 2 * MONTH_DOT_GAP + 1,
   },
 });

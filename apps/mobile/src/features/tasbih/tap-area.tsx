@@ -9,6 +9,8 @@ import { DhikrHeading } from './dhikr-heading';
 /** Below this window height the texts shrink, to leave room for the ring. */
 const COMPACT_HEIGHT = 700;
 const MAX_RING_SIZE = 360;
+/** Longer counts need smaller digits to stay inside the ring. */
+const MAX_LARGE_COUNT = 999;
 const MAX_DISPLAY_COUNT = 9999;
 
 interface TapAreaProps {
@@ -41,6 +43,7 @@ export function TapArea({ progress, onTap }: TapAreaProps): ReactNode {
               variant={count > MAX_DISPLAY_COUNT ? 'title' : 'display'}
               align="center"
               isTabular
+              style={!isCompact && count <= MAX_LARGE_COUNT && styles.largeCount}
             >
               {formatNumber(count)}
             </Text>
@@ -70,5 +73,6 @@ export function TapArea({ progress, onTap }: TapAreaProps): ReactNode {
 
 const styles = StyleSheet.create({
   area: { flex: 1, justifyContent: 'center', gap: SPACING.md, paddingHorizontal: SPACING.xl },
+  largeCount: { fontSize: 80, lineHeight: 100 },
   ring: { flex: 1, maxHeight: MAX_RING_SIZE, justifyContent: 'center' },
 });

@@ -18,6 +18,7 @@ export function ZakatFields({ form: { control }, draft }: ZakatForm): ReactNode 
   const { t, formatNumber } = useLocalization();
   const { field: basis } = useController({ control, name: 'basis' });
   const { field: weightUnit } = useController({ control, name: 'weightUnit' });
+  const unit = t(`zakat.units.${weightUnit.value}`);
 
   // An untouched form asks for the price in the footer only, rather than opening in red.
   const hasWealth =
@@ -73,7 +74,7 @@ export function ZakatFields({ form: { control }, draft }: ZakatForm): ReactNode 
                 name={`${metal}Weight`}
                 kind="weight"
                 label={t(`zakat.fields.${metal}Weight`)}
-                unit={t(`zakat.units.${weightUnit.value}`)}
+                unit={unit}
               />
             </View>
             <View style={styles.field}>
@@ -81,7 +82,7 @@ export function ZakatFields({ form: { control }, draft }: ZakatForm): ReactNode 
                 control={control}
                 name={`${metal}Price`}
                 label={t(`zakat.fields.${metal}Price`)}
-                unit={t(`zakat.priceUnits.${weightUnit.value}`)}
+                unit={`/\u00a0${unit}`}
                 error={getPriceError(metal)}
               />
             </View>
