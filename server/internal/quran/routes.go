@@ -9,17 +9,13 @@ import (
 
 	"github.com/danielgtaylor/huma/v2"
 	"github.com/go-chi/chi/v5"
-	"github.com/go-chi/chi/v5/middleware"
 	"github.com/jackc/pgx/v5"
 
 	"islamicallone/server/internal/platform/httpapi"
 )
 
-const (
-	gzipLevel = 5
-	// translationDownloadsPerMinute is for each IP address. Each download compresses up to 3 MB.
-	translationDownloadsPerMinute = 60
-)
+// translationDownloadsPerMinute is for each IP address. Each download compresses up to 3 MB.
+const translationDownloadsPerMinute = 60
 
 // Reciter is a voice with at least one complete surah.
 type Reciter struct {
@@ -47,7 +43,11 @@ type Translation struct {
 	Footnotes []string `json:"footnotes"`
 }
 
-// RegisterRoutes adds the lists to api, and the files to router.
+type getTranslationInput struct {
+	ID string `path:"id"`
+}
+
+// RegisterRoutes adds the JSON operations to api, and the audio files to router.
 func (service *Service) RegisterRoutes(api huma.API, router chi.Router) {
 	httpapi.Register(api, huma.Operation{
 		OperationID: "listReciters", Method: http.MethodGet, Path: "/reciters", Summary: "List the reciters, free ones first",
@@ -55,11 +55,11 @@ func (service *Service) RegisterRoutes(api huma.API, router chi.Router) {
 	httpapi.Register(api, huma.Operation{
 		OperationID: "listTranslations", Method: http.MethodGet, Path: "/translations", Summary: "List the Quran translations",
 	}, service.handleListTranslations)
+	httpapi.Register(api, huma.Operation{
+		OperationID: "getTranslation", Method: http.MethodGet, Path: "/translations/{id}", Summary: "Download a whole translation",
+		Middlewares: huma.Middlewares{httpapi.CompressResponse},
+	}, service.handleGetTranslation, httpapi.LimitRate(translationDownloadsPerMinute, time.Minute, httpapi.GetClientIP))
 
-	router.With(
-		httpapi.LimitRate(translationDownloadsPerMinute, time.Minute, httpapi.GetClientIP).Middleware,
-		middleware.Compress(gzipLevel),
-	).Get("/translations/{id}", service.handleGetTranslation)
 	router.Get("/audio/{reciter}/{fileName}", service.handleGetAudio)
 	router.Head("/audio/{reciter}/{fileName}", service.handleGetAudio)
 }
@@ -88,20 +88,19 @@ func (service *Service) handleListTranslations(ctx context.Context, _ *struct{})
 	return httpapi.Respond(summaries), nil
 }
 
-func (service *Service) handleGetTranslation(w http.ResponseWriter, r *http.Request) {
-	row, err := service.queries.GetTranslation(r.Context(), chi.URLParam(r, "id"))
+func (service *Service) handleGetTranslation(ctx context.Context, input *getTranslationInput) (*httpapi.Response[Translation], error) {
+	row, err := service.queries.GetTranslation(ctx, input.ID)
 	if errors.Is(err, pgx.ErrNoRows) {
-		err = httpapi.NewNotFoundError("translation")
+		return nil, httpapi.NewNotFoundError("translation")
 	}
 	if err != nil {
-		httpapi.WriteError(w, r, err)
-		return
+		return nil, fmt.Errorf("read translation %q: %w", input.ID, err)
 	}
-	httpapi.WriteJSON(w, http.StatusOK, Translation{
+	return httpapi.Respond(Translation{
 		TranslationSummary: TranslationSummary{
 			ID: row.ID, Language: row.Language, Title: row.Title, Credit: row.Credit, Version: row.Version, SizeBytes: row.SizeBytes,
 		},
 		Texts:     row.Texts,
 		Footnotes: row.Footnotes,
-	})
+	}), nil
 }
