@@ -4,10 +4,10 @@ import { duaSchema } from './dua';
 import { hadithSchema } from './hadith';
 import { courseSchema } from './learning';
 
-/** A recording of the guide text `id`. `path` is relative to the API's address. */
+/** A recording of the guide text `id`. `url` is relative to the API's address. */
 export const clipSchema = z.object({
   id: contentIdSchema,
-  path: z.string().regex(/^\/content\/clips\/[0-9a-f]{64}$/),
+  url: z.string().regex(/^\/media\/clips\/[\w-]+\.(mp3|m4a)$/),
 });
 export type Clip = z.infer<typeof clipSchema>;
 

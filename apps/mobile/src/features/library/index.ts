@@ -1,3 +1,16 @@
+export { DailyDuaCard } from './duas/daily-dua-card';
+export { DuaScreen } from './duas/dua-screen';
+export { DuasScreen } from './duas/duas-screen';
+export { FavouriteDuasScreen } from './duas/favourite-duas-screen';
+export { OccasionScreen } from './duas/occasion-screen';
 export { formatSource } from './format-source';
+export { DailyHadithCard } from './hadith/daily-hadith-card';
+export { HadithListScreen } from './hadith/hadith-list-screen';
+export { HadithScreen } from './hadith/hadith-screen';
+export { KalimasScreen } from './kalimas-screen';
+export { NameScreen } from './names/name-screen';
+export { NamesScreen } from './names/names-screen';
 export { RecitationView } from './recitation-view';
 export { SourceLine } from './source-line';
+export { useContentSync } from './use-content-sync';
+export { usePublishedCourses, useStepClipUrl } from './use-published-content';

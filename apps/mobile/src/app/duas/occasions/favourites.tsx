@@ -1,0 +1,1 @@
+export { FavouriteDuasScreen as default } from '../../../features/library';

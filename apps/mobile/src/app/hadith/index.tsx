@@ -1,0 +1,1 @@
+export { HadithListScreen as default } from '../../features/library';

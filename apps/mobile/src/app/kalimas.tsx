@@ -1,0 +1,1 @@
+export { KalimasScreen as default } from '../features/library';

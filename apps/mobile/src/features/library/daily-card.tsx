@@ -1,0 +1,71 @@
+import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
+import type { ReactNode } from 'react';
+import { useLocalization } from '../../i18n';
+import {
+  Badge,
+  Card,
+  IconButton,
+  type IconSource,
+  Row,
+  ScriptureText,
+  SPACING,
+  Text,
+  type Tone,
+  Touchable,
+  useTextActions,
+} from '../../ui';
+import { CardBar } from './card-bar';
+
+interface DailyCardProps {
+  badge: { label: string; icon: IconSource; tone: Tone };
+  title?: string;
+  arabic: string;
+  meaning: string;
+  source: string;
+  sharedText: string;
+  onOpen(): void;
+}
+
+export function DailyCard({
+  badge,
+  title,
+  arabic,
+  meaning,
+  source,
+  sharedText,
+  onOpen,
+}: DailyCardProps): ReactNode {
+  const { t, language } = useLocalization();
+  const { shareText } = useTextActions();
+  return (
+    <Card>
+      <CardBar
+        actions={
+          <IconButton
+            icon={ShareNetworkIcon}
+            size={22}
+            color="textMuted"
+            label={t('common.share')}
+            onPress={() => shareText(sharedText)}
+          />
+        }
+      >
+        <Row>
+          <Badge {...badge} />
+        </Row>
+      </CardBar>
+      <Touchable
+        label={`${badge.label}: ${language === 'ar' ? arabic : meaning}`}
+        onPress={() => onOpen()}
+        style={{ gap: SPACING.xs }}
+      >
+        {title ? <Text weight="semibold">{title}</Text> : null}
+        <ScriptureText size={26}>{arabic}</ScriptureText>
+        <Text>{meaning}</Text>
+        <Text variant="label" color="textMuted">
+          {source}
+        </Text>
+      </Touchable>
+    </Card>
+  );
+}

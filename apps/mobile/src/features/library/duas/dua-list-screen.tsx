@@ -1,0 +1,43 @@
+import type { Dua } from '@islamic-all-one/content';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLocalization } from '../../../i18n';
+import { ListSkeleton, Screen, SPACING } from '../../../ui';
+import { ItemList } from '../item-list';
+import { useDuas } from '../use-published-content';
+import { DuaCard } from './dua-card';
+
+interface DuaListScreenProps {
+  title: string;
+  isIncluded(dua: Dua): boolean;
+  emptyState: ReactNode;
+}
+
+export function DuaListScreen({ title, isIncluded, emptyState }: DuaListScreenProps): ReactNode {
+  const { t } = useLocalization();
+  const { items, isLoading } = useDuas();
+  const duas = items.filter(isIncluded);
+  return (
+    <Screen
+      title={title}
+      subtitle={t('library.duas.count', { count: duas.length })}
+      isScrollable={false}
+    >
+      {isLoading ? (
+        <ListSkeleton />
+      ) : (
+        <ItemList
+          items={duas}
+          filterKey={title}
+          estimatedItemHeight={400}
+          renderItem={(dua) => (
+            <View style={{ paddingBottom: SPACING.md }}>
+              <DuaCard dua={dua} />
+            </View>
+          )}
+          emptyState={emptyState}
+        />
+      )}
+    </Screen>
+  );
+}
