@@ -6,9 +6,12 @@ import { sendTestAlert } from '../../tasks/send-test-alert';
 import {
   Banner,
   Button,
+  ErrorState,
   ListCard,
   ListSkeleton,
+  RADIUS,
   Screen,
+  Skeleton,
   SPACING,
   Text,
   useRunAction,
@@ -26,13 +29,13 @@ export function AlertDiagnosticsScreen(): ReactNode {
   const { t } = localization;
   const services = useServices();
   const runAction = useRunAction();
-  const { status, requestPermission, openSetting } = useAlertStatus();
+  const { status, hasReadFailed, refresh, requestPermission, openSetting } = useAlertStatus();
   const upcomingAlerts = useUpcomingAlerts(status);
 
-  if (!status || !upcomingAlerts) {
+  if (!status || hasReadFailed) {
     return (
       <Screen title={t('alerts.diagnostics.title')}>
-        <ListSkeleton />
+        {hasReadFailed ? <ErrorState onRetry={refresh} /> : <ListSkeleton />}
       </Screen>
     );
   }
@@ -63,10 +66,14 @@ export function AlertDiagnosticsScreen(): ReactNode {
         )
       }
     >
-      <DiagnosticSummary
-        states={checks.map(({ state }) => state)}
-        lastAlertTime={upcomingAlerts.at(-1)?.time}
-      />
+      {upcomingAlerts ? (
+        <DiagnosticSummary
+          states={checks.map(({ state }) => state)}
+          lastAlertTime={upcomingAlerts.at(-1)?.time}
+        />
+      ) : (
+        <Skeleton height={96} radius={RADIUS.card} />
+      )}
       {!services.notificationScheduler.hasAzanSound && (
         <Banner message={t('alerts.diagnostics.systemSound')} />
       )}
@@ -78,7 +85,7 @@ export function AlertDiagnosticsScreen(): ReactNode {
       <Text variant="label" color="textMuted" style={{ paddingHorizontal: SPACING.xs }}>
         {t(`alerts.diagnostics.platformHints.${services.device.platform}`)}
       </Text>
-      {upcomingAlerts.length > 0 && <UpcomingAlertList alerts={upcomingAlerts} />}
+      {upcomingAlerts && upcomingAlerts.length > 0 && <UpcomingAlertList alerts={upcomingAlerts} />}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { createPrayerRecord } from '../../../test/alert-fixtures';
 import { advanceTime, pressControl, renderApp, screen } from '../../../test/render-app';
-import { prayerSettingsValue } from '../../store';
 import { NOTIFICATION_ROUTES } from '../../domain/notifications';
+import { prayerSettingsValue } from '../../store';
 
 const listPending = (app) => app.services.notificationScheduler.listPending();
 const findPending = async (app, id) => (await listPending(app)).find((alert) => alert.id === id);
@@ -112,6 +112,18 @@ describe('Alert check', () => {
     app.environment.setOption('deliveryStates', {});
 
     await app.setAppState('foreground');
+
+    expect(screen.getByText('Ready for the next azan')).toBeOnTheScreen();
+  });
+
+  test('offers a retry when the settings cannot be read', async () => {
+    const getStates = jest
+      .fn()
+      .mockRejectedValueOnce(new Error('read failed'))
+      .mockResolvedValue({});
+    await renderApp('/alert-diagnostics', { services: { deliverySettings: { getStates } } });
+
+    await pressControl('Try again');
 
     expect(screen.getByText('Ready for the next azan')).toBeOnTheScreen();
   });

@@ -12,6 +12,8 @@ export interface AlertStatus extends DeliveryStates {
 interface AlertStatusControls {
   /** Null until the first read ends. */
   status: AlertStatus | null;
+  hasReadFailed: boolean;
+  refresh(): void;
   /** Shows the system prompt, or the phone's settings once the prompt is no longer available. */
   requestPermission(): void;
   openSetting(setting: DeliverySetting): void;
@@ -19,24 +21,31 @@ interface AlertStatusControls {
 
 /** Reads the system's settings again whenever the screen or the app returns to the front. */
 export function useAlertStatus(): AlertStatusControls {
-  const { notificationScheduler, deliverySettings, device } = useServices();
+  const { notificationScheduler, deliverySettings, device, errorReporter } = useServices();
   const runAction = useRunAction();
   const reschedule = useReschedule();
   const [status, setStatus] = useState<AlertStatus | null>(null);
+  const [hasReadFailed, setHasReadFailed] = useState(false);
 
-  const refresh = useCallback(
-    () =>
-      runAction(async () => {
-        const permission = await notificationScheduler.getPermission();
-        setStatus({ permission, ...(await deliverySettings.getStates()) });
-      }),
-    [runAction, notificationScheduler, deliverySettings],
-  );
+  const refresh = useCallback(() => {
+    Promise.all([notificationScheduler.getPermission(), deliverySettings.getStates()]).then(
+      ([permission, states]) => {
+        setStatus({ permission, ...states });
+        setHasReadFailed(false);
+      },
+      (error: unknown) => {
+        errorReporter.reportError(error);
+        setHasReadFailed(true);
+      },
+    );
+  }, [notificationScheduler, deliverySettings, errorReporter]);
   useFocusEffect(refresh);
   useForegroundListener(refresh);
 
   return {
     status,
+    hasReadFailed,
+    refresh,
     requestPermission: () =>
       runAction(async () => {
         if (status?.permission === 'blocked') return device.openAppSettings();

@@ -3,7 +3,6 @@ import { FAST_STATES, type FastState, getFastDayId, type RamadanDay } from '../.
 import { useLocalization } from '../../i18n';
 import { fastDaysTable, useRow, useStore } from '../../store';
 import { Banner, Button, ListCard, OptionList, Sheet, SwitchRow } from '../../ui';
-import { FAST_STATE_STYLES } from './fast-state-styles';
 import { saveFastDay } from './save-fast-day';
 
 interface FastDaySheetProps {
@@ -39,7 +38,6 @@ export function FastDaySheet({ ramadanDay, onClose }: FastDaySheetProps): ReactN
           value,
           label: t(`ramadan.states.${value}`),
           description: value === 'excused' ? t('ramadan.excusedHint') : undefined,
-          icon: FAST_STATE_STYLES[value].icon,
         }))}
         value={fastDay?.state ?? null}
         onChange={selectState}

@@ -40,8 +40,10 @@ export function FastTracker({ latestYear }: { latestYear: number }): ReactNode {
 
   const fastDays = [...fastDaysById.values()];
   const ramadanDays = listRamadanDays(year, hijriSettings);
+  // A moon-dependent day may be Eid, when fasting is forbidden, so it gets no shortcut.
   const unmarkedToday = ramadanDays.find(
-    ({ date, day }) => date === today && !fastDaysById.has(getFastDayId(year, day)),
+    ({ date, day, isMoonDependent }) =>
+      date === today && !isMoonDependent && !fastDaysById.has(getFastDayId(year, day)),
   );
 
   function markFasted({ day }: RamadanDay): void {

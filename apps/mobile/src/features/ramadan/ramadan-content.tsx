@@ -8,12 +8,11 @@ import { useLocalization } from '../../i18n';
 import { hijriSettingsValue, useToday, useValue } from '../../store';
 import {
   ChipGroup,
-  Gradient,
   IconButton,
   LightStatusBar,
   ScreenHeader,
   SKY_GRADIENTS,
-  Skyline,
+  Sky,
   SPACING,
   useBottomInset,
   useTheme,
@@ -24,10 +23,7 @@ import { RoutineChecklist } from './routine-checklist';
 import { Timetable } from './timetable';
 import { useFastCountdown } from './use-fast-countdown';
 
-const SKYLINE_COLOR = '#120D24';
 const TABS = ['tracker', 'timetable', 'routine'] as const;
-/** The light colour stays behind the skyline, which keeps the white text above it legible. */
-const GRADIENT_OFFSETS = [0, 0.7, 1];
 
 export function RamadanContent({ location }: { location: LocationSetting }): ReactNode {
   const { t } = useLocalization();
@@ -40,12 +36,12 @@ export function RamadanContent({ location }: { location: LocationSetting }): Rea
   const [tab, setTab] = useState<(typeof TABS)[number]>(
     findRamadanDay(today, hijriSettings) ? 'tracker' : 'timetable',
   );
-  const skyColors = SKY_GRADIENTS[ramadanDay && boundary === 'iftar' ? 'dusk' : 'night'];
+  const skyPeriod = ramadanDay && boundary === 'iftar' ? 'dusk' : 'night';
 
   return (
     <View style={{ flex: 1, backgroundColor: colors.background, paddingBottom: bottomInset }}>
       <LightStatusBar />
-      <View style={{ backgroundColor: skyColors[0] }}>
+      <View style={{ backgroundColor: SKY_GRADIENTS[skyPeriod][0] }}>
         <ScreenHeader
           isOnImage
           title={t('ramadan.titleWithYear', { year })}
@@ -60,9 +56,8 @@ export function RamadanContent({ location }: { location: LocationSetting }): Rea
         />
       </View>
       <ScrollView keyboardShouldPersistTaps="handled">
-        <View style={styles.sky}>
-          <Gradient colors={skyColors} offsets={GRADIENT_OFFSETS} />
-          <Skyline color={SKYLINE_COLOR} opacity={0.6} />
+        <View>
+          <Sky period={skyPeriod} />
           <RamadanHero year={year} location={location} />
         </View>
         <View style={styles.content}>
@@ -82,7 +77,6 @@ export function RamadanContent({ location }: { location: LocationSetting }): Rea
 }
 
 const styles = StyleSheet.create({
-  sky: { overflow: 'hidden' },
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,

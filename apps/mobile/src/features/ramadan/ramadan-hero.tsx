@@ -27,7 +27,7 @@ export function RamadanHero({ year, location }: RamadanHeroProps): ReactNode {
           {t(`ramadan.countdownTitles.${boundary}`)}
         </Text>
         <Countdown target={validUntil} variant="display" color="onImage" />
-        <Text variant="label" color="onImage">
+        <Text variant="label" color="onImage" style={styles.besideCrescent}>
           {ramadanDay.isMoonDependent
             ? t('ramadan.moonDependent')
             : joinDetails(
@@ -42,7 +42,7 @@ export function RamadanHero({ year, location }: RamadanHeroProps): ReactNode {
   if (daysLeft < 0) {
     return (
       <View style={styles.hero}>
-        <Text variant="title" color="onImage">
+        <Text variant="title" color="onImage" style={styles.besideCrescent}>
           {t('ramadan.eidGreeting')}
         </Text>
       </View>
@@ -56,7 +56,7 @@ export function RamadanHero({ year, location }: RamadanHeroProps): ReactNode {
       <Text variant="display" color="onImage" numberOfLines={1} adjustsFontSizeToFit>
         {t('common.dayCount', { count: daysLeft })}
       </Text>
-      <Text variant="label" color="onImage">
+      <Text variant="label" color="onImage" style={styles.besideCrescent}>
         {t('ramadan.expectedOn', { date: formatDate(startDate, 'long') })}
       </Text>
     </View>
@@ -64,6 +64,7 @@ export function RamadanHero({ year, location }: RamadanHeroProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  besideCrescent: { maxWidth: '66%' },
   hero: {
     minHeight: 170,
     paddingHorizontal: SPACING.lg + SPACING.xs,

@@ -8,6 +8,7 @@ import type { IsoDate } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { hijriSettingsValue, prayerSettingsValue, useToday, useValue } from '../../store';
 import { Card, Divider, IconButton, Row, SPACING, Text, useTextActions } from '../../ui';
+import { TimesNotes } from '../prayer';
 import { TimetableRow } from './timetable-row';
 
 const FOOTNOTE_MARK = '*';
@@ -29,18 +30,20 @@ export function Timetable({ year, location }: TimetableProps): ReactNode {
   const prayerSettings = useValue(prayerSettingsValue);
   const ramadanDays = listRamadanDays(year, useValue(hijriSettingsValue));
   const city = getLocationLabel(location, language);
-  const method = t(`prayer.methods.${prayerSettings.method}`);
+  const method = t('ramadan.timetable.method', {
+    method: t(`prayer.methods.${prayerSettings.method}`),
+  });
 
   const rows = ramadanDays.map(({ day, date, isMoonDependent }) => {
-    const { sehriEnd, iftar } = calculatePrayerDay(date, location, prayerSettings);
+    const prayerDay = calculatePrayerDay(date, location, prayerSettings);
     const texts = {
       day: formatDigits(day) + (isMoonDependent ? FOOTNOTE_MARK : ''),
       date: formatDate(date, 'short'),
-      sehriEnd: formatTime(sehriEnd, location.tz, { omitDayPeriod: true }),
-      iftar: formatTime(iftar, location.tz, { omitDayPeriod: true }),
+      sehriEnd: formatTime(prayerDay.sehriEnd, location.tz, { omitDayPeriod: true }),
+      iftar: formatTime(prayerDay.iftar, location.tz, { omitDayPeriod: true }),
     };
     return {
-      date,
+      prayerDay,
       cells: [texts.day, texts.date, texts.sehriEnd, texts.iftar],
       line: t('ramadan.timetable.line', texts),
     };
@@ -58,6 +61,7 @@ export function Timetable({ year, location }: TimetableProps): ReactNode {
 
   return (
     <>
+      <TimesNotes days={rows.map(({ prayerDay }) => prayerDay)} location={location} />
       <Card isPadded={false}>
         <Row style={styles.heading}>
           <View style={styles.titles}>
@@ -86,7 +90,7 @@ export function Timetable({ year, location }: TimetableProps): ReactNode {
               t('prayer.names.iftar'),
             ]}
           />
-          {rows.map(({ date, cells, line }) => (
+          {rows.map(({ prayerDay: { date }, cells, line }) => (
             <TimetableRow
               key={date}
               cells={cells}

@@ -7,8 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Reminder } from '../../domain/reminders';
 import { useLocalization } from '../../i18n';
 import { locationValue, remindersTable, useStore, useValue } from '../../store';
-import { Card, IconTile, Row, SPACING, Text, Touchable } from '../../ui';
-import { SwitchIndicator } from '../../ui/components/switch-indicator';
+import { Card, IconTile, Row, SPACING, SwitchIndicator, Text, Touchable } from '../../ui';
 import { formatReminderTitle, formatTiming, formatWeekdays } from './format-reminder';
 
 export function ReminderCard({ id, reminder }: { id: string; reminder: Reminder }): ReactNode {
