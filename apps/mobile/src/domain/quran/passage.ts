@@ -57,17 +57,12 @@ export function findPassageIndex(passages: readonly Passage[], ayah: number): nu
   return passages.findIndex(({ lastAyah }) => lastAyah >= ayah);
 }
 
-/** Estimates, from the length of the text, where `ayah` lies in `range`, as fractions of 1. */
-export function estimateAyahExtent(
-  range: AyahRange,
-  ayah: number,
-): { offset: number; length: number } {
-  const lengths = listAyahNumbers(range).map(
-    (number) => getAyahText({ surah: range.surah, ayah: number }).length,
-  );
-  const sumLengths = (count: number): number =>
-    lengths.slice(0, count).reduce((sum, length) => sum + length, 0);
-  const index = ayah - range.firstAyah;
-  const totalLength = sumLengths(lengths.length);
-  return { offset: sumLengths(index) / totalLength, length: (lengths[index] ?? 0) / totalLength };
+/** Estimates from the length of the text where `ayah` starts in `range`, from 0 to 1. */
+export function estimateAyahOffset(range: AyahRange, ayah: number): number {
+  const countCharacters = (lastAyah: number): number =>
+    listAyahNumbers({ ...range, lastAyah }).reduce(
+      (sum, number) => sum + getAyahText({ surah: range.surah, ayah: number }).length,
+      0,
+    );
+  return countCharacters(ayah - 1) / countCharacters(range.lastAyah);
 }

@@ -21,7 +21,7 @@ export interface PlaybackPosition extends AyahReference {
 
 /** Returns the position that starts playback at `reference`. Ayah 1 starts with the basmala. */
 export function getStartPosition({ surah, ayah }: AyahReference): PlaybackPosition {
-  return { surah, ayah: ayah === 1 ? BASMALA_AYAH : ayah, ayahPlayNumber: 1, rangePlayNumber: 1 };
+  return { surah, ayah: ayah <= 1 ? BASMALA_AYAH : ayah, ayahPlayNumber: 1, rangePlayNumber: 1 };
 }
 
 /** Returns the position after `position` has played to its end, or null when the plan is done. */

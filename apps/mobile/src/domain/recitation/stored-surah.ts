@@ -21,6 +21,12 @@ export function formatRecordingFileName(surah: number, ayah: number): string {
   return `${String(surah).padStart(3, '0')}${String(ayah).padStart(3, '0')}.mp3`;
 }
 
+/** Returns the ayah number in a recording's file name, or null for any other name. */
+export function parseRecordingAyah(fileName: string): number | null {
+  const match = /^\d{3}(\d{3})\.mp3$/.exec(fileName);
+  return match ? Number(match[1]) : null;
+}
+
 /** Returns the recording's path on the server, where the basmala is the recording of 1:1. */
 export function getRecordingPath({ reciterId, surah, ayah }: Recording): string {
   const fileName =
@@ -43,4 +49,8 @@ export function listMissingAyahs(reciter: Reciter, surah: number, stored?: Store
 
 export function countStoredAyahs(stored?: StoredSurah): number {
   return stored?.ayahs.filter((ayah) => ayah !== BASMALA_AYAH).length ?? 0;
+}
+
+export function isSurahDownloaded(reciter: Reciter, stored: StoredSurah): boolean {
+  return listMissingAyahs(reciter, stored.surah, stored).length === 0;
 }

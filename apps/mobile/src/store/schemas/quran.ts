@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { khatmPlanSchema } from '../../domain/khatm';
-import { ayahReferenceSchema, MAX_TEXT_SIZE, MIN_TEXT_SIZE } from '../../domain/quran';
+import {
+  ayahReferenceSchema,
+  DEFAULT_TEXT_SIZE,
+  MAX_TEXT_SIZE,
+  MIN_TEXT_SIZE,
+} from '../../domain/quran';
 import { translationSummarySchema } from '../../domain/quran-translation';
 import { defineTable, defineValue } from '../definitions';
 
@@ -22,7 +27,7 @@ export const readerSettingsValue = defineValue({
     layout: z.enum(['ayah', 'page']),
     textSize: z.int().min(MIN_TEXT_SIZE).max(MAX_TEXT_SIZE),
   }),
-  defaultValue: { layout: 'ayah', textSize: 28 },
+  defaultValue: { layout: 'ayah', textSize: DEFAULT_TEXT_SIZE },
 });
 
 export const khatmPlanValue = defineValue({

@@ -104,3 +104,8 @@ export function highlightAyah(reference: AyahReference, query: string): TextSegm
   );
   return createExcerpt(tokens, new Set(matchedIndexes));
 }
+
+/** Returns the start of the ayah's text, with nothing marked. */
+export function createAyahExcerpt(reference: AyahReference): TextSegment[] {
+  return createExcerpt(getAyahText(reference).split(' '), new Set());
+}

@@ -11,10 +11,9 @@ export type Destination =
   | { kind: 'unknownSurah' }
   | { kind: 'unknownAyah'; surah: number; ayahCount: number };
 
-// Bangla keyboards offer the visarga (ঃ) for a colon.
-const NUMBER_PATTERN = /^(\d+)[\s:ঃ.,،/-]*$/;
-const REFERENCE_PATTERN = /^(\d+)[\s:ঃ.,،/-]+(\d+)$/;
-const NAMED_REFERENCE_PATTERN = /^(\D+?)[\s:ঃ.,،/-]*(\d+)$/;
+const NUMBER_PATTERN = /^(\d+)[\s:.,،/-]*$/;
+const REFERENCE_PATTERN = /^(\d+)[\s:.,،/-]+(\d+)$/;
+const NAMED_REFERENCE_PATTERN = /^(\D+?)[\s:.,،/-]*(\d+)$/;
 
 function resolveReference(reference: AyahReference): Destination {
   const { surah } = reference;
@@ -35,7 +34,8 @@ function resolveNumber(number: number): Destination[] {
 
 /** Reads `query` as a reference ("2:255", "baqara 255"), a number or a surah name. */
 export function searchDestinations(query: string): Destination[] {
-  const text = normalizeDigits(query).trim();
+  // Bangla keyboards offer the visarga for a colon.
+  const text = normalizeDigits(query).replaceAll('ঃ', ':').trim();
 
   const numberMatch = NUMBER_PATTERN.exec(text);
   if (numberMatch) return resolveNumber(Number(numberMatch[1]));

@@ -1,0 +1,1 @@
+export { KhatmScreen as default } from '../features/quran';

@@ -1,0 +1,1 @@
+export { useEntitlement } from './use-entitlement';

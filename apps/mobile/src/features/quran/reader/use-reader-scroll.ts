@@ -1,0 +1,78 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { type RefObject, useEffect, useEffectEvent, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { estimateAyahOffset, findPassageIndex, type Passage } from '../../../domain/quran';
+import { BASMALA_AYAH } from '../../../domain/recitation';
+import { SECOND_MS } from '../../../domain/time';
+import { useServices } from '../../../services';
+
+/** After a scroll gesture, the list leaves the recitation unfollowed for this long. */
+const FOLLOW_DELAY_MS = 6 * SECOND_MS;
+/** Covers the error of estimating an ayah's lines from the length of its text. */
+const PARAGRAPH_MARGIN = 80;
+
+interface ReaderScrollOptions {
+  listRef: RefObject<LegendListRef | null>;
+  passages: readonly Passage[];
+  recitedAyah: number | null;
+  onChangeAyah(ayah: number): void;
+}
+
+interface ScrollHandlers {
+  onUserScroll(): void;
+  onScrollEndDrag(): void;
+  onFirstVisibleItemChanged(info: { item: Passage }): void;
+}
+
+/** Reports the ayah that the user scrolls to, and follows the recitation while they do not scroll. */
+export function useReaderScroll({
+  listRef,
+  passages,
+  recitedAyah,
+  onChangeAyah,
+}: ReaderScrollOptions): ScrollHandlers {
+  const { clock } = useServices();
+  const isMotionReduced = useReducedMotion();
+  /** Null until the user scrolls, and again once the list follows the recitation. */
+  const lastGestureMsRef = useRef<number | null>(null);
+  const previousAyahRef = useRef(recitedAyah);
+
+  const followAyah = useEffectEvent((ayah: number) => {
+    const list = listRef.current;
+    const elapsedMs = clock.getNow().getTime() - (lastGestureMsRef.current ?? -Infinity);
+    const index = findPassageIndex(passages, ayah);
+    const passage = passages[index];
+    if (!list || !passage || elapsedMs < FOLLOW_DELAY_MS) return;
+
+    lastGestureMsRef.current = null;
+    onChangeAyah(Math.max(ayah, 1));
+    const animated = !isMotionReduced;
+    const rowHeight = list.getState().sizeAtIndex(index);
+    if (ayah === BASMALA_AYAH) {
+      void list.scrollToOffset({ offset: 0, animated });
+    } else if (ayah === passage.firstAyah || !rowHeight) {
+      void list.scrollToIndex({ index, animated });
+    } else {
+      const viewOffset = PARAGRAPH_MARGIN - estimateAyahOffset(passage, ayah) * rowHeight;
+      void list.scrollToIndex({ index, viewOffset: Math.min(viewOffset, 0), animated });
+    }
+  });
+
+  useEffect(() => {
+    // On mount the list stays on the ayah that was opened.
+    if (recitedAyah !== null && recitedAyah !== previousAyahRef.current) followAyah(recitedAyah);
+    previousAyahRef.current = recitedAyah;
+  }, [recitedAyah]);
+
+  const recordGesture = (): void => {
+    lastGestureMsRef.current = clock.getNow().getTime();
+  };
+  return {
+    onUserScroll: recordGesture,
+    onScrollEndDrag: recordGesture,
+    onFirstVisibleItemChanged({ item }) {
+      // Near the end of a surah, the opened ayah cannot reach the top; it stays the position.
+      if (lastGestureMsRef.current !== null) onChangeAyah(item.firstAyah);
+    },
+  };
+}

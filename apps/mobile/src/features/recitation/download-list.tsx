@@ -1,0 +1,74 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Reciter } from '../../domain/recitation';
+import { useLocalization } from '../../i18n';
+import { Banner, ListSkeleton, SPACING } from '../../ui';
+import { DownloadRow } from './download-row';
+import { DownloadSummary } from './download-summary';
+import { useDownloadState } from './use-downloads';
+
+const ESTIMATED_ROW_HEIGHT = 69;
+/** The first rows are on screen already, under the summary. */
+const UNSCROLLED_ROW_COUNT = 4;
+
+interface DownloadListProps {
+  reciter: Reciter;
+  initialSurah: number;
+  onChangeReciter(reciterId: string): void;
+}
+
+export function DownloadList({
+  reciter,
+  initialSurah,
+  onChangeReciter,
+}: DownloadListProps): ReactNode {
+  const { t, direction } = useLocalization();
+  const { storedSurahs, queue, failure } = useDownloadState(reciter.id);
+  const stored = storedSurahs[reciter.id];
+  const extraData = useMemo(() => ({ stored, queue }), [stored, queue]);
+  if (!stored) return <ListSkeleton />;
+
+  const initialIndex = reciter.surahs.indexOf(initialSurah);
+  return (
+    <>
+      <LegendList
+        testID="download-list"
+        rtl={direction === 'rtl'}
+        data={reciter.surahs}
+        dataKey={reciter.id}
+        extraData={extraData}
+        keyExtractor={String}
+        recycleItems
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        initialScrollIndex={initialIndex >= UNSCROLLED_ROW_COUNT ? initialIndex : undefined}
+        ListHeaderComponent={
+          <DownloadSummary
+            reciter={reciter}
+            storedSurahs={[...stored.values()]}
+            onChangeReciter={onChangeReciter}
+          />
+        }
+        renderItem={({ item: surah }) => (
+          <DownloadRow
+            reciter={reciter}
+            surah={surah}
+            stored={stored.get(surah)}
+            queueIndex={queue.findIndex(
+              (job) => job.reciter.id === reciter.id && job.surah === surah,
+            )}
+          />
+        )}
+      />
+      {failure && (
+        <View style={styles.failure}>
+          <Banner tone="danger" message={t(`recitation.downloads.failures.${failure}`)} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: { padding: SPACING.sm },
+});

@@ -1,0 +1,48 @@
+import { type Entitlement, isEntitlementActive } from '../../domain/entitlement';
+import type { AyahReference } from '../../domain/quran';
+import { type Reciter, selectReciter } from '../../domain/recitation';
+import type { AudioSource } from '../../services/quran';
+import { entitlementValue, recitationSettingsValue, recitersValue } from '../../store';
+import type { TaskContext } from '../task-context';
+
+export function getActiveEntitlement({ services, store }: TaskContext): Entitlement | null {
+  const entitlement = store.getValue(entitlementValue);
+  return isEntitlementActive(entitlement, services.clock.getNow()) ? entitlement : null;
+}
+
+export function getSelectedReciter(context: TaskContext): Reciter | undefined {
+  return selectReciter(
+    context.store.getValue(recitersValue),
+    context.store.getValue(recitationSettingsValue).reciterId,
+    getActiveEntitlement(context) !== null,
+  );
+}
+
+export async function refreshReciters({ services, store }: TaskContext): Promise<Reciter[]> {
+  const reciters = await services.quranCatalog.listReciters();
+  store.setValue(recitersValue, reciters);
+  return reciters;
+}
+
+export function getRemoteSource(
+  context: TaskContext,
+  reciter: Reciter,
+  { surah, ayah }: AyahReference,
+): AudioSource {
+  // A free reciter's requests carry nothing that identifies the listener.
+  const accessToken = reciter.isPremium ? getActiveEntitlement(context)?.accessToken : null;
+  const recording = { reciterId: reciter.id, surah, ayah };
+  return context.services.quranCatalog.getAudioSource(recording, accessToken ?? null);
+}
+
+/** Prefers a downloaded file, which plays only while premium is active. */
+export async function findAudioSource(
+  context: TaskContext,
+  reciter: Reciter,
+  { surah, ayah }: AyahReference,
+): Promise<AudioSource> {
+  const uri = getActiveEntitlement(context)
+    ? await context.services.recordingStore.findFileUri({ reciterId: reciter.id, surah, ayah })
+    : null;
+  return uri ? { uri } : getRemoteSource(context, reciter, { surah, ayah });
+}
