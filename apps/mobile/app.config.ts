@@ -36,6 +36,8 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    // Notification channels, java.time and PBKDF2 with SHA-256 need Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     'expo-router',
     'expo-font',
     'expo-sqlite',

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useAlertEffects } from '../features/alerts';
 import { useLocationTracking } from '../features/location';
 import { AppStack } from '../features/shell';
+import { useWellbeingPolicy } from '../features/wellbeing';
 import { isOnboardedValue, useValue } from '../store';
 
 export { RouteErrorBoundary as ErrorBoundary } from '../features/shell';
@@ -14,6 +15,7 @@ export default function RootLayout(): ReactNode {
   const isOnboarded = useValue(isOnboardedValue);
   useLocationTracking();
   useAlertEffects();
+  useWellbeingPolicy();
 
   return (
     <AppStack>

@@ -14,6 +14,8 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
   value?: string;
   icon?: IconSource;
   tone?: Tone;
+  /** Stands where the icon would. */
+  leading?: ReactNode;
   /** Replaces the caret of a row that can be pressed. */
   trailing?: ReactNode;
   onPress?(): void;
@@ -25,6 +27,7 @@ export function ListRow({
   value,
   icon,
   tone,
+  leading,
   trailing,
   onPress,
   ...touchableProps
@@ -32,7 +35,7 @@ export function ListRow({
   const caret = onPress && <Icon icon={CaretRightIcon} size={16} color="textMuted" isDirectional />;
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.texts}>
         <Text weight="medium" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}

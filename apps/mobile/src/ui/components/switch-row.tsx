@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { ListRow, type ListRowProps } from './list-row';
 import { SwitchIndicator } from './switch-indicator';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'tone' | 'leading'
+> {
   isOn: boolean;
   isDisabled?: boolean;
   onChange(isOn: boolean): void;

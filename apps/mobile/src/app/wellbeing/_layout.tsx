@@ -1,0 +1,1 @@
+export { WellbeingLayout as default } from '../../features/wellbeing';

@@ -1,0 +1,1 @@
+export { AutoSilentScreen as default } from '../../features/wellbeing';

@@ -1,0 +1,1 @@
+export { DailyLimitsScreen as default } from '../../features/wellbeing';

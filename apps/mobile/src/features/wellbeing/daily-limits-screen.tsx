@@ -1,0 +1,72 @@
+import { type ReactNode, useState } from 'react';
+import { buildBlockingPolicy } from '../../domain/wellbeing';
+import { useLocalization } from '../../i18n';
+import type { InstalledApp } from '../../services/wellbeing';
+import { ListRow, Screen } from '../../ui';
+import { AppIcon } from './app-icon';
+import { AppList } from './app-list';
+import { DailyLimitSheet } from './daily-limit-sheet';
+import { PermissionBanner } from './permission-banner';
+import { useRules } from './use-rules';
+import { useScreenTime } from './use-screen-time';
+
+export function DailyLimitsScreen(): ReactNode {
+  const { t, formatDuration } = useLocalization();
+  const { rules, changeRules } = useRules();
+  const { dailyLimitMinutes } = buildBlockingPolicy(rules);
+  const todayMinutes = useScreenTime().days.at(-1)?.minutesByPackage ?? {};
+  const [openApp, setOpenApp] = useState<InstalledApp | null>(null);
+
+  const saveLimit = (app: InstalledApp, minutes: number | null): void => {
+    const rule = { type: 'dailyLimit', value: app.packageName, enabled: true } as const;
+    setOpenApp(null);
+    changeRules(
+      minutes === null ? { deleted: [rule] } : { saved: [{ ...rule, dailyLimitMinutes: minutes }] },
+    );
+  };
+
+  const renderApp = (app: InstalledApp): ReactNode => {
+    const limitMinutes = dailyLimitMinutes[app.packageName];
+    const usedMinutes = todayMinutes[app.packageName];
+    return (
+      <ListRow
+        leading={<AppIcon uri={app.iconUri} />}
+        title={app.name}
+        subtitle={
+          usedMinutes
+            ? t('wellbeing.limits.usedToday', { duration: formatDuration(usedMinutes) })
+            : undefined
+        }
+        value={limitMinutes ? formatDuration(limitMinutes) : t('wellbeing.limits.none')}
+        onPress={() => setOpenApp(app)}
+      />
+    );
+  };
+
+  return (
+    <Screen
+      title={t('wellbeing.limits.title')}
+      subtitle={t('wellbeing.limits.reset')}
+      isScrollable={false}
+    >
+      <AppList
+        header={
+          <>
+            <PermissionBanner permission="accessibility" />
+            <PermissionBanner permission="usage" />
+          </>
+        }
+        ruledPackages={Object.keys(dailyLimitMinutes)}
+        renderApp={renderApp}
+      />
+      {openApp && (
+        <DailyLimitSheet
+          appName={openApp.name}
+          savedMinutes={dailyLimitMinutes[openApp.packageName]}
+          onSave={(minutes) => saveLimit(openApp, minutes)}
+          onClose={() => setOpenApp(null)}
+        />
+      )}
+    </Screen>
+  );
+}

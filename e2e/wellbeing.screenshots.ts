@@ -1,0 +1,62 @@
+import { ALL_PERMISSIONS, seedPin, seedRules } from '../apps/mobile/test/wellbeing';
+import { defineScreenshots } from './support/screenshots';
+
+const scenario = {
+  options: {
+    wellbeingPermissions: ALL_PERMISSIONS,
+    wellbeingLastOffMs: Date.parse('2027-01-08T21:15:00+06:00'),
+  },
+  async seed(store, environment) {
+    await seedPin(environment);
+    seedRules(store, [
+      { type: 'adult' },
+      { type: 'app', value: 'com.zhiliaoapp.musically' },
+      { type: 'domain', value: 'example.com' },
+      { type: 'domain', value: 'news.example.org', enabled: false },
+      { type: 'dailyLimit', value: 'com.google.android.youtube', dailyLimitMinutes: 45 },
+    ]);
+  },
+};
+
+const waitForApps = ({ page }) => page.getByText('YouTube').first().waitFor();
+
+async function enterWrongPin({ page, t }) {
+  await page.getByRole('switch', { name: 'example.com' }).click();
+  await page.getByLabel(t('wellbeing.pin.labels.pin'), { exact: true }).fill('1111');
+  await page.getByRole('button', { name: t('common.continue') }).click();
+  await page.getByRole('alert').waitFor();
+}
+
+async function createPin({ page, t }) {
+  await page.getByRole('button', { name: t('wellbeing.pin.titles.create') }).click();
+  await page.getByLabel(t('wellbeing.pin.labels.newPin')).fill('2580');
+  await page.getByLabel(t('wellbeing.pin.labels.repeatedPin')).fill('2580');
+  await page.getByRole('button', { name: t('common.continue') }).click();
+  await page.getByText(t('wellbeing.pin.recoverySaved')).waitFor();
+}
+
+defineScreenshots('wellbeing', [
+  {
+    name: 'overview',
+    path: '/wellbeing',
+    scenario,
+    prepare: ({ page }) => page.getByRole('radio').first().waitFor(),
+  },
+  { name: 'first-visit', path: '/wellbeing' },
+  { name: 'error', path: '/wellbeing', scenario: { options: { wellbeingFails: true } } },
+  { name: 'ios', path: '/wellbeing', scenario: { options: { platform: 'ios' } } },
+  { name: 'consent', path: '/wellbeing/consent?permission=accessibility' },
+  { name: 'apps', path: '/wellbeing/apps', scenario, prepare: waitForApps },
+  { name: 'limits', path: '/wellbeing/limits', scenario, prepare: waitForApps },
+  {
+    name: 'limit-sheet',
+    path: '/wellbeing/limits',
+    scenario,
+    prepare: ({ page }) => page.getByText('YouTube').click(),
+  },
+  { name: 'websites', path: '/wellbeing/websites', scenario },
+  { name: 'websites-empty', path: '/wellbeing/websites' },
+  { name: 'auto-silent', path: '/wellbeing/auto-silent' },
+  { name: 'wrong-pin', path: '/wellbeing/websites', scenario, prepare: enterWrongPin },
+  { name: 'recovery-code', path: '/wellbeing', prepare: createPin },
+]);
