@@ -6,6 +6,7 @@ import "github.com/spf13/cobra"
 var commands = []func(OpenApp) *cobra.Command{
 	newMigrateCommand,
 	newCreateOperatorCommand,
+	newImportMosquesCommand,
 	newImportHadithCommand,
 	newImportRecitationCommand,
 	newImportTranslationCommand,
