@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAlertEffects } from '../features/alerts';
+import { useContentSync } from '../features/library';
 import { useLocationTracking } from '../features/location';
 import { AppStack } from '../features/shell';
 import { useWellbeingPolicy } from '../features/wellbeing';
@@ -14,6 +15,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout(): ReactNode {
   const isOnboarded = useValue(isOnboardedValue);
   useLocationTracking();
+  useContentSync();
   useAlertEffects();
   useWellbeingPolicy();
 

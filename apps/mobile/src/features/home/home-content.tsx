@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LocationSetting } from '../../domain/location';
 import { LightStatusBar, SKY_GRADIENTS, SPACING } from '../../ui';
 import { AlertsBanner } from '../alerts';
+import { DailyDuaCard, DailyHadithCard } from '../library';
 import { MovePrompt } from '../location';
 import { TimesNotes, usePrayerStatus } from '../prayer';
 import { ForbiddenTimeBanner } from './forbidden-time-banner';
@@ -27,6 +28,8 @@ export function HomeContent({ location }: { location: LocationSetting }): ReactN
           <ForbiddenTimeBanner window={status.activeWindow} tz={location.tz} />
           <TimesNotes days={[status.today]} location={location} />
           <HomeShortcuts />
+          <DailyHadithCard />
+          <DailyDuaCard />
         </View>
       </ScrollView>
     </>
