@@ -53,6 +53,7 @@ const config: ExpoConfig = {
       },
     ],
     '@react-native-community/datetimepicker',
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -31,6 +31,7 @@ export * from './hooks/use-discard-guard';
 export * from './hooks/use-run-action';
 export * from './hooks/use-text-actions';
 export * from './illustrations/gradient';
+export * from './illustrations/number-star';
 export * from './illustrations/shapes';
 export * from './illustrations/sky';
 export * from './illustrations/skyline';

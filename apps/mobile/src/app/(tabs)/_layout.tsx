@@ -1,7 +1,9 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
+import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { HouseIcon } from 'phosphor-react-native/src/icons/House';
 import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
 import type { ReactNode } from 'react';
+import { MiniPlayer } from '../../features/recitation';
 import { useTabOptions } from '../../features/shell';
 import { useLocalization } from '../../i18n';
 
@@ -9,8 +11,16 @@ export default function TabsLayout(): ReactNode {
   const { t } = useLocalization();
   const createTabOptions = useTabOptions();
   return (
-    <Tabs>
+    <Tabs
+      tabBar={(props) => (
+        <>
+          <MiniPlayer />
+          <BottomTabBar {...props} />
+        </>
+      )}
+    >
       <Tabs.Screen name="index" options={createTabOptions(t('common.tabs.home'), HouseIcon)} />
+      <Tabs.Screen name="quran" options={createTabOptions(t('common.tabs.quran'), BookOpenIcon)} />
       <Tabs.Screen
         name="tools"
         options={createTabOptions(t('common.tabs.tools'), SquaresFourIcon)}
