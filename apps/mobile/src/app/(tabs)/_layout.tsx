@@ -2,6 +2,7 @@ import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { HouseIcon } from 'phosphor-react-native/src/icons/House';
 import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
+import { StorefrontIcon } from 'phosphor-react-native/src/icons/Storefront';
 import type { ReactNode } from 'react';
 import { MiniPlayer } from '../../features/recitation';
 import { useTabOptions } from '../../features/shell';
@@ -25,6 +26,7 @@ export default function TabsLayout(): ReactNode {
         name="tools"
         options={createTabOptions(t('common.tabs.tools'), SquaresFourIcon)}
       />
+      <Tabs.Screen name="shop" options={createTabOptions(t('common.tabs.shop'), StorefrontIcon)} />
     </Tabs>
   );
 }
