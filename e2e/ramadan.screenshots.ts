@@ -26,6 +26,7 @@ function selectTab(tab) {
 
 defineScreenshots('ramadan', [
   { name: 'coming', path },
+  { name: 'distant', path, scenario: { now: '2027-04-01T12:00:00+06:00' } },
   { name: 'coming-tracker', path, prepare: selectTab('tracker') },
   { name: 'tracker', path, scenario },
   { name: 'day-30', path, scenario: { now: '2027-03-10T04:00:00+06:00' } },

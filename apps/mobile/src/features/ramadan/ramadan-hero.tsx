@@ -8,6 +8,9 @@ import { hijriSettingsValue, useToday, useValue } from '../../store';
 import { Countdown, SPACING, Text } from '../../ui';
 import { useFastCountdown } from './use-fast-countdown';
 
+/** At display size, a three-digit count would reach the crescent. */
+const MAX_DISPLAY_SIZE_DAYS = 99;
+
 interface RamadanHeroProps {
   year: number;
   location: LocationSetting;
@@ -53,7 +56,7 @@ export function RamadanHero({ year, location }: RamadanHeroProps): ReactNode {
       <Text variant="heading" weight="medium" color="onImage">
         {t('ramadan.startsIn')}
       </Text>
-      <Text variant="display" color="onImage" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant={daysLeft > MAX_DISPLAY_SIZE_DAYS ? 'title' : 'display'} color="onImage">
         {t('common.dayCount', { count: daysLeft })}
       </Text>
       <Text variant="label" color="onImage" style={styles.besideCrescent}>
