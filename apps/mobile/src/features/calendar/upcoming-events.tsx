@@ -10,7 +10,7 @@ import { useEventOptions } from './use-event-options';
 const UPCOMING_EVENT_COUNT = 6;
 
 export function UpcomingEvents(): ReactNode {
-  const { t, formatDate } = useLocalization();
+  const { t, formatDate, joinDetails } = useLocalization();
   const today = useToday();
   const options = useEventOptions();
   const events = useMemo(
@@ -28,8 +28,10 @@ export function UpcomingEvents(): ReactNode {
             icon={MARKERS[getEventMarker(event)].icon}
             tone="accent"
             title={t(`calendar.events.${event.name}`)}
-            subtitle={event.isNight ? t('calendar.eveningOf', { date }) : date}
-            value={count === 0 ? t('common.today') : t('calendar.inDays', { count })}
+            subtitle={joinDetails(
+              event.isNight ? t('calendar.eveningOf', { date }) : date,
+              count === 0 ? t('common.today') : t('calendar.inDays', { count }),
+            )}
           />
         );
       })}

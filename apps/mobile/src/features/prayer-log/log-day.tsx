@@ -5,6 +5,7 @@ import { getPrayerState, type PrayerLog, type PrayerState } from '../../domain/p
 import { getDayOfMonth, type IsoDate } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, Text, Touchable, useTheme } from '../../ui';
+import { formatPrayerName } from './format-prayer-name';
 import { StateDot } from './state-dot';
 import { StateRing } from './state-ring';
 
@@ -32,7 +33,7 @@ export function LogDay({
   const getState = (prayer: Prayer): PrayerState =>
     isFuture ? 'unmarked' : getPrayerState(log, date, prayer);
   const spokenStates = PRAYERS.map(
-    (prayer) => `${t(`prayer.names.${prayer}`)}: ${t(`prayerLog.states.${getState(prayer)}`)}`,
+    (prayer) => `${formatPrayerName(prayer, t)}: ${t(`prayerLog.states.${getState(prayer)}`)}`,
   );
   const dayNumber = (
     <Text

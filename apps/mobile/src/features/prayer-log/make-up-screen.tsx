@@ -5,10 +5,11 @@ import type { Prayer } from '../../domain/prayer';
 import { useLocalization } from '../../i18n';
 import { useServices } from '../../services';
 import { useStore } from '../../store';
-import { Badge, Button, IconButton, ListCard, ListRow, Screen, Sheet } from '../../ui';
+import { Badge, Button, IconButton, ListCard, ListRow, Screen } from '../../ui';
 import { TotalCard } from '../amounts';
 import { PRAYER_ICONS } from '../prayer';
-import { BacklogForm } from './backlog-form';
+import { BacklogSheet } from './backlog-sheet';
+import { formatPrayerName } from './format-prayer-name';
 import { makeUpPrayer } from './prayer-log-actions';
 import { useOwedPrayers } from './use-prayer-log';
 
@@ -61,7 +62,7 @@ export function MakeUpScreen(): ReactNode {
           <ListRow
             key={prayer}
             icon={PRAYER_ICONS[prayer]}
-            title={t(`prayer.names.${prayer}`)}
+            title={formatPrayerName(prayer, t)}
             subtitle={t('prayerLog.makeUp.count', { number: formatNumber(count) })}
             trailing={count > 0 && <Badge label={t('prayerLog.makeUp.action')} />}
             onPress={count > 0 ? () => recordMakeUp(prayer) : undefined}
@@ -74,13 +75,11 @@ export function MakeUpScreen(): ReactNode {
         label={t('prayerLog.backlog.title')}
         onPress={() => setIsBacklogOpen(true)}
       />
-      <Sheet
-        title={t('prayerLog.backlog.title')}
+      <BacklogSheet
         isOpen={isBacklogOpen}
         onClose={() => setIsBacklogOpen(false)}
-      >
-        <BacklogForm onSaved={closeSavedBacklog} />
-      </Sheet>
+        onSaved={closeSavedBacklog}
+      />
     </Screen>
   );
 }

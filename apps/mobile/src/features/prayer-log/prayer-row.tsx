@@ -10,6 +10,7 @@ import { useServices } from '../../services';
 import { useStore } from '../../store';
 import { Icon, ListRow, MIN_TOUCH_SIZE, Row, SPACING, Touchable } from '../../ui';
 import { PRAYER_ICONS } from '../prayer';
+import { formatPrayerName } from './format-prayer-name';
 import { markPrayer } from './prayer-log-actions';
 
 const MARK_BUTTONS = [
@@ -29,7 +30,7 @@ export function PrayerRow({ date, prayer, state, upcomingTime }: PrayerRowProps)
   const { t } = useLocalization();
   const { haptics } = useServices();
   const store = useStore();
-  const name = t(`prayer.names.${getPrayerName(prayer, date)}`);
+  const name = formatPrayerName(getPrayerName(prayer, date), t);
   const isUpcoming = upcomingTime !== undefined && state === 'unmarked';
   const checkedMark = state === 'madeUp' ? 'prayed' : state;
 

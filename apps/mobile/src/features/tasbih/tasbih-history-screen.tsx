@@ -53,5 +53,5 @@ export function TasbihHistoryScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+  list: { paddingLeft: SPACING.lg, paddingRight: SPACING.lg, paddingBottom: SPACING.xl },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   GRAMS_PER_UNIT,
   listMissingPrices,
@@ -14,11 +14,15 @@ import { Card, ChipGroup, Row, SectionTitle, SPACING, Text } from '../../ui';
 import { AmountField } from '../amounts';
 import type { ZakatForm } from './use-zakat-form';
 
+/** At normal text size. With less room, the weight and the price stack. */
+const MIN_FIELD_WIDTH = 144;
+
 export function ZakatFields({ form: { control }, draft }: ZakatForm): ReactNode {
   const { t, formatNumber } = useLocalization();
   const { field: basis } = useController({ control, name: 'basis' });
   const { field: weightUnit } = useController({ control, name: 'weightUnit' });
   const unit = t(`zakat.units.${weightUnit.value}`);
+  const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale };
 
   // An untouched form asks for the price in the footer only, rather than opening in red.
   const hasWealth =
@@ -68,7 +72,7 @@ export function ZakatFields({ form: { control }, draft }: ZakatForm): ReactNode 
         />
         {METALS.map((metal) => (
           <Row key={metal} gap={SPACING.md} style={styles.pair}>
-            <View style={styles.field}>
+            <View style={fieldStyle}>
               <AmountField
                 control={control}
                 name={`${metal}Weight`}
@@ -77,7 +81,7 @@ export function ZakatFields({ form: { control }, draft }: ZakatForm): ReactNode 
                 unit={unit}
               />
             </View>
-            <View style={styles.field}>
+            <View style={fieldStyle}>
               <AmountField
                 control={control}
                 name={`${metal}Price`}
@@ -111,7 +115,5 @@ export function ZakatFields({ form: { control }, draft }: ZakatForm): ReactNode 
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  // On a narrow phone the weight and the price stack.
   pair: { alignItems: 'flex-start', flexWrap: 'wrap' },
-  field: { flexGrow: 1, flexBasis: 144 },
 });

@@ -6,15 +6,23 @@ import { z } from 'zod';
 import { type Prayer, PRAYERS } from '../../domain/prayer';
 import { MAX_BACKLOG_COUNT } from '../../domain/prayer-log';
 import { useLocalization } from '../../i18n';
-import { prayerBacklogTable, useStore } from '../../store';
-import { Button, Row, Text, useRunAction } from '../../ui';
+import { prayerBacklogTable, useRows, useStore } from '../../store';
+import { Button, Row, Sheet, Text, useRunAction } from '../../ui';
 import { AmountField, createCountSchema, formatAmountInput } from '../amounts';
+import { formatPrayerName } from './format-prayer-name';
 
-export function BacklogForm({ onSaved }: { onSaved(): void }): ReactNode {
+interface BacklogSheetProps {
+  isOpen: boolean;
+  onClose(): void;
+  onSaved(): void;
+}
+
+export function BacklogSheet({ isOpen, onClose, onSaved }: BacklogSheetProps): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
   const store = useStore();
   const runAction = useRunAction();
+  const backlog = useRows(prayerBacklogTable);
   const { control, handleSubmit } = useForm<
     Record<Prayer, string>,
     unknown,
@@ -23,12 +31,13 @@ export function BacklogForm({ onSaved }: { onSaved(): void }): ReactNode {
     resolver: zodResolver(
       z.record(z.enum(PRAYERS), createCountSchema(localization, MAX_BACKLOG_COUNT)),
     ),
-    defaultValues: Object.fromEntries(
+    // Typed text stays while the sheet is closed, until the stored counts change.
+    values: Object.fromEntries(
       PRAYERS.map((prayer) => [
         prayer,
-        formatAmountInput(store.getRow(prayerBacklogTable, prayer)?.count ?? 0, localization),
+        formatAmountInput(backlog.get(prayer)?.count ?? 0, localization),
       ]),
-    ),
+    ) as Record<Prayer, string>,
   });
 
   function saveBacklog(counts: Record<Prayer, number>): void {
@@ -40,7 +49,7 @@ export function BacklogForm({ onSaved }: { onSaved(): void }): ReactNode {
   }
 
   return (
-    <>
+    <Sheet title={t('prayerLog.backlog.title')} isOpen={isOpen} onClose={onClose}>
       <Text variant="label" color="textMuted">
         {t('prayerLog.backlog.hint')}
       </Text>
@@ -51,13 +60,13 @@ export function BacklogForm({ onSaved }: { onSaved(): void }): ReactNode {
               control={control}
               name={prayer}
               kind="count"
-              label={t(`prayer.names.${prayer}`)}
+              label={formatPrayerName(prayer, t)}
             />
           </View>
         ))}
       </Row>
       <Button label={t('common.save')} onPress={() => runAction(handleSubmit(saveBacklog))} />
-    </>
+    </Sheet>
   );
 }
 
