@@ -54,6 +54,16 @@ const config: ExpoConfig = {
     ],
     '@react-native-community/datetimepicker',
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    'expo-image',
+    'expo-video',
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose photos and videos for your posts and your profile.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

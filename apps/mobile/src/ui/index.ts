@@ -10,6 +10,7 @@ export * from './components/feature-card';
 export * from './components/icon-button';
 export * from './components/icon-tile';
 export * from './components/icon';
+export * from './components/input-box';
 export * from './components/list-card';
 export * from './components/list-row';
 export * from './components/option-list';
