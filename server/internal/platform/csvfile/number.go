@@ -4,7 +4,6 @@ import (
 	"fmt"
 	"regexp"
 	"strings"
-	"unicode"
 
 	"github.com/shopspring/decimal"
 )
@@ -14,6 +13,8 @@ var (
 	// Groups of two digits are the South Asian notation, as in 1,25,000.50.
 	commaGroupedNumber = regexp.MustCompile(`^[+-]?[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d+)?$`)
 	pointGroupedNumber = regexp.MustCompile(`^[+-]?[1-9]\d{0,2}(\.\d{3})+(,\d+)?$`)
+	// A space, an apostrophe and the Arabic thousands separator never mark decimals.
+	neutralGroupSeparator = regexp.MustCompile(`[\p{Zs}'’٬](\d{3})`)
 )
 
 // ParseDecimal parses a number without grouping separators, such as a coordinate.
@@ -29,7 +30,7 @@ func ParseDecimal(cell string) (decimal.Decimal, error) {
 // ParseAmount parses a price or a count, which has at most two decimal places.
 // A separator before three digits is therefore a grouping separator: "1.250" and "1,250" are both 1250.
 func ParseAmount(cell string) (decimal.Decimal, error) {
-	text := strings.Map(normalizeNumberCharacter, cell)
+	text := neutralGroupSeparator.ReplaceAllString(strings.Map(normalizeNumberCharacter, cell), "$1")
 	switch {
 	case commaGroupedNumber.MatchString(text):
 		text = strings.ReplaceAll(text, ",", "")
@@ -54,8 +55,6 @@ func normalizeNumberCharacter(character rune) rune {
 		return '.'
 	case character == '−':
 		return '-'
-	case character == '٬', character == '\'', unicode.IsSpace(character):
-		return -1
 	default:
 		return character
 	}

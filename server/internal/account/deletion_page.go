@@ -1,0 +1,139 @@
+package account
+
+import (
+	"context"
+	_ "embed"
+	"errors"
+	"fmt"
+	"html/template"
+	"net/http"
+	"strings"
+	"time"
+
+	"github.com/go-chi/chi/v5"
+	"github.com/jackc/pgx/v5"
+	textlanguage "golang.org/x/text/language"
+
+	"islamicallone/server/internal/platform/httpapi"
+	"islamicallone/server/internal/platform/language"
+)
+
+const (
+	deletionPagePath = "/delete-account"
+	maxFormBytes     = 4 << 10
+	formTimeout      = 15 * time.Second
+	pagePolicy       = "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'; base-uri 'none'"
+)
+
+//go:embed deletion_page.html
+var deletionPageSource string
+
+var deletionPageTemplate = template.Must(template.New("deletion").Parse(deletionPageSource))
+
+type pageStep string
+
+const (
+	stepEmail pageStep = "email"
+	stepCode  pageStep = "code"
+	stepDone  pageStep = "done"
+)
+
+type deletionPage struct {
+	Language language.Code
+	Text     pageText
+	Step     pageStep
+	Email    string
+	Error    string
+}
+
+// RegisterDeletionPage adds the web page on which a user deletes an account without the app.
+// It has no cookie and so needs no cross-site protection: the emailed code is the only credential.
+func (service *Service) RegisterDeletionPage(router chi.Router) {
+	router.Get(deletionPagePath, func(w http.ResponseWriter, r *http.Request) {
+		renderPage(w, http.StatusOK, newDeletionPage(r))
+	})
+	router.Post(deletionPagePath, service.handleDeletionForm)
+}
+
+func (service *Service) handleDeletionForm(w http.ResponseWriter, r *http.Request) {
+	ctx, cancel := context.WithTimeout(r.Context(), formTimeout)
+	defer cancel()
+	r.Body = http.MaxBytesReader(w, r.Body, maxFormBytes)
+	page := newDeletionPage(r)
+	page.Email = r.PostFormValue("email")
+
+	var err error
+	nextStep := stepCode
+	if r.PostForm.Has("code") {
+		page.Step, nextStep = stepCode, stepDone
+		err = service.deleteWithCode(ctx, page.Email, normalizeCode(r.PostFormValue("code")))
+	} else {
+		err = service.auth.RequestCode(ctx, page.Email, page.Language)
+	}
+	if err != nil {
+		apiError := httpapi.ConvertError(ctx, err)
+		page.Error = page.Text.describeError(apiError.Code)
+		renderPage(w, apiError.GetStatus(), page)
+		return
+	}
+	page.Step = nextStep
+	renderPage(w, http.StatusOK, page)
+}
+
+// deleteWithCode succeeds without effect if the address has no account.
+func (service *Service) deleteWithCode(ctx context.Context, emailText, code string) error {
+	email, err := service.auth.ConsumeCode(ctx, emailText, code)
+	if err != nil {
+		return err
+	}
+	userID, err := service.queries.GetUserIDByEmail(ctx, email)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return nil
+	}
+	if err != nil {
+		return fmt.Errorf("find user: %w", err)
+	}
+	return service.requestDeletion(ctx, userID)
+}
+
+// normalizeCode maps Bangla and Arabic digits to ASCII and drops every other character.
+func normalizeCode(text string) string {
+	return strings.Map(func(character rune) rune {
+		for _, zero := range "0০٠۰" {
+			if character >= zero && character <= zero+9 {
+				return '0' + character - zero
+			}
+		}
+		return -1
+	}, text)
+}
+
+func newDeletionPage(r *http.Request) deletionPage {
+	pageLanguage := selectLanguage(r)
+	return deletionPage{Language: pageLanguage, Text: pageTexts[pageLanguage], Step: stepEmail}
+}
+
+// selectLanguage prefers the lang parameter, then the browser's languages.
+func selectLanguage(r *http.Request) language.Code {
+	if code := language.Code(r.URL.Query().Get("lang")); code.IsSupported() {
+		return code
+	}
+	// A malformed header gives no tags.
+	tags, _, _ := textlanguage.ParseAcceptLanguage(r.Header.Get("Accept-Language"))
+	for _, tag := range tags {
+		base, _ := tag.Base()
+		if code := language.Code(base.String()); code.IsSupported() {
+			return code
+		}
+	}
+	return language.English
+}
+
+func renderPage(w http.ResponseWriter, status int, page deletionPage) {
+	w.Header().Set("Content-Type", "text/html; charset=utf-8")
+	w.Header().Set("Content-Security-Policy", pagePolicy)
+	w.Header().Set("Cache-Control", "no-store")
+	w.WriteHeader(status)
+	// The status is sent already, so an error can only mean that the client is gone.
+	_ = deletionPageTemplate.Execute(w, page)
+}
