@@ -91,7 +91,7 @@ export const PRAYER_POSTURES = {
         'robe',
       ),
       ...drawHead('translate(205 171) rotate(118)'),
-      ...drawArm('M184 156L172 167L190 178', 'M192 181h13'),
+      ...drawArm('M184 156L173 163L191 178', 'M192 181h13'),
     ]),
   ],
   sitting: [...PRAYER_MAT, ...transformShapes(SEATED_SCALE, SEATED_PROFILE)],

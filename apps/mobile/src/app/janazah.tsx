@@ -1,0 +1,1 @@
+export { JanazahScreen as default } from '../features/learning';

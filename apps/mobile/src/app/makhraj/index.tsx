@@ -1,0 +1,1 @@
+export { MakhrajScreen as default } from '../../features/learning';

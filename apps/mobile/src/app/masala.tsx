@@ -1,0 +1,1 @@
+export { MasalaScreen as default } from '../features/learning';

@@ -1,0 +1,1 @@
+export { NamazScreen as default } from '../../features/learning';

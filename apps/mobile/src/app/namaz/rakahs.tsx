@@ -1,0 +1,1 @@
+export { RakahTableScreen as default } from '../../features/learning';

@@ -1,0 +1,1 @@
+export { ShortSurahScreen as default } from '../../../features/learning';

@@ -1,0 +1,1 @@
+export { ShortSurahsScreen as default } from '../../../features/learning';

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DirectionView, RADIUS, ScriptureText, SPACING, useTheme } from '../../../ui';
+
+/** Arabic letters or words, in reading order from the right in every language. */
+export function ExampleTiles({ examples }: { examples: readonly string[] }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <DirectionView direction="rtl" style={styles.tiles}>
+      {examples.map((example, index) => (
+        <View key={index} style={[styles.tile, { backgroundColor: colors.accentSubtle }]}>
+          <ScriptureText size={32} align="center">
+            {example}
+          </ScriptureText>
+        </View>
+      ))}
+    </DirectionView>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 6 },
+  tile: { minWidth: 52, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.small },
+});

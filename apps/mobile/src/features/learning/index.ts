@@ -1,0 +1,12 @@
+export { CourseScreen } from './courses/course-screen';
+export { CoursesScreen } from './courses/courses-screen';
+export { LessonScreen } from './courses/lesson-screen';
+export { GuideScreen } from './guides/guide-screen';
+export { JanazahScreen } from './guides/janazah-screen';
+export { NamazScreen } from './guides/namaz-screen';
+export { RakahTableScreen } from './guides/rakah-table-screen';
+export { ShortSurahScreen } from './guides/short-surah-screen';
+export { ShortSurahsScreen } from './guides/short-surahs-screen';
+export { LetterScreen } from './makhraj/letter-screen';
+export { MakhrajScreen } from './makhraj/makhraj-screen';
+export { MasalaScreen } from './masala/masala-screen';

@@ -1,0 +1,42 @@
+import type { Masala } from '@islamic-all-one/content';
+import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
+import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLocalization } from '../../../i18n';
+import { Icon, SPACING, Text, Touchable } from '../../../ui';
+import { BasisList } from '../components/basis-list';
+
+/** A question that expands to its answer and basis. */
+export function MasalaItem({ masala }: { masala: Masala }): ReactNode {
+  const { language } = useLocalization();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const question = masala.question[language];
+  return (
+    <View>
+      <Touchable
+        label={question}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.header}
+      >
+        <Text weight="medium" color={isExpanded ? 'primary' : 'text'} style={styles.question}>
+          {question}
+        </Text>
+        <Icon icon={isExpanded ? CaretUpIcon : CaretDownIcon} size={16} color="textMuted" />
+      </Touchable>
+      {isExpanded && (
+        <View style={styles.answer}>
+          <Text selectable>{masala.answer[language]}</Text>
+          <BasisList basis={masala.basis} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
+  question: { flex: 1 },
+  answer: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});
