@@ -1,6 +1,6 @@
 import type { Course } from '@islamic-all-one/content';
 import { router } from 'expo-router';
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { GraduationCapIcon } from 'phosphor-react-native/src/icons/GraduationCap';
 import type { ReactNode } from 'react';
 import { getCourseStatus } from '../../../domain/learning';
@@ -16,7 +16,7 @@ export function LessonResult({ course, title }: { course: Course; title: string 
     <Screen title={title} footer={<CourseProgressBar course={course} />}>
       {nextLesson ? (
         <StateView
-          icon={CheckIcon}
+          icon={SealCheckIcon}
           title={t('learning.result.lessonTitle')}
           message={t('learning.result.lessonMessage', { title: nextLesson.title[language] })}
           action={{

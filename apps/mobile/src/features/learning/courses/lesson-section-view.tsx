@@ -11,7 +11,7 @@ import { Illustration } from '../illustrations/illustration';
 export function LessonSectionView({ section }: { section: LessonSection }): ReactNode {
   const { language } = useLocalization();
   return (
-    <View style={{ gap: SPACING.md, marginBottom: SPACING.md }}>
+    <View style={{ gap: SPACING.md, marginVertical: SPACING.sm }}>
       {section.illustration && <Illustration id={section.illustration} />}
       <View style={{ gap: SPACING.xs, paddingHorizontal: SPACING.xs }}>
         <Text role="heading" variant="heading">

@@ -17,7 +17,7 @@ export function RakahRowView({ row }: { row: RakahRow }): ReactNode {
   return (
     <View style={styles.row}>
       <Text role="heading" weight="semibold">
-        {t(`prayer.names.${row.prayer}`)}
+        {t(`learning.rakahs.prayers.${row.prayer}`)}
       </Text>
       <Row style={styles.units}>
         {row.units.map(({ kind, rakahCount }, index) => {

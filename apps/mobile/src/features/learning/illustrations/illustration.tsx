@@ -16,6 +16,8 @@ const DRAWINGS: Record<IllustrationId, Shape[]> = {
 };
 
 const MIHRAB_PATH = 'M66 204V92C66 44 128 34 160 6C192 34 254 44 254 92V204z';
+/** Behind a close-up of a head, the mihrab's point would look like a hat. */
+const CIRCLE_PATH = 'M60 108a100 100 0 1 0 200 0a100 100 0 1 0 -200 0z';
 
 interface IllustrationProps {
   id: IllustrationId;
@@ -29,13 +31,14 @@ export function Illustration({ id, thumbnailSize }: IllustrationProps): ReactNod
   const frame = thumbnailSize
     ? { width: thumbnailSize, height: thumbnailSize, borderRadius: RADIUS.button }
     : styles.fullWidth;
+  const backdropPath = id in PURIFICATION_SCENES ? CIRCLE_PATH : MIHRAB_PATH;
   return (
     <View
       aria-hidden
       style={[frame, { overflow: 'hidden', backgroundColor: colors.primarySubtle }]}
     >
       <Svg width="100%" height="100%" viewBox="0 0 320 200" preserveAspectRatio="xMidYMid slice">
-        {!thumbnailSize && <Path d={MIHRAB_PATH} fill={colors.primary} fillOpacity={0.1} />}
+        {!thumbnailSize && <Path d={backdropPath} fill={colors.primary} fillOpacity={0.1} />}
         <ShapePaths shapes={DRAWINGS[id]} />
       </Svg>
     </View>

@@ -59,7 +59,7 @@ export function LetterScreen(): ReactNode {
       </Card>
       <ConfusedLetters letterId={letter.id} />
       <SectionTitle>{t('learning.makhraj.example')}</SectionTitle>
-      <AyahCard quran={letter.example} />
+      <AyahCard quran={letter.example} highlightedGlyph={letter.glyph} />
     </Screen>
   );
 }

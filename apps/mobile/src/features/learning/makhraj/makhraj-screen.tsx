@@ -1,6 +1,6 @@
 import { ARTICULATION_REGIONS } from '@islamic-all-one/content';
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { getMakhraj } from '../../../domain/learning';
 import { useLocalization } from '../../../i18n';
 import { FeatureCard, ListCard, Row, Screen, SectionTitle, SPACING, Text } from '../../../ui';
@@ -27,16 +27,14 @@ export function MakhrajScreen(): ReactNode {
             {points
               .filter((point) => point.region === region)
               .map((point) => (
-                <View key={point.id} style={styles.point}>
-                  <Text variant="label" color="textMuted">
+                <Row key={point.id} style={styles.point}>
+                  {point.letters.map((letter) => (
+                    <LetterTile key={letter.id} letter={letter} />
+                  ))}
+                  <Text variant="label" color="textMuted" style={styles.description}>
                     {point.description[language]}
                   </Text>
-                  <Row style={styles.letters}>
-                    {point.letters.map((letter) => (
-                      <LetterTile key={letter.id} letter={letter} />
-                    ))}
-                  </Row>
-                </View>
+                </Row>
               ))}
           </ListCard>
         </Fragment>
@@ -47,6 +45,7 @@ export function MakhrajScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  point: { gap: SPACING.sm, padding: SPACING.lg },
-  letters: { flexWrap: 'wrap' },
+  point: { flexWrap: 'wrap', padding: SPACING.md },
+  // Beside the tiles where there is room, and otherwise below them.
+  description: { flexGrow: 1, flexBasis: 130, paddingHorizontal: SPACING.xs },
 });
