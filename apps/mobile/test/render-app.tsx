@@ -6,6 +6,8 @@ import { createTestServices } from './test-services';
 // expo-router's testing library installs Reanimated's mock, which lacks this hook.
 jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
 
+const ROW_HEIGHT = 200;
+
 export { act, fireEvent, screen };
 
 /** Runs the timers of the next `durationMs`, and the promises and renders that they cause. */
@@ -18,10 +20,16 @@ export async function pressControl(name, role = 'button') {
   await advanceTime(0);
 }
 
-/** LegendList renders its rows only after a layout event. */
+/** LegendList renders its rows after a layout event, and accepts presses once it has measured them. */
 export async function layOutList(testId) {
-  const layout = { x: 0, y: 0, width: 390, height: 700 };
-  fireEvent(await screen.findByTestId(testId), 'layout', { nativeEvent: { layout } });
+  const fireLayout = (element, height) =>
+    fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
+  const list = await screen.findByTestId(testId);
+  fireLayout(list, 700);
+  await advanceTime(100);
+
+  const isRow = (node) => typeof node.type === 'string' && node.props.onLayout && node !== list;
+  for (const row of list.findAll(isRow)) fireLayout(row, ROW_HEIGHT);
   await advanceTime(100);
 }
 

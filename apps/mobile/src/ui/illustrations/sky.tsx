@@ -31,7 +31,8 @@ interface SkyProps {
 /** Fills its parent with the sky of `period`, its sun or moon, and the skyline. */
 export function Sky({ period, horizonHeight = 0 }: SkyProps): ReactNode {
   const { colors } = useTheme();
-  const sunY = period === 'day' ? 66 : 104;
+  // The skyline is translucent, so the sun stays above the dome.
+  const sunY = period === 'day' ? 58 : 66;
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.sky]}>
       <Gradient colors={SKY_GRADIENTS[period]} offsets={GRADIENT_OFFSETS} />
@@ -39,9 +40,9 @@ export function Sky({ period, horizonHeight = 0 }: SkyProps): ReactNode {
         <Svg width={SIZE} height={SIZE}>
           {period === 'day' || period === 'dusk' ? (
             <>
-              <Circle cx={96} cy={sunY} r={56} fill={SUN_COLOR} opacity={0.1} />
-              <Circle cx={96} cy={sunY} r={40} fill={SUN_COLOR} opacity={0.14} />
-              <Circle cx={96} cy={sunY} r={24} fill={SUN_COLOR} />
+              <Circle cx={104} cy={sunY} r={56} fill={SUN_COLOR} opacity={0.1} />
+              <Circle cx={104} cy={sunY} r={40} fill={SUN_COLOR} opacity={0.14} />
+              <Circle cx={104} cy={sunY} r={24} fill={SUN_COLOR} />
             </>
           ) : (
             <>
