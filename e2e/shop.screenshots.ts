@@ -5,7 +5,7 @@ import { fillCart, placeOrder, RECIPIENT } from './support/shop';
 
 async function findDemoProducts(...skus) {
   const pages = await Promise.all(skus.map((sku) => callApi('GET', `/products?search=${sku}`)));
-  return pages.map((page) => page.items.at(-1));
+  return pages.map((page) => page.items[0]);
 }
 
 /** Returns a scenario with a signed-in member and a cart of two products. */

@@ -15,7 +15,6 @@ import (
 
 	"islamicallone/server/internal/platform/csvfile"
 	"islamicallone/server/internal/platform/language"
-	"islamicallone/server/internal/shop/spreadsheet"
 )
 
 const maxImportRowCount = 2000
@@ -49,11 +48,7 @@ func readImportFile(file []byte) ([]csvfile.Row, error) {
 	for _, code := range language.All {
 		columns = append(columns, csvfile.Column{Name: "name_" + string(code)}, csvfile.Column{Name: "description_" + string(code)})
 	}
-	text, err := spreadsheet.DecodeText(file)
-	if err != nil {
-		return nil, err
-	}
-	records, err := csvfile.Read(bytes.NewReader(text), columns)
+	records, err := csvfile.Read(bytes.NewReader(file), columns)
 	switch {
 	case err != nil:
 		return nil, err

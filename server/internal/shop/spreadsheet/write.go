@@ -1,3 +1,4 @@
+// Package spreadsheet writes CSV that is safe to open in a spreadsheet program.
 package spreadsheet
 
 import (

@@ -17,7 +17,7 @@ export function PageFooter({ query, children }: PageFooterProps): ReactNode {
   const { colors } = useTheme();
   if (!query.hasNextPage) return children;
   return (
-    <View style={{ paddingVertical: SPACING.lg }}>
+    <View style={{ padding: SPACING.lg }}>
       {query.isFetchNextPageError && !query.isFetching ? (
         <Banner
           message={t('shop.loadMoreFailed')}

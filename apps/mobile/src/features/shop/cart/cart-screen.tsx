@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { HandbagIcon } from 'phosphor-react-native/src/icons/Handbag';
 import { type ReactNode, useState } from 'react';
 import {
-  calculateTotals,
   type CartItem,
   countUnits,
   findCartProblem,
@@ -11,12 +10,12 @@ import {
   MAX_QUANTITY,
 } from '../../../domain/shop';
 import { useLocalization } from '../../../i18n';
-import { Banner, Button, Card, Screen, StateView } from '../../../ui';
+import { Banner, Button, Screen, StateView } from '../../../ui';
 import { useRequireSignIn } from '../../account';
 import { returnToShop } from '../navigation';
-import { useCurrentProducts, useShopSettings } from '../queries';
-import { TotalsSummary } from '../totals-summary';
+import { useCurrentProducts } from '../queries';
 import { CartItemCard } from './cart-item-card';
+import { CartTotals } from './cart-totals';
 import { PendingOrderScreen } from './pending-order-screen';
 import { useCart } from './use-cart';
 
@@ -24,7 +23,6 @@ export function CartScreen(): ReactNode {
   const { t, language } = useLocalization();
   const requireSignIn = useRequireSignIn();
   const cart = useCart();
-  const settings = useShopSettings().data;
   const currentProducts = useCurrentProducts(cart.items.map((item) => item.productId));
   const [removedItem, setRemovedItem] = useState<CartItem | null>(null);
 
@@ -93,14 +91,7 @@ export function CartScreen(): ReactNode {
           action={{ label: t('shop.browse'), onPress: returnToShop }}
         />
       )}
-      {!isEmpty && settings && (
-        <Card isPadded={false}>
-          <TotalsSummary
-            totals={calculateTotals(cart.items, settings.deliveryFee)}
-            currency={settings.currency}
-          />
-        </Card>
-      )}
+      <CartTotals items={cart.items} />
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import type { ReactNode } from 'react';
 import { calculateTotals, type Checkout } from '../../../domain/shop';
 import { useLocalization } from '../../../i18n';
-import { useServices } from '../../../services';
 import { cartValue, useValue } from '../../../store';
 import { Banner, Button, Screen } from '../../../ui';
 import { useOrderSubmission } from '../checkout/use-order-submission';
@@ -11,11 +10,8 @@ import { OrderSummary } from '../order-summary';
 /** Replaces the cart while the result of an order is unknown. */
 export function PendingOrderScreen({ checkout }: { checkout: Checkout }): ReactNode {
   const { t } = useLocalization();
-  const { toaster } = useServices();
   const { items } = useValue(cartValue);
-  const { isSubmitting, submitCheckout } = useOrderSubmission((message) =>
-    toaster.showError(message),
-  );
+  const { isSubmitting, submitCheckout } = useOrderSubmission();
   return (
     <Screen
       title={t('shop.cart.title')}

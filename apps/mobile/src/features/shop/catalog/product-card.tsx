@@ -1,29 +1,27 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getProductName, LOW_STOCK_THRESHOLD, type Product } from '../../../domain/shop';
 import { useLocalization } from '../../../i18n';
-import { Card, getFontStyle, MIN_TOUCH_SIZE, Row, SPACING, Text, Touchable } from '../../../ui';
+import { Card, MIN_TOUCH_SIZE, Row, SPACING, Text, Touchable } from '../../../ui';
 import { openProduct } from '../navigation';
 import { ProductImage } from '../product-image';
 import { useFormatPrice } from '../use-format-price';
 import { QuickAddButton } from './quick-add-button';
 import { StockBadge } from './stock-badge';
 
-const NAME_LINE_COUNT = 2;
+const MAX_NAME_LINE_COUNT = 3;
 
 export function ProductCard({ product }: { product: Product }): ReactNode {
   const { t, language } = useLocalization();
-  const { fontScale } = useWindowDimensions();
   const name = getProductName(product, language);
   const price = useFormatPrice()(product.price, product.currency);
   const isSoldOut = product.stock === 0;
-  // Every name takes the same height, so that the cards of a row line up.
-  const nameHeight = NAME_LINE_COUNT * getFontStyle(language, 'label').lineHeight * fontScale;
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} style={styles.fill}>
       <Touchable
         label={[name, price, ...(isSoldOut ? [t('shop.product.soldOut')] : [])].join(', ')}
         onPress={() => openProduct(product.id)}
+        style={styles.fill}
       >
         <ProductImage path={product.images[0]} style={isSoldOut && styles.soldOut} />
         {product.stock <= LOW_STOCK_THRESHOLD && (
@@ -35,8 +33,8 @@ export function ProductCard({ product }: { product: Product }): ReactNode {
           <Text
             variant="label"
             weight="medium"
-            numberOfLines={NAME_LINE_COUNT}
-            style={{ minHeight: nameHeight }}
+            numberOfLines={MAX_NAME_LINE_COUNT}
+            style={styles.fill}
           >
             {name}
           </Text>
@@ -46,6 +44,7 @@ export function ProductCard({ product }: { product: Product }): ReactNode {
               isTabular
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
               style={styles.price}
             >
               {price}
@@ -63,9 +62,10 @@ export function ProductCard({ product }: { product: Product }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
   soldOut: { opacity: 0.5 },
   badge: { position: 'absolute', top: SPACING.sm, start: SPACING.sm, end: SPACING.sm },
-  texts: { paddingHorizontal: SPACING.md, paddingTop: 10, paddingBottom: 6 },
+  texts: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingTop: 10, paddingBottom: 6 },
   priceRow: { minHeight: MIN_TOUCH_SIZE, marginEnd: MIN_TOUCH_SIZE - SPACING.sm },
   price: { flexShrink: 1 },
   addButton: { position: 'absolute', bottom: 6, end: 6 },

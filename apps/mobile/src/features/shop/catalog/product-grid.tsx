@@ -2,19 +2,28 @@ import { LegendList } from '@legendapp/list/react-native';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { StorefrontIcon } from 'phosphor-react-native/src/icons/Storefront';
 import { TruckIcon } from 'phosphor-react-native/src/icons/Truck';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Product } from '../../../domain/shop';
 import { useLocalization } from '../../../i18n';
 import { Icon, Row, SPACING, StateView, Text } from '../../../ui';
 import { ApiErrorState } from '../../api';
+import { ListState } from '../list-state';
 import { PageFooter } from '../page-footer';
 import { type ProductFilter, useProducts } from '../queries';
 import { usePagedList } from '../use-paged-list';
 import { ProductCard } from './product-card';
 import { ProductGridSkeleton } from './product-grid-skeleton';
 
-const ESTIMATED_ROW_HEIGHT = 290;
-const CELL_PADDING = SPACING.md / 2;
+const ESTIMATED_ROW_HEIGHT = 270;
+const COLUMN_COUNT = 2;
+
+/** A flex row mirrors in Arabic and gives its cards one height; LegendList's columns do neither. */
+function splitIntoRows(products: Product[]): Product[][] {
+  return Array.from({ length: Math.ceil(products.length / COLUMN_COUNT) }, (_, rowIndex) =>
+    products.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
+  );
+}
 
 interface ProductGridProps {
   filter: ProductFilter;
@@ -25,10 +34,16 @@ export function ProductGrid({ filter, onClearFilter }: ProductGridProps): ReactN
   const { t } = useLocalization();
   const query = useProducts(filter);
   const listProps = usePagedList(query);
+  const rows = useMemo(() => splitIntoRows(query.data ?? []), [query.data]);
 
   if (query.isPending) return <ProductGridSkeleton />;
-  if (!query.data)
-    return <ApiErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  if (!query.data) {
+    return (
+      <ListState>
+        <ApiErrorState error={query.error} onRetry={() => void query.refetch()} />
+      </ListState>
+    );
+  }
 
   const emptyState =
     filter.category || filter.search ? (
@@ -50,19 +65,21 @@ export function ProductGrid({ filter, onClearFilter }: ProductGridProps): ReactN
     <LegendList
       {...listProps}
       testID="product-grid"
-      data={query.data}
-      numColumns={2}
+      data={rows}
       recycleItems
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-      keyExtractor={(product) => product.id}
-      renderItem={({ item }) => (
-        <View style={styles.cell}>
-          <ProductCard product={item} />
+      keyExtractor={(row) => row.map((product) => product.id).join()}
+      renderItem={({ item: row }) => (
+        <View style={styles.row}>
+          {Array.from({ length: COLUMN_COUNT }, (_, index) => (
+            <View key={index} style={styles.cell}>
+              {row[index] && <ProductCard product={row[index]} />}
+            </View>
+          ))}
         </View>
       )}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
       ListEmptyComponent={emptyState}
       ListFooterComponent={
         <PageFooter query={query}>
@@ -81,7 +98,12 @@ export function ProductGrid({ filter, onClearFilter }: ProductGridProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg - CELL_PADDING },
-  cell: { paddingHorizontal: CELL_PADDING, paddingBottom: SPACING.md },
+  row: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
+  cell: { flex: 1 },
   paymentNote: { justifyContent: 'center', paddingBottom: SPACING.lg },
 });

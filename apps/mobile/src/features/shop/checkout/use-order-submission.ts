@@ -1,6 +1,6 @@
 import { hasErrorCode } from '@islamic-all-one/api-client';
 import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
-import { type Href, router } from 'expo-router';
+import { type Href, router, useNavigation } from 'expo-router';
 import type { Checkout } from '../../../domain/shop';
 import { useLocalization } from '../../../i18n';
 import { useServices } from '../../../services';
@@ -18,45 +18,53 @@ interface OrderSubmission {
   submitCheckout(checkout: Checkout): void;
 }
 
-/** Going back from `href` leads to the shop, not to the checkout. */
-function finishCheckout(href: Href): void {
-  returnToShop();
-  router.push(href);
-}
-
-/** Navigates to where each result is shown. `onRefusal` receives a message for the user. */
-export function useOrderSubmission(onRefusal: (message: string) => void): OrderSubmission {
+/** Navigates to where each result is shown. `onRefusal` shows a message in place of a toast. */
+export function useOrderSubmission(onRefusal?: (message: string) => void): OrderSubmission {
   const { t } = useLocalization();
   const services = useServices();
   const store = useStore();
+  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const describeError = useDescribeError();
   const showError = useShowError();
   const isSubmitting = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
 
+  // The user may have left while the request ran, and then stays where they are.
+  const finishCheckout = (href: Href): void => {
+    if (!navigation.isFocused()) return;
+    returnToShop();
+    router.push(href);
+  };
+  const returnToCart = (error: unknown): void => {
+    showError(error);
+    if (navigation.isFocused()) router.dismissTo('/cart');
+  };
+  const showRefusal = (message: string): void => {
+    if (onRefusal && navigation.isFocused()) onRefusal(message);
+    else services.toaster.showError(message);
+  };
+
   const handleResult = async (result: SubmissionResult): Promise<void> => {
     switch (result.kind) {
       case 'placed':
         services.haptics.playSuccess();
+        if (!navigation.isFocused()) services.toaster.showSuccess(t('shop.confirmation.title'));
         cacheOrder(queryClient, result.order);
-        finishCheckout(`/order-confirmation/${result.order.id}`);
         void invalidateShop(queryClient);
-        return;
+        return finishCheckout(`/order-confirmation/${result.order.id}`);
       case 'alreadyPlaced':
         services.toaster.showSuccess(t('shop.checkout.alreadyPlaced'));
         return finishCheckout('/orders');
       case 'unknown':
-        showError(result.error);
-        return router.dismissTo('/cart');
+        return returnToCart(result.error);
       case 'notSaved':
-        return onRefusal(t('shop.checkout.notSaved'));
+        return showRefusal(t('shop.checkout.notSaved'));
       case 'refused':
         // The reloaded products flag the cart's items, and the reloaded settings correct the fee.
         await invalidateShop(queryClient);
-        if (!hasErrorCode(result.error, 'cart_outdated'))
-          return onRefusal(describeError(result.error));
-        showError(result.error);
-        return router.dismissTo('/cart');
+        return hasErrorCode(result.error, 'cart_outdated')
+          ? returnToCart(result.error)
+          : showRefusal(describeError(result.error));
     }
   };
 

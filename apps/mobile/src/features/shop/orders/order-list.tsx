@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../../i18n';
 import { ListSkeleton, SPACING, StateView } from '../../../ui';
 import { ApiErrorState } from '../../api';
+import { ListState } from '../list-state';
 import { returnToShop } from '../navigation';
 import { PageFooter } from '../page-footer';
 import { useOrders } from '../queries';
@@ -19,16 +20,23 @@ export function OrderList(): ReactNode {
   const listProps = usePagedList(query);
 
   if (query.isPending) return <ListSkeleton />;
-  if (!query.data)
-    return <ApiErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  if (!query.data) {
+    return (
+      <ListState>
+        <ApiErrorState error={query.error} onRetry={() => void query.refetch()} />
+      </ListState>
+    );
+  }
   if (query.data.length === 0) {
     return (
-      <StateView
-        icon={PackageIcon}
-        title={t('shop.orders.emptyTitle')}
-        message={t('shop.orders.emptyMessage')}
-        action={{ label: t('shop.browse'), onPress: returnToShop }}
-      />
+      <ListState>
+        <StateView
+          icon={PackageIcon}
+          title={t('shop.orders.emptyTitle')}
+          message={t('shop.orders.emptyMessage')}
+          action={{ label: t('shop.browse'), onPress: returnToShop }}
+        />
+      </ListState>
     );
   }
   return (
@@ -44,13 +52,11 @@ export function OrderList(): ReactNode {
           <OrderCard order={item} />
         </View>
       )}
-      contentContainerStyle={styles.content}
       ListFooterComponent={<PageFooter query={query} />}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
-  row: { paddingBottom: SPACING.md },
+  row: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });
