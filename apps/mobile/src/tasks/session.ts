@@ -3,6 +3,7 @@ import type { Profile } from '../domain/account';
 import type { Language } from '../domain/language';
 import {
   pendingCheckoutValue,
+  postDraftValue,
   profileValue,
   recipientValue,
   type TableDefinition,
@@ -13,6 +14,7 @@ import type { TaskContext } from './task-context';
 /** The stored data that belongs to the account. It is reset when the session ends. */
 const ACCOUNT_DATA: (TableDefinition<unknown> | ValueDefinition<unknown>)[] = [
   profileValue,
+  postDraftValue,
   pendingCheckoutValue,
   recipientValue,
 ];
@@ -31,7 +33,7 @@ export async function signIn(
 export async function clearSession({ services, store }: TaskContext): Promise<void> {
   const tokenDeletion = services.sessionTokenStore.clearToken();
   store.runTransaction(() => ACCOUNT_DATA.forEach((definition) => store.reset(definition)));
-  await tokenDeletion;
+  await Promise.all([tokenDeletion, services.mediaStore.deleteFilesExcept([])]);
 }
 
 /** Also works offline. The token, which is then gone from the phone, expires on the server. */

@@ -1,1 +1,11 @@
-export { AccountScreen as default } from '../../features/account';
+import type { ReactNode } from 'react';
+import { AccountScreen } from '../../features/account';
+import { AvatarEditor, BlockedUsersRow } from '../../features/feed';
+
+export default function AccountRoute(): ReactNode {
+  return (
+    <AccountScreen avatar={<AvatarEditor />}>
+      <BlockedUsersRow />
+    </AccountScreen>
+  );
+}

@@ -1,0 +1,19 @@
+import { createContext, use } from 'react';
+import type { Content } from '../types';
+
+/** What the rows of a `ContentList` ask of it. */
+export interface Interactions {
+  openOptions(content: Content): void;
+  setLike(postId: string, isLiked: boolean): void;
+  /** At most one video plays. */
+  playingPostId: string | null;
+  setPlayingPostId(postId: string | null): void;
+}
+
+export const InteractionsContext = createContext<Interactions | null>(null);
+
+export function useInteractions(): Interactions {
+  const interactions = use(InteractionsContext);
+  if (!interactions) throw new Error('useInteractions requires a ContentList ancestor');
+  return interactions;
+}

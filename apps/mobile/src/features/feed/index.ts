@@ -1,0 +1,9 @@
+export { AvatarEditor } from './avatar-editor';
+export { ComposerScreen } from './composer/composer-screen';
+export { EditPostScreen } from './composer/edit-post-screen';
+export { FeedScreen } from './posts/feed-screen';
+export { PostScreen } from './posts/post-screen';
+export { BlockedUsersRow } from './safety/blocked-users-row';
+export { BlockedUsersScreen } from './safety/blocked-users-screen';
+export { ReportScreen } from './safety/report-screen';
+export { SafetyScreen } from './safety/safety-screen';

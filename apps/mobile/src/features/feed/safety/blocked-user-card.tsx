@@ -1,0 +1,46 @@
+import { readData } from '@islamic-all-one/api-client';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLocalization } from '../../../i18n';
+import { useServices } from '../../../services';
+import { Button, Card, Row, SPACING } from '../../../ui';
+import { useShowError } from '../../api';
+import { AuthorName } from '../content/author-name';
+import { Avatar } from '../content/avatar';
+import { FEED_KEYS } from '../query-cache';
+import type { Author } from '../types';
+
+export function BlockedUserCard({ user }: { user: Author }): ReactNode {
+  const { t } = useLocalization();
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const unblocking = useMutation({
+    mutationFn: () => readData(api.DELETE('/blocks/{id}', { params: { path: { id: user.id } } })),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: FEED_KEYS.all }),
+    onError: useShowError(),
+  });
+  return (
+    <Card style={styles.card}>
+      <Row gap={SPACING.md}>
+        <Avatar author={user} />
+        <View style={styles.name}>
+          <AuthorName author={user} />
+        </View>
+        <Button
+          variant="secondary"
+          label={t('feed.block.unblock')}
+          isLoading={unblocking.isPending}
+          onPress={() => unblocking.mutate()}
+          style={styles.button}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACING.md, paddingVertical: SPACING.md },
+  name: { flex: 1 },
+  button: { maxWidth: '50%' },
+});
