@@ -21,7 +21,7 @@ const (
 	videoFixture = "location-in-xmp.mp4"
 )
 
-func readFixture(t *testing.T, fileName string) []byte {
+func readFixture(t testing.TB, fileName string) []byte {
 	t.Helper()
 	data, err := os.ReadFile(filepath.Join("mediafile", "testdata", fileName))
 	require.NoError(t, err)
