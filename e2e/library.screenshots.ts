@@ -1,3 +1,4 @@
+import { getQuranText, loadDivineNames } from '../apps/mobile/src/domain/library';
 import { defineScreenshots } from './support/screenshots';
 
 const createTextWaiter =
@@ -46,8 +47,8 @@ defineScreenshots('library', [
   {
     name: 'dua-search',
     path: '/duas',
-    prepare: createSearch('rabbana', ({ page }) =>
-      page.getByTestId('library-list').getByRole('button').first().waitFor(),
+    prepare: createSearch('qulubana', ({ page }) =>
+      page.getByText(getQuranText({ surah: 3, ayah: 8 })).waitFor(),
     ),
   },
   { name: 'occasion', path: '/duas/occasions/fasting', prepare: waitForFavouriteButton },
@@ -69,7 +70,7 @@ defineScreenshots('library', [
   {
     name: 'names',
     path: '/names',
-    prepare: ({ page }) => page.getByTestId('library-list').getByRole('button').first().waitFor(),
+    prepare: ({ page }) => page.getByText(loadDivineNames()[1].arabic).waitFor(),
   },
   { name: 'name', path: '/names/48' },
   { name: 'long-name', path: '/names/85' },

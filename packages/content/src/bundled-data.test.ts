@@ -12,7 +12,7 @@ const SCRIPT_PATTERNS = {
   bn: /^[^a-z\u0600-\u06ff]+$/i,
   bangla: /^[^a-z\u0600-\u06ff]+$/i,
   ar: /^[^a-z\u0980-\u09ff]+$/i,
-  arabic: /^[\u0621-\u0652 ،:…]+$/,
+  arabic: /^[\u0621-\u0652\u0670 ،:…]+$/,
 };
 
 function listFields(value) {

@@ -62,14 +62,21 @@ async function storePage(
  * Downloads what was published since the last sync. An invalid item is reported and skipped, and
  * its earlier version stays. `onChange` is called once, even on failure, if anything was stored.
  */
-export async function syncContent(services: SyncServices, onChange: () => void): Promise<void> {
+export async function syncContent(
+  services: SyncServices,
+  onChange: () => void,
+  signal?: AbortSignal,
+): Promise<void> {
   const { downloadApi, textFileStore: files, errorReporter } = services;
   let hasChanged = false;
   try {
     for (let hasMore = true; hasMore;) {
       const manifest = await readManifest(files);
       const page = await readData(
-        downloadApi.GET('/content/changes', { params: { query: { after: manifest.revision } } }),
+        downloadApi.GET('/content/changes', {
+          params: { query: { after: manifest.revision } },
+          signal,
+        }),
       );
       if (page.revision === manifest.revision) return;
 

@@ -14,7 +14,8 @@ export function RecitationView({ recitation }: { recitation: Recitation }): Reac
     <View style={{ gap: SPACING.sm }}>
       <ScriptureText>{getRecitationArabic(recitation)}</ScriptureText>
       {pronunciation !== null && <Text color="primary">{pronunciation}</Text>}
-      <Text>{recitation.meaning[language]}</Text>
+      {/* In Arabic this is an explanation, which must not read as more words to recite. */}
+      <Text color={language === 'ar' ? 'textMuted' : 'text'}>{recitation.meaning[language]}</Text>
       <SourceLine {...recitation} />
     </View>
   );

@@ -20,7 +20,9 @@ export function useContentSync(): void {
 
   useQuery({
     queryKey: ['content-sync'],
-    queryFn: () => syncContent(services, () => void reloadContent()).then(() => null),
+    // The signal stops this sync when a reset of the cache starts another.
+    queryFn: ({ signal }) =>
+      syncContent(services, () => void reloadContent(), signal).then(() => null),
     staleTime: MIN_SYNC_INTERVAL_MS,
     notifyOnChangeProps: [],
   });
