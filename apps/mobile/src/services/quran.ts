@@ -39,6 +39,8 @@ export interface AudioPlayback {
 /** Plays one track at a time, also with the screen off. */
 export interface AudioPlayer {
   play(track: AudioTrack, listener: (event: AudioEvent) => void): AudioPlayback;
+  /** Ends the active track with `replaced`, so that another sound, such as speech, can start. */
+  interrupt(): void;
   /** Buffers the source that is likely to play next. A failure shows only if it is then played. */
   preload(source: AudioSource): void;
 }

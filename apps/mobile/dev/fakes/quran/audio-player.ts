@@ -26,14 +26,19 @@ export function createFakeAudioPlayer(environment: FakeEnvironment): AudioPlayer
     URL.revokeObjectURL(element.src);
   }
 
+  function interrupt(): void {
+    const previousTrack = activeTrack;
+    releaseActiveTrack();
+    previousTrack?.listener('replaced');
+  }
+
   return {
+    interrupt,
     preload: ({ uri }) => environment.recordEvent('preloadAudio', uri),
     play({ source, title, artist, rate }, listener) {
       environment.recordEvent('playAudio', { ...source, title, artist, rate });
-      const previousTrack = activeTrack;
-      releaseActiveTrack();
+      interrupt();
       const track: ActiveTrack = (activeTrack = { listener, rate, isPaused: false });
-      previousTrack?.listener('replaced');
 
       const emitEvent = (event: AudioEvent): void => {
         if (activeTrack === track) listener(event);

@@ -42,7 +42,18 @@ export function createAudioPlayer(errorReporter: ErrorReporter): AudioPlayer {
     return nativePlayer;
   }
 
+  function releaseActiveTrack(): void {
+    activeTrack = null;
+    nativePlayer?.pause();
+    nativePlayer?.setActiveForLockScreen(false);
+  }
+
   return {
+    interrupt() {
+      const previousTrack = activeTrack;
+      releaseActiveTrack();
+      previousTrack?.listener('replaced');
+    },
     play({ source, title, artist, rate }, listener) {
       const player = getNativePlayer();
       const previousTrack = activeTrack;
@@ -62,12 +73,7 @@ export function createAudioPlayer(errorReporter: ErrorReporter): AudioPlayer {
         pause: () => runIfActive(() => player.pause()),
         resume: () => runIfActive(() => player.play()),
         setRate: (nextRate) => runIfActive(() => player.setPlaybackRate(nextRate, 'high')),
-        stop: () =>
-          runIfActive(() => {
-            activeTrack = null;
-            player.pause();
-            player.setActiveForLockScreen(false);
-          }),
+        stop: () => runIfActive(releaseActiveTrack),
       };
     },
     preload(source) {

@@ -19,6 +19,7 @@ import {
   Divider,
   Icon,
   IconButton,
+  NumberStar,
   ProgressBar,
   Row,
   SPACING,
@@ -26,7 +27,6 @@ import {
   Text,
   useRunAction,
 } from '../../ui';
-import { NumberStar } from '../../ui/illustrations/number-star';
 import { useEntitlement } from '../billing';
 import { useDownloader } from './use-downloads';
 import { useFileSizeFormatter } from './use-file-size-formatter';

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider, SPACING, Text, Touchable } from '../../../ui';
-import { NumberStar } from '../../../ui/illustrations/number-star';
+import { Divider, NumberStar, SPACING, Text, Touchable } from '../../../ui';
 
 interface IndexRowProps {
   number: number;
