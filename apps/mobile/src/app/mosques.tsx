@@ -1,0 +1,1 @@
+export { MosquesScreen as default } from '../features/mosque';

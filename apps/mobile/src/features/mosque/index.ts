@@ -1,0 +1,1 @@
+export { MosquesScreen } from './mosques-screen';
