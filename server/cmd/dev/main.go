@@ -60,7 +60,7 @@ func openAppWithConfig(ctx context.Context, settings config.Config) (*app.App, e
 	if err := dev.CreateDatabaseIfAbsent(ctx, settings.DatabaseURL); err != nil {
 		return nil, err
 	}
-	pool, err := database.Connect(ctx, settings.DatabaseURL)
+	pool, err := database.Connect(ctx, settings.DatabaseURL, settings.DatabasePoolSize)
 	if err != nil {
 		return nil, err
 	}

@@ -41,7 +41,7 @@ func openApp(ctx context.Context) (*app.App, error) {
 	if err != nil {
 		return nil, err
 	}
-	pool, err := database.Connect(ctx, settings.DatabaseURL)
+	pool, err := database.Connect(ctx, settings.DatabaseURL, settings.DatabasePoolSize)
 	if err != nil {
 		return nil, err
 	}

@@ -56,7 +56,7 @@ func ensureTemplate(t testing.TB, connection *pgx.Conn, serverURL string) string
 	partialName := name + "_partial"
 	execute("DROP DATABASE IF EXISTS " + partialName)
 	execute("CREATE DATABASE " + partialName + " TEMPLATE template0 ENCODING 'UTF8'")
-	pool, err := database.Connect(ctx, replaceDatabaseName(t, serverURL, partialName))
+	pool, err := database.Connect(ctx, replaceDatabaseName(t, serverURL, partialName), poolSize)
 	require.NoError(t, err)
 	err = database.Migrate(ctx, pool)
 	pool.Close()

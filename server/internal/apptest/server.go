@@ -26,6 +26,9 @@ import (
 	"islamicallone/server/internal/platform/language"
 )
 
+// poolSize is small, so that packages tested in parallel stay under PostgreSQL's default of 100 connections.
+const poolSize = 6
+
 var codePattern = regexp.MustCompile(`\b[0-9]{6}\b`)
 
 // Server is a running app.
@@ -51,7 +54,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	require.NoError(t, err)
 	settings.DatabaseURL = createDatabase(t, settings.DatabaseURL)
 	settings.MediaDirectory = t.TempDir()
-	pool, err := database.Connect(t.Context(), settings.DatabaseURL)
+	pool, err := database.Connect(t.Context(), settings.DatabaseURL, poolSize)
 	require.NoError(t, err)
 	t.Cleanup(pool.Close)
 
@@ -142,7 +145,7 @@ func (server *Server) RunCommand(args ...string) (string, error) {
 	root := &cobra.Command{SilenceUsage: true, SilenceErrors: true}
 	cli.AddCommands(root, func(ctx context.Context) (*app.App, error) {
 		// The command closes its pool.
-		pool, err := database.Connect(ctx, server.Config.DatabaseURL)
+		pool, err := database.Connect(ctx, server.Config.DatabaseURL, poolSize)
 		if err != nil {
 			return nil, err
 		}

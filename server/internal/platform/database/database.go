@@ -26,12 +26,16 @@ const (
 	UntranslatableCharacter  = "22P05"
 )
 
-// Connect opens a pool and checks that the database answers.
-// The pool_max_conns parameter of databaseURL sets the size of the pool.
-func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
-	pool, err := pgxpool.New(ctx, databaseURL)
+// Connect opens a pool of up to poolSize connections and checks that the database answers.
+func Connect(ctx context.Context, databaseURL string, poolSize int32) (*pgxpool.Pool, error) {
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	poolConfig.MaxConns = poolSize
+	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
+	if err != nil {
+		return nil, fmt.Errorf("create pool with DATABASE_POOL_SIZE %d: %w", poolSize, err)
 	}
 	pingContext, cancel := context.WithTimeout(ctx, connectTimeout)
 	defer cancel()
