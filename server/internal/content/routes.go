@@ -8,8 +8,6 @@ import (
 	"time"
 
 	"github.com/danielgtaylor/huma/v2"
-	"github.com/danielgtaylor/huma/v2/adapters/humachi"
-	"github.com/go-chi/chi/v5/middleware"
 
 	"islamicallone/server/internal/content/queries"
 	"islamicallone/server/internal/platform/httpapi"
@@ -20,7 +18,6 @@ const (
 	changesPerPage = 100
 	// pagesPerMinute is for each IP address, which the phones of one carrier may share.
 	pagesPerMinute = 600
-	gzipLevel      = 5
 )
 
 // Change is the current state of an item.
@@ -46,17 +43,8 @@ func (service *Service) RegisterRoutes(api huma.API) {
 	httpapi.Register(api, huma.Operation{
 		OperationID: "listContentChanges", Method: http.MethodGet, Path: "/content/changes",
 		Summary:     "List what was published or withdrawn since a revision",
-		Middlewares: huma.Middlewares{compressResponse},
+		Middlewares: huma.Middlewares{httpapi.CompressResponse},
 	}, service.handleListChanges, httpapi.LimitRate(pagesPerMinute, time.Minute, httpapi.GetClientIP))
-}
-
-var compressHandler = middleware.Compress(gzipLevel)
-
-func compressResponse(ctx huma.Context, next func(huma.Context)) {
-	r, w := humachi.Unwrap(ctx)
-	compressHandler(http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		next(humachi.NewContext(ctx.Operation(), r, w))
-	})).ServeHTTP(w, r)
 }
 
 func (service *Service) handleListChanges(ctx context.Context, input *listChangesInput) (*httpapi.Response[ChangePage], error) {
