@@ -54,6 +54,13 @@ defineScreenshots('learning', [
   { name: 'makhraj', path: '/makhraj' },
   { name: 'letter', path: '/makhraj/letter-qaf' },
   {
+    name: 'letter-example',
+    path: '/makhraj/letter-sin',
+    async prepare({ page, t }) {
+      await page.getByText(t('learning.audio.recitation')).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'masala',
     path: '/masala',
     prepare: ({ page, language }) => pressButton(page, masalas[0].question[language]),
