@@ -4,7 +4,7 @@ import path from 'node:path';
 
 const SOURCE_DIRECTORY = path.join(__dirname, 'wellbeing/android/src/main');
 
-test('autolinking finds both local modules', () => {
+test('autolinking finds the local modules', () => {
   const output = execFileSync(
     'npx',
     ['expo-modules-autolinking', 'resolve', '--platform', 'android', '--json'],
@@ -15,6 +15,7 @@ test('autolinking finds both local modules', () => {
   );
 
   expect(output).toContain('app.islamicallone.wellbeing.WellbeingModule');
+  expect(output).toContain('app.islamicallone.widgetalarm.WidgetAlarmModule');
   expect(output).toContain('app.islamicallone.alarmpermission.AlarmPermissionModule');
 });
 

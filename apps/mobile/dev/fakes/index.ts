@@ -8,10 +8,12 @@ import { createCoreFakes, type HostServices } from './core';
 import { createFeedFakes } from './feed';
 import { createLearningFakes } from './learning';
 import { createLibraryFakes } from './library';
+import { createMonitoringFakes } from './monitoring';
 import { createMosqueFakes } from './mosque';
 import { createQiblaFakes } from './qibla';
 import { createQuranFakes } from './quran';
 import { createWellbeingFakes } from './wellbeing';
+import { createWidgetFakes } from './widgets';
 
 /** Creates the services of the browser preview and of the screen tests. */
 export function createFakeServices(
@@ -31,6 +33,8 @@ export function createFakeServices(
     ...createMosqueFakes(environment, base),
     ...createQiblaFakes(environment),
     ...createQuranFakes(environment, base),
+    ...createMonitoringFakes(environment),
     ...createWellbeingFakes(environment, base),
+    ...createWidgetFakes(environment),
   };
 }

@@ -7,13 +7,15 @@ import { createCoreAdapters } from './core';
 import { createFeedAdapters } from './feed';
 import { createLearningAdapters } from './learning';
 import { createLibraryAdapters } from './library';
+import { createMonitoringAdapters } from './monitoring';
 import { createMosqueAdapters } from './mosque';
 import { createQiblaAdapters } from './qibla';
 import { createQuranAdapters } from './quran';
 import { createWellbeingAdapters } from './wellbeing';
+import { createWidgetAdapters } from './widgets';
 
 export function createAdapters(): Services {
-  const core = createCoreAdapters();
+  const core = { ...createCoreAdapters(), ...createMonitoringAdapters() };
   const base = { ...core, ...createApiAdapters(core) };
   return {
     ...base,
@@ -27,5 +29,6 @@ export function createAdapters(): Services {
     ...createQiblaAdapters(base),
     ...createQuranAdapters(base),
     ...createWellbeingAdapters(base),
+    ...createWidgetAdapters(base),
   };
 }

@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { useAlertEffects } from '../features/alerts';
 import { useContentSync } from '../features/library';
 import { useLocationTracking } from '../features/location';
+import { useMonitoring } from '../features/privacy';
 import { AppStack } from '../features/shell';
 import { useWellbeingPolicy } from '../features/wellbeing';
+import { useWidgetUpdates } from '../features/widgets';
 import { isOnboardedValue, useValue } from '../store';
 
 export { RouteErrorBoundary as ErrorBoundary } from '../features/shell';
@@ -18,6 +20,8 @@ export default function RootLayout(): ReactNode {
   useContentSync();
   useAlertEffects();
   useWellbeingPolicy();
+  useWidgetUpdates();
+  useMonitoring();
 
   return (
     <AppStack>

@@ -6,10 +6,12 @@ import type { CoreServices } from './core';
 import type { FeedServices } from './feed';
 import type { LearningServices } from './learning';
 import type { LibraryServices } from './library';
+import type { MonitoringServices } from './monitoring';
 import type { MosqueServices } from './mosque';
 import type { QiblaServices } from './qibla';
 import type { QuranServices } from './quran';
 import type { WellbeingServices } from './wellbeing';
+import type { WidgetServices } from './widgets';
 
 /** The services that the features' adapters build on. */
 export type BaseServices = CoreServices & ApiServices;
@@ -24,4 +26,6 @@ export type Services = BaseServices &
   MosqueServices &
   QiblaServices &
   QuranServices &
-  WellbeingServices;
+  MonitoringServices &
+  WellbeingServices &
+  WidgetServices;

@@ -6,3 +6,4 @@ export { NewerFormatError } from './migrations';
 export * from './schemas';
 export type { StoreReader } from './store-reader';
 export * from './use-today';
+export { useStoreSync } from './use-store-sync';

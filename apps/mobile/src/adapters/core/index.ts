@@ -21,7 +21,7 @@ const SECURE_STORE_OPTIONS = {
   keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 };
 
-export function createCoreAdapters(): CoreServices {
+export function createCoreAdapters(): Omit<CoreServices, 'errorReporter'> {
   return {
     clock: { getNow: () => new Date() },
     device,
@@ -47,7 +47,6 @@ export function createCoreAdapters(): CoreServices {
         await Clipboard.setStringAsync(text);
       },
     },
-    errorReporter: { reportError: (error) => console.error(error) },
     pickers: { DatePicker, TimePicker },
     keyboardViews: { AvoidingView, AwareScrollView: KeyboardAwareScrollView },
   };

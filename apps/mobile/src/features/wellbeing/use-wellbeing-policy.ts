@@ -1,34 +1,33 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useLocalization } from '../../i18n';
-import { useForegroundListener, useServices } from '../../services';
+import { useServices } from '../../services';
 import {
   autoSilentSettingsValue,
   blockRulesTable,
+  languageValue,
   locationValue,
   prayerSettingsValue,
-  useRows,
   useStore,
-  useValue,
+  useStoreSync,
 } from '../../store';
 import { applyWellbeingPolicy } from '../../tasks/apply-wellbeing-policy';
 
+const POLICY_INPUTS = [
+  blockRulesTable,
+  autoSilentSettingsValue,
+  locationValue,
+  prayerSettingsValue,
+  languageValue,
+];
+
 /** Keeps the Android module's policy in step with the store. Mount it once, at the root. */
 export function useWellbeingPolicy(): void {
-  const { t, language } = useLocalization();
+  const { t } = useLocalization();
   const services = useServices();
   const store = useStore();
-  const rules = useRows(blockRulesTable);
-  const autoSilentSettings = useValue(autoSilentSettingsValue);
-  const location = useValue(locationValue);
-  const prayerSettings = useValue(prayerSettingsValue);
-
-  const applyPolicy = (): void => {
+  useStoreSync(POLICY_INPUTS, () => {
     applyWellbeingPolicy({ services, store }).catch((error: unknown) => {
       services.errorReporter.reportError(error);
       services.toaster.showError(t('wellbeing.applyFailed'));
     });
-  };
-  const handleChange = useEffectEvent(applyPolicy);
-  useEffect(() => handleChange(), [rules, autoSilentSettings, location, prayerSettings, language]);
-  useForegroundListener(applyPolicy);
+  });
 }

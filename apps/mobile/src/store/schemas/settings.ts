@@ -49,3 +49,9 @@ export const isOnboardedValue = defineValue({
   defaultValue: false,
   isBackedUp: false,
 });
+
+export const isMonitoringEnabledValue = defineValue({
+  name: 'isMonitoringEnabled',
+  schema: z.boolean(),
+  defaultValue: true,
+});

@@ -1,0 +1,104 @@
+import type { ExpoConfig } from 'expo/config';
+import type { BuildSettings } from './environment';
+import { PERMISSION_TEXTS } from './permission-texts';
+
+export const BRAND_COLOR = '#0B6B55';
+
+const WIDGET = { name: 'PrayerTimes', description: 'The next prayer and today’s times' };
+const WIDGET_LABEL = 'Prayer times';
+
+/** Several plugins add camera, microphone or background-location permissions unless told not to. */
+export function listPlugins({
+  isRelease,
+  azanSounds,
+}: BuildSettings): NonNullable<ExpoConfig['plugins']> {
+  const texts = PERMISSION_TEXTS.en;
+  return [
+    // Embrace, notification channels, java.time and PBKDF2 with SHA-256 need Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    'expo-router',
+    'expo-font',
+    'expo-sqlite',
+    'expo-image',
+    'expo-video',
+    'expo-iap',
+    'expo-background-task',
+    '@maplibre/maplibre-react-native',
+    '@react-native-community/datetimepicker',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-sensors', { motionPermission: texts.NSMotionUsageDescription }],
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: texts.NSPhotoLibraryUsageDescription,
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: texts.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: BRAND_COLOR,
+        sounds: ['./assets/alarm_tone.wav', ...azanSounds],
+        mode: isRelease ? 'production' : 'development',
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/icon-foreground.png',
+        imageWidth: 240,
+        backgroundColor: BRAND_COLOR,
+        dark: { backgroundColor: '#0B1311' },
+      },
+    ],
+    [
+      'expo-widgets',
+      {
+        widgets: [
+          {
+            ...WIDGET,
+            displayName: WIDGET_LABEL,
+            ios: {
+              supportedFamilies: [
+                'systemSmall',
+                'systemMedium',
+                'accessoryRectangular',
+                'accessoryInline',
+              ],
+            },
+          },
+        ],
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        widgets: [
+          {
+            ...WIDGET,
+            label: WIDGET_LABEL,
+            minWidth: '250dp',
+            minHeight: '110dp',
+            targetCellWidth: 4,
+            targetCellHeight: 2,
+            resizeMode: 'horizontal|vertical',
+            // Android's minimum. It restarts the chain of alarms if one is lost.
+            updatePeriodMillis: 30 * 60 * 1000,
+          },
+        ],
+      },
+    ],
+  ];
+}

@@ -1,0 +1,2 @@
+export { MonitoringRow } from './monitoring-row';
+export { useMonitoring } from './use-monitoring';

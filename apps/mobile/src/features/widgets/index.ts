@@ -1,0 +1,1 @@
+export { useWidgetUpdates } from './use-widget-updates';
