@@ -3,6 +3,7 @@ import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { HouseIcon } from 'phosphor-react-native/src/icons/House';
 import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
 import { StorefrontIcon } from 'phosphor-react-native/src/icons/Storefront';
+import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactNode } from 'react';
 import { MiniPlayer } from '../../features/recitation';
 import { useTabOptions } from '../../features/shell';
@@ -27,6 +28,7 @@ export default function TabsLayout(): ReactNode {
         options={createTabOptions(t('common.tabs.tools'), SquaresFourIcon)}
       />
       <Tabs.Screen name="shop" options={createTabOptions(t('common.tabs.shop'), StorefrontIcon)} />
+      <Tabs.Screen name="feed" options={createTabOptions(t('common.tabs.feed'), UsersThreeIcon)} />
     </Tabs>
   );
 }
