@@ -7,11 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Product } from '../../../domain/shop';
 import { useLocalization } from '../../../i18n';
 import { Icon, Row, SPACING, StateView, Text } from '../../../ui';
-import { ApiErrorState } from '../../api';
+import { ApiErrorState, PageFooter, usePagedList } from '../../api';
 import { ListState } from '../list-state';
-import { PageFooter } from '../page-footer';
 import { type ProductFilter, useProducts } from '../queries';
-import { usePagedList } from '../use-paged-list';
 import { ProductCard } from './product-card';
 import { ProductGridSkeleton } from './product-grid-skeleton';
 

@@ -4,12 +4,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../../i18n';
 import { ListSkeleton, SPACING, StateView } from '../../../ui';
-import { ApiErrorState } from '../../api';
+import { ApiErrorState, PageFooter, usePagedList } from '../../api';
 import { ListState } from '../list-state';
 import { returnToShop } from '../navigation';
-import { PageFooter } from '../page-footer';
 import { useOrders } from '../queries';
-import { usePagedList } from '../use-paged-list';
 import { OrderCard } from './order-card';
 
 const ESTIMATED_ROW_HEIGHT = 152;
