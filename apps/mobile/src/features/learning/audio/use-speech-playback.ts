@@ -5,7 +5,7 @@ import type { Playback } from '../../recitation';
 
 /** Speaks `text` with the voice `voiceId`, and stops on unmount. */
 export function useSpeechPlayback(text: string, voiceId: string): Playback {
-  const { speechSynthesizer, errorReporter } = useServices();
+  const { speechSynthesizer, audioPlayer, errorReporter } = useServices();
   const runAction = useRunAction();
   const [status, setStatus] = useState<Playback['status']>('idle');
 
@@ -17,6 +17,7 @@ export function useSpeechPlayback(text: string, voiceId: string): Playback {
   );
 
   async function speakText(): Promise<void> {
+    audioPlayer.interrupt();
     // The engine queues utterances, so the current one must end first.
     await speechSynthesizer.stop();
     setStatus('playing');

@@ -23,7 +23,7 @@ export function MasalaScreen(): ReactNode {
   return (
     <Screen title={t('learning.masala.title')}>
       <SearchField label={t('learning.masala.search')} value={query} onChangeText={setQuery} />
-      <ChipGroup
+      <ChipGroup<MasalaTopic | 'all'>
         label={t('learning.masala.topicLabel')}
         options={(['all', ...MASALA_TOPICS] as const).map((value) => ({
           value,
