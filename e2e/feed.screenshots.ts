@@ -20,8 +20,11 @@ async function createMemberScenario(member) {
 async function showDemoFeed({ page }) {
   const { items } = await callApi('GET', '/posts?limit=100');
   const demoPosts = items.filter((post) => post.author.displayName !== 'Test Member');
-  await page.route(`${API_URL}/posts?filter=all`, (route) =>
-    route.fulfill({ json: { items: demoPosts } }),
+  const videoPosts = demoPosts.filter((post) => post.mediaType === 'video');
+  await page.route(`${API_URL}/posts?filter=*`, (route) =>
+    route.fulfill({
+      json: { items: route.request().url().endsWith('videos') ? videoPosts : demoPosts },
+    }),
   );
   return createMemberScenario();
 }

@@ -25,6 +25,14 @@ function confirmDialog(page, label) {
   return findButton(page.getByRole('alertdialog'), label).click();
 }
 
+/** Drags from a point at the right of the screen to `end`. */
+async function swipe(page, end) {
+  await page.mouse.move(300, 400);
+  await page.mouse.down();
+  await page.mouse.move(end.x, end.y, { steps: 10 });
+  await page.mouse.up();
+}
+
 /** The width in pixels of the last image in `scope`, or 0 until it has loaded. */
 function readImageWidth(scope) {
   return scope
@@ -103,6 +111,22 @@ test('a posted video plays on a press and stops off screen', async ({ page }) =>
   await page.mouse.wheel(0, 600);
 
   await expect(page.locator('video')).toHaveCount(0);
+});
+
+test('images open full screen, where swipes page through them and close them', async ({ page }) => {
+  await openApp(page, '/feed', { seed: (await joinCommunity()).seed });
+  await findButton(page, 'Share something beneficial').click();
+  await pickFiles(page, 'Add photos', ['dusk.jpg', 'night.jpg']);
+  await findButton(page, 'Remove photo 2').waitFor();
+  await findButton(page, 'Post').click();
+  await findButton(page, 'Photo 1 of 2').first().click();
+  await findButton(page, 'Next photo').waitFor();
+
+  await swipe(page, { x: 100, y: 400 });
+  await expect(page.getByText('Photo 2 of 2')).toBeVisible();
+  await swipe(page, { x: 300, y: 600 });
+
+  await expect(page.getByText('Photo 2 of 2')).toBeHidden();
 });
 
 test('a guest signs in to like a post, and the like continues', async ({ page }) => {

@@ -1,6 +1,6 @@
-import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
+import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
 import { useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type ReactNode, type Ref, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../ui';
 import { useRequireSignIn } from '../../account';
@@ -18,6 +18,7 @@ type ContentListProps<Item> = ReturnType<typeof usePagedList> &
     'estimatedItemSize' | 'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent'
   > &
   ContentOptionsHandlers & {
+    ref?: Ref<LegendListRef>;
     items: Item[];
     renderContent(content: Item): ReactNode;
   };
@@ -78,6 +79,12 @@ export function ContentList<Item extends Content>({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  // LegendList overrides paddingHorizontal with its own left and right padding.
+  content: {
+    flexGrow: 1,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
   item: { paddingBottom: SPACING.md },
 });

@@ -1,11 +1,14 @@
 import { readData } from '@islamic-all-one/api-client';
+import type { LegendListRef } from '@legendapp/list/react-native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { MINUTE_MS } from '../../../domain/time';
 import { useLocalization } from '../../../i18n';
 import { useServices } from '../../../services';
 import { StateView } from '../../../ui';
+import { useSession } from '../../account';
 import { ApiErrorState, PageFooter, usePagedList } from '../../api';
 import { ContentList } from '../content/content-list';
 import { openPost } from '../navigation';
@@ -16,6 +19,8 @@ import { PostCard } from './post-card';
 import { PostsSkeleton } from './posts-skeleton';
 
 const ESTIMATED_POST_HEIGHT = 320;
+/** A reload moves the posts, so a short visit to another app causes none. */
+const STALE_TIME_MS = 10 * MINUTE_MS;
 
 export function PostList({
   filter,
@@ -32,8 +37,18 @@ export function PostList({
     queryFn: ({ pageParam, signal }) =>
       readData(api.GET('/posts', { params: { query: { filter, cursor: pageParam } }, signal })),
     select: flattenPages<Post>,
+    staleTime: STALE_TIME_MS,
   });
   const pagedListProps = usePagedList(query);
+
+  // Shows the user the post that they have just published.
+  const listRef = useRef<LegendListRef>(null);
+  const userId = useSession()?.id;
+  const newestPost = query.data?.[0];
+  const ownNewestPostId = newestPost?.author.id === userId ? newestPost?.id : undefined;
+  useEffect(() => {
+    if (ownNewestPostId) void listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [ownNewestPostId]);
 
   function renderEmptyState(): ReactNode {
     if (query.isPending) return <PostsSkeleton postCount={3} />;
@@ -59,6 +74,7 @@ export function PostList({
   return (
     <ContentList
       {...pagedListProps}
+      ref={listRef}
       items={query.data ?? []}
       renderContent={(content) => (
         <PostCard post={content} onComment={() => openPost(content.id)} />

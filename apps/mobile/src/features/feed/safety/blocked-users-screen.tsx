@@ -51,7 +51,7 @@ export function BlockedUsersScreen(): ReactNode {
         renderItem={({ item }) => <BlockedUserCard user={item} />}
         recycleItems={false}
         ListFooterComponent={<PageFooter query={query} />}
-        contentContainerStyle={{ paddingHorizontal: SPACING.lg }}
+        contentContainerStyle={{ paddingLeft: SPACING.lg, paddingRight: SPACING.lg }}
       />
     </Screen>
   );

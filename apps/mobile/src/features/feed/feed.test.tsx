@@ -1,0 +1,106 @@
+import {
+  advanceTime,
+  fireEvent,
+  layOutList,
+  pressControl,
+  renderApp,
+  screen,
+} from '../../../test/render-app';
+import { createSessionSeed } from '../../../test/session';
+import { postDraftValue } from '../../store';
+
+const IMAGE_DRAFT = {
+  idempotencyKey: '00000000-0000-4000-8000-000000000002',
+  text: 'Draft text',
+  hasVideo: false,
+  files: [{ fileName: 'image.jpg', byteSize: 100, mediaId: null }],
+};
+
+function createPost(id, text) {
+  const author = { id: 'author', displayName: 'Author' };
+  const counts = { likeCount: 0, commentCount: 0, isLiked: false };
+  return {
+    id,
+    author,
+    text,
+    ...counts,
+    status: 'visible',
+    mediaType: 'none',
+    media: [],
+    createdAt: '2027-01-10T08:00:00Z',
+  };
+}
+
+/** Answers each request with the body under its path. Any other request fails as offline. */
+function createFetch(bodyByPath) {
+  return async (request) => {
+    const body = bodyByPath[new URL(request.url).pathname];
+    if (!body) throw new TypeError(`no body for ${request.url}`);
+    return new Response(JSON.stringify(body));
+  };
+}
+
+/** Its upload reaches 40% and stays there until it is aborted. */
+function createStalledMediaStore() {
+  return {
+    resolveUri: async (fileName) => `file:///${fileName}`,
+    deleteFilesExcept: jest.fn(async () => undefined),
+    uploadFile: (_, { signal, onProgress }) =>
+      new Promise((_resolve, reject) => {
+        onProgress(0.4);
+        signal.addEventListener('abort', () => reject(new Error('aborted')));
+      }),
+  };
+}
+
+function renderWithDraft(path, mediaStore = createStalledMediaStore()) {
+  return renderApp(path, {
+    services: { mediaStore },
+    fetch: createFetch({ '/community': { hasAcceptedRules: true } }),
+    seed(store, environment) {
+      createSessionSeed()(store, environment);
+      store.setValue(postDraftValue, IMAGE_DRAFT);
+    },
+  });
+}
+
+test('each post takes the direction of its own text', async () => {
+  const items = [createPost('1', 'جمعة مباركة'), createPost('2', 'Good morning')];
+  await renderApp('/feed', { fetch: createFetch({ '/posts': { items } }) });
+  await advanceTime(100);
+
+  await layOutList('content-list');
+
+  expect(screen.getByText('جمعة مباركة')).toHaveStyle({ writingDirection: 'rtl' });
+  expect(screen.getByText('Good morning')).toHaveStyle({ writingDirection: 'ltr' });
+});
+
+test('a post of 2,001 characters is refused beside its field', async () => {
+  await renderWithDraft('/posts/new');
+
+  fireEvent.changeText(screen.getByLabelText('Your post'), '🌙'.repeat(2001));
+
+  expect(screen.getByText('1 character too long')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled();
+});
+
+test('cancelling an upload keeps the draft and shows no error', async () => {
+  const app = await renderWithDraft('/posts/new');
+  await pressControl('Post');
+  await screen.findByText('40%');
+
+  await pressControl('Cancel');
+
+  expect(screen.getByRole('button', { name: 'Post' })).toBeEnabled();
+  expect((await app.reopenStore()).getValue(postDraftValue)).toEqual(IMAGE_DRAFT);
+});
+
+test('signing out deletes the draft and its files', async () => {
+  const mediaStore = createStalledMediaStore();
+  const app = await renderWithDraft('/account', mediaStore);
+
+  await pressControl('Sign out');
+
+  expect((await app.reopenStore()).getValue(postDraftValue)).toBeNull();
+  expect(mediaStore.deleteFilesExcept).toHaveBeenCalledWith([]);
+});
