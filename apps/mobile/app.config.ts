@@ -1,6 +1,6 @@
 // Lets this file import other TypeScript files.
 import 'tsx/cjs';
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { readBuildSettings } from './config/environment';
 import { PERMISSION_TEXTS } from './config/permission-texts';
 import { BRAND_COLOR, listPlugins } from './config/plugins';
@@ -20,7 +20,7 @@ const UNUSED_PERMISSIONS = [
 
 const settings = readBuildSettings(process.env);
 
-const config: ExpoConfig = {
+const appConfig: ExpoConfig = {
   name: 'Islamic All One',
   slug: 'islamic-all-one',
   scheme: 'islamicallone',
@@ -55,4 +55,7 @@ const config: ExpoConfig = {
   plugins: listPlugins(settings),
 };
 
-export default withBackupRules(settings.embrace ? withEmbrace(config, settings.embrace) : config);
+export default function createConfig(context: ConfigContext): ExpoConfig {
+  const config = withBackupRules({ ...context.config, ...appConfig });
+  return settings.embrace ? withEmbrace(config, settings.embrace) : config;
+}

@@ -5,30 +5,28 @@ import (
 	_ "embed"
 	"errors"
 	"fmt"
-	"html/template"
 	"net/http"
 	"strings"
 	"time"
 
 	"github.com/go-chi/chi/v5"
 	"github.com/jackc/pgx/v5"
-	textlanguage "golang.org/x/text/language"
 
 	"islamicallone/server/internal/platform/httpapi"
 	"islamicallone/server/internal/platform/language"
+	"islamicallone/server/internal/platform/webpage"
 )
 
 const (
 	deletionPagePath = "/delete-account"
 	maxFormBytes     = 4 << 10
 	formTimeout      = 15 * time.Second
-	pagePolicy       = "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'; base-uri 'none'"
 )
 
 //go:embed deletion_page.html
 var deletionPageSource string
 
-var deletionPageTemplate = template.Must(template.New("deletion").Parse(deletionPageSource))
+var deletionPageTemplate = webpage.MustParse(deletionPageSource)
 
 type pageStep string
 
@@ -50,7 +48,7 @@ type deletionPage struct {
 // It has no cookie and so needs no cross-site protection: the emailed code is the only credential.
 func (service *Service) RegisterDeletionPage(router chi.Router) {
 	router.Get(deletionPagePath, func(w http.ResponseWriter, r *http.Request) {
-		renderPage(w, http.StatusOK, newDeletionPage(r))
+		deletionPageTemplate.Render(w, http.StatusOK, newDeletionPage(r))
 	})
 	router.Post(deletionPagePath, service.handleDeletionForm)
 }
@@ -73,11 +71,11 @@ func (service *Service) handleDeletionForm(w http.ResponseWriter, r *http.Reques
 	if err != nil {
 		apiError := httpapi.ConvertError(ctx, err)
 		page.Error = page.Text.describeError(apiError.Code)
-		renderPage(w, apiError.GetStatus(), page)
+		deletionPageTemplate.Render(w, apiError.GetStatus(), page)
 		return
 	}
 	page.Step = nextStep
-	renderPage(w, http.StatusOK, page)
+	deletionPageTemplate.Render(w, http.StatusOK, page)
 }
 
 // deleteWithCode succeeds without effect if the address has no account.
@@ -109,31 +107,6 @@ func normalizeCode(text string) string {
 }
 
 func newDeletionPage(r *http.Request) deletionPage {
-	pageLanguage := selectLanguage(r)
+	pageLanguage := webpage.SelectLanguage(r)
 	return deletionPage{Language: pageLanguage, Text: pageTexts[pageLanguage], Step: stepEmail}
-}
-
-// selectLanguage prefers the lang parameter, then the browser's languages.
-func selectLanguage(r *http.Request) language.Code {
-	if code := language.Code(r.URL.Query().Get("lang")); code.IsSupported() {
-		return code
-	}
-	// A malformed header gives no tags.
-	tags, _, _ := textlanguage.ParseAcceptLanguage(r.Header.Get("Accept-Language"))
-	for _, tag := range tags {
-		base, _ := tag.Base()
-		if code := language.Code(base.String()); code.IsSupported() {
-			return code
-		}
-	}
-	return language.English
-}
-
-func renderPage(w http.ResponseWriter, status int, page deletionPage) {
-	w.Header().Set("Content-Type", "text/html; charset=utf-8")
-	w.Header().Set("Content-Security-Policy", pagePolicy)
-	w.Header().Set("Cache-Control", "no-store")
-	w.WriteHeader(status)
-	// The status is sent already, so an error can only mean that the client is gone.
-	_ = deletionPageTemplate.Execute(w, page)
 }

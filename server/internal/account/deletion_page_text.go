@@ -7,7 +7,6 @@ import (
 )
 
 type pageText struct {
-	Direction                     string
 	Title, Summary                string
 	EmailLabel, SendCode          string
 	CodeLabel, Delete, StartAgain string
@@ -24,7 +23,6 @@ func (text pageText) describeError(code string) string {
 
 var pageTexts = map[language.Code]pageText{
 	language.English: {
-		Direction:    "ltr",
 		Title:        "Delete account",
 		Summary:      "You’re signed out everywhere and your posts are hidden at once. Your data is erased within 30 days. This can’t be undone.",
 		EmailLabel:   "Email address",
@@ -56,7 +54,6 @@ var pageTexts = map[language.Code]pageText{
 		},
 	},
 	language.Bangla: {
-		Direction:    "ltr",
 		Title:        "অ্যাকাউন্ট মুছুন",
 		Summary:      "সব ডিভাইস থেকে সাইন আউট হবেন এবং আপনার পোস্ট সঙ্গে সঙ্গে লুকানো হবে। ৩০ দিনের মধ্যে আপনার তথ্য মুছে ফেলা হবে। এটি আর ফেরানো যাবে না।",
 		EmailLabel:   "ইমেইল ঠিকানা",
@@ -88,7 +85,6 @@ var pageTexts = map[language.Code]pageText{
 		},
 	},
 	language.Arabic: {
-		Direction:    "rtl",
 		Title:        "حذف الحساب",
 		Summary:      "يُسجَّل خروجك من كل الأجهزة وتُخفى منشوراتك فورًا، وتُمحى بياناتك خلال ٣٠ يومًا. لا يمكن التراجع عن ذلك.",
 		EmailLabel:   "البريد الإلكتروني",
@@ -120,7 +116,6 @@ var pageTexts = map[language.Code]pageText{
 		},
 	},
 	language.Turkish: {
-		Direction:    "ltr",
 		Title:        "Hesabı sil",
 		Summary:      "Tüm cihazlarda oturumunuz kapanır ve gönderileriniz hemen gizlenir. Verileriniz 30 gün içinde silinir. Bu işlem geri alınamaz.",
 		EmailLabel:   "E-posta adresi",

@@ -5,6 +5,7 @@ var features = []func(*App){
 	wireHealth,
 	wireAuth,
 	wireAccount,
+	wireLegal,
 	wireMosque,
 	wireContent,
 	wireQuran,

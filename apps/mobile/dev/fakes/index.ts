@@ -7,7 +7,6 @@ import { createBillingFakes } from './billing';
 import { createCoreFakes, type HostServices } from './core';
 import { createFeedFakes } from './feed';
 import { createLearningFakes } from './learning';
-import { createLibraryFakes } from './library';
 import { createMonitoringFakes } from './monitoring';
 import { createMosqueFakes } from './mosque';
 import { createQiblaFakes } from './qibla';
@@ -29,7 +28,6 @@ export function createFakeServices(
     ...createBillingFakes(environment, base),
     ...createFeedFakes(environment, base),
     ...createLearningFakes(environment, base),
-    ...createLibraryFakes(environment, base),
     ...createMosqueFakes(environment, base),
     ...createQiblaFakes(environment),
     ...createQuranFakes(environment, base),

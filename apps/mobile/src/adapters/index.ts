@@ -6,7 +6,6 @@ import { createBillingAdapters } from './billing';
 import { createCoreAdapters } from './core';
 import { createFeedAdapters } from './feed';
 import { createLearningAdapters } from './learning';
-import { createLibraryAdapters } from './library';
 import { createMonitoringAdapters } from './monitoring';
 import { createMosqueAdapters } from './mosque';
 import { createQiblaAdapters } from './qibla';
@@ -24,7 +23,6 @@ export function createAdapters(): Services {
     ...createBillingAdapters(base),
     ...createFeedAdapters(base),
     ...createLearningAdapters(base),
-    ...createLibraryAdapters(base),
     ...createMosqueAdapters(base),
     ...createQiblaAdapters(base),
     ...createQuranAdapters(base),

@@ -7,15 +7,19 @@ import { useMonitoring } from '../features/privacy';
 import { AppStack } from '../features/shell';
 import { useWellbeingPolicy } from '../features/wellbeing';
 import { useWidgetUpdates } from '../features/widgets';
-import { isOnboardedValue, useValue } from '../store';
+import { isFeedHiddenValue, isOnboardedValue, useValue } from '../store';
 
 export { RouteErrorBoundary as ErrorBoundary } from '../features/shell';
 
 // A screen that a link or a notification opens gets the tabs underneath it.
 export const unstable_settings = { anchor: '(tabs)' };
 
+/** A link or a notification must not open these while Wellbeing hides the community. */
+const FEED_ROUTES = ['posts/new', 'posts/[postId]/index', 'posts/[postId]/edit'];
+
 export default function RootLayout(): ReactNode {
   const isOnboarded = useValue(isOnboardedValue);
+  const isFeedHidden = useValue(isFeedHiddenValue);
   useLocationTracking();
   useContentSync();
   useAlertEffects();
@@ -30,6 +34,11 @@ export default function RootLayout(): ReactNode {
       </Stack.Protected>
       <Stack.Protected guard={!isOnboarded}>
         <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isFeedHidden}>
+        {FEED_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
       </Stack.Protected>
     </AppStack>
   );

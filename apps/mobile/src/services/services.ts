@@ -5,7 +5,6 @@ import type { BillingServices } from './billing';
 import type { CoreServices } from './core';
 import type { FeedServices } from './feed';
 import type { LearningServices } from './learning';
-import type { LibraryServices } from './library';
 import type { MonitoringServices } from './monitoring';
 import type { MosqueServices } from './mosque';
 import type { QiblaServices } from './qibla';
@@ -22,7 +21,6 @@ export type Services = BaseServices &
   BillingServices &
   FeedServices &
   LearningServices &
-  LibraryServices &
   MosqueServices &
   QiblaServices &
   QuranServices &

@@ -8,10 +8,12 @@ import type { ReactNode } from 'react';
 import { MiniPlayer } from '../../features/recitation';
 import { useTabOptions } from '../../features/shell';
 import { useLocalization } from '../../i18n';
+import { isFeedHiddenValue, useValue } from '../../store';
 
 export default function TabsLayout(): ReactNode {
   const { t } = useLocalization();
   const createTabOptions = useTabOptions();
+  const isFeedHidden = useValue(isFeedHiddenValue);
   return (
     <Tabs
       tabBar={(props) => (
@@ -28,7 +30,12 @@ export default function TabsLayout(): ReactNode {
         options={createTabOptions(t('common.tabs.tools'), SquaresFourIcon)}
       />
       <Tabs.Screen name="shop" options={createTabOptions(t('common.tabs.shop'), StorefrontIcon)} />
-      <Tabs.Screen name="feed" options={createTabOptions(t('common.tabs.feed'), UsersThreeIcon)} />
+      <Tabs.Protected guard={!isFeedHidden}>
+        <Tabs.Screen
+          name="feed"
+          options={createTabOptions(t('common.tabs.feed'), UsersThreeIcon)}
+        />
+      </Tabs.Protected>
     </Tabs>
   );
 }

@@ -9,6 +9,7 @@ import { languageValue, themeValue, useStore, useValue } from '../../store';
 import { ListCard, ListRow, Screen, SectionTitle, SelectRow } from '../../ui';
 import { AccountRow } from '../account';
 import { PrayerSection } from './prayer-section';
+import { PrivacySection } from './privacy-section';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 
@@ -52,6 +53,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => router.push('/settings/sources')}
         />
       </ListCard>
+      <PrivacySection />
     </Screen>
   );
 }

@@ -130,3 +130,17 @@ test('on iOS every wellbeing route says that it is not available', async () => {
 
   expect(screen.getByRole('heading', { name: 'Not available on iPhone' })).toBeOnTheScreen();
 });
+
+test.each([
+  [false, '/feed'],
+  [true, '/'],
+])(
+  'with the Community tab hidden: %s, a link to it opens %s',
+  async (isHidden, expectedPathname) => {
+    const app = await renderApp('/feed', {
+      seed: (store) => store.setValue(isFeedHiddenValue, isHidden),
+    });
+
+    expect(app.getPathname()).toBe(expectedPathname);
+  },
+);
