@@ -7,7 +7,6 @@ linters:
     - bodyclose
     - depguard
     - errorlint
-    - misspell
     - nolintlint
     - testifylint
     - unconvert

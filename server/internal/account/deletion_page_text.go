@@ -24,7 +24,7 @@ func (text pageText) describeError(code string) string {
 var pageTexts = map[language.Code]pageText{
 	language.English: {
 		Title:        "Delete account",
-		Summary:      "You’re signed out everywhere and your posts are hidden at once. Your data is erased within 30 days. This can’t be undone.",
+		Summary:      "You’ll be signed out everywhere and your posts hidden at once. Your data will be erased within 30 days. This can’t be undone.",
 		EmailLabel:   "Email address",
 		SendCode:     "Send code",
 		CodeLabel:    "Code sent to",

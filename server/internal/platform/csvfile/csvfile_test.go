@@ -68,7 +68,7 @@ func TestMissingHeaderNamesRequiredColumns(t *testing.T) {
 }
 
 func TestParseDecimalReadsLocalNotation(t *testing.T) {
-	for _, cell := range []string{"-23.781", "-23,781", "−২৩.৭৮১", "-٢٣٫٧٨١"} {
+	for _, cell := range []string{"-23.781", "-23,781", "-2.3781e+01", "−২৩.৭৮১", "-٢٣٫٧٨١"} {
 		number, err := csvfile.ParseDecimal(cell)
 
 		require.NoError(t, err)
@@ -77,7 +77,7 @@ func TestParseDecimalReadsLocalNotation(t *testing.T) {
 }
 
 func TestParseDecimalRefusesOtherText(t *testing.T) {
-	for _, cell := range []string{"", "NaN", "1e3", "1.2.3", "12 abc", "23 48", "23'48"} {
+	for _, cell := range []string{"", "NaN", "1e300", "1.2.3", "12 abc", "23 48", "23'48"} {
 		_, err := csvfile.ParseDecimal(cell)
 
 		assert.Error(t, err, cell)

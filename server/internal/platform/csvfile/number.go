@@ -9,7 +9,7 @@ import (
 )
 
 var (
-	plainNumber = regexp.MustCompile(`^[+-]?(\d+|\d*[.,]\d+)$`)
+	plainNumber = regexp.MustCompile(`^[+-]?(\d+|\d*[.,]\d+)([eE][+-]?\d{1,2})?$`)
 	// Groups of two digits are the South Asian notation, as in 1,25,000.50.
 	commaGroupedNumber = regexp.MustCompile(`^[+-]?[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d+)?$`)
 	pointGroupedNumber = regexp.MustCompile(`^[+-]?[1-9]\d{0,2}(\.\d{3})+(,\d+)?$`)
@@ -38,7 +38,8 @@ func ParseAmount(cell string) (decimal.Decimal, error) {
 		text = strings.ReplaceAll(text, ".", "")
 	}
 	amount, err := ParseDecimal(text)
-	if err != nil || !amount.Equal(amount.Round(2)) {
+	// A spreadsheet writes an exponent only after it has dropped digits.
+	if err != nil || strings.ContainsAny(text, "eE") || !amount.Equal(amount.Round(2)) {
 		return decimal.Zero, fmt.Errorf("expected a number with at most 2 decimal places, got %q", cell)
 	}
 	return amount, nil
@@ -50,10 +51,10 @@ func normalizeNumberCharacter(character rune) rune {
 			return '0' + character - zero
 		}
 	}
-	switch {
-	case character == '٫':
+	switch character {
+	case '٫':
 		return '.'
-	case character == '−':
+	case '−':
 		return '-'
 	default:
 		return character

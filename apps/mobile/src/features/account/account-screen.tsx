@@ -15,8 +15,7 @@ import { useSession } from './use-session';
 
 /** The route hands in the parts of features that depend on this one. */
 interface AccountScreenProps {
-  /** Replaces the emblem on the profile card. */
-  avatar?: ReactNode;
+  avatar: ReactNode;
   /** More rows, after the language. */
   children?: ReactNode;
 }

@@ -1,25 +1,20 @@
-import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Profile } from '../../domain/account';
 import { useLocalization } from '../../i18n';
-import { FeatureCard, Icon, Row, SPACING, Star, Text } from '../../ui';
+import { FeatureCard, Row, SPACING, Text } from '../../ui';
 
 export function ProfileCard({ user, avatar }: { user: Profile; avatar: ReactNode }): ReactNode {
   const { t } = useLocalization();
   return (
     <FeatureCard>
       <Row gap={SPACING.lg}>
-        {avatar ?? (
-          <Star size={72} stroke="gold">
-            <Icon icon={UserIcon} size={30} color="gold" weight="duotone" />
-          </Star>
-        )}
+        {avatar}
         <View style={{ flex: 1 }}>
           <Text variant="heading" color="onImage">
             {user.displayName || t('account.unnamed')}
           </Text>
-          <Text variant="label" color="gold" numberOfLines={2} ellipsizeMode="middle">
+          <Text variant="label" color="gold" numberOfLines={1} ellipsizeMode="middle">
             {user.email}
           </Text>
         </View>

@@ -43,8 +43,8 @@ export function MosqueMap({ position, mosques, selectedId, onSelect }: MosqueMap
         <MapView
           bounds={bounds}
           markers={[
-            { id: 'position', lat, lon, view: <MapPin kind="position" /> },
             ...mosqueMarkers,
+            { id: 'position', lat, lon, view: <MapPin kind="position" /> },
           ]}
           isDark={isDark}
           onError={() => setHasFailed(true)}
