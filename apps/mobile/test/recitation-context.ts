@@ -11,7 +11,7 @@ export function flushPromises() {
 }
 
 /** An `AudioPlayer` that records its tracks and calls. `emitEvent` speaks for the last track. */
-export function createManualAudioPlayer() {
+function createManualAudioPlayer() {
   const player = {
     tracks: [],
     preloadedUris: [],

@@ -8,6 +8,8 @@ import { createExcerpt, type TextSegment } from './text-segment';
 import type { WordTable } from './word-table';
 
 export const MIN_QUERY_LENGTH = 2;
+/** Enough of an ayah to recognize it. */
+const OPENING_WORD_COUNT = 10;
 
 /** A position is `ayahIndex << WORD_INDEX_BITS | wordIndex`. The longest ayah has 128 words. */
 const WORD_INDEX_BITS = 8;
@@ -107,5 +109,5 @@ export function highlightAyah(reference: AyahReference, query: string): TextSegm
 
 /** Returns the start of the ayah's text, with nothing marked. */
 export function createAyahExcerpt(reference: AyahReference): TextSegment[] {
-  return createExcerpt(getAyahText(reference).split(' '), new Set());
+  return createExcerpt(getAyahText(reference).split(' '), new Set(), OPENING_WORD_COUNT);
 }

@@ -3,7 +3,7 @@ export interface TextSegment {
   isMatch: boolean;
 }
 
-/** Words kept on each side of the first match, so that a result row shows it without scrolling. */
+/** Words kept before the first match, so that a result row shows it without scrolling. */
 const CONTEXT_WORDS_BEFORE = 4;
 const MAX_EXCERPT_WORDS = 24;
 
@@ -11,11 +11,12 @@ const MAX_EXCERPT_WORDS = 24;
 export function createExcerpt(
   words: readonly string[],
   matchedIndexes: ReadonlySet<number>,
+  maxWordCount = MAX_EXCERPT_WORDS,
 ): TextSegment[] {
   const firstMatchIndex = matchedIndexes.size > 0 ? Math.min(...matchedIndexes) : 0;
-  const isShortened = words.length > MAX_EXCERPT_WORDS;
+  const isShortened = words.length > maxWordCount;
   const startIndex = isShortened ? Math.max(firstMatchIndex - CONTEXT_WORDS_BEFORE, 0) : 0;
-  const endIndex = Math.min(startIndex + MAX_EXCERPT_WORDS, words.length);
+  const endIndex = Math.min(startIndex + maxWordCount, words.length);
 
   const segments: TextSegment[] = [];
   const appendText = (text: string, isMatch: boolean): void => {
@@ -30,6 +31,6 @@ export function createExcerpt(
     if (index > startIndex) appendText(' ', isMatch && matchedIndexes.has(index - 1));
     appendText(words[index] as string, isMatch);
   }
-  if (endIndex < words.length) appendText(' …', false);
+  if (endIndex < words.length) appendText('\u00a0…', false);
   return segments;
 }

@@ -1,5 +1,6 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { findPassageIndex, listAyahPassages, listPagePassages } from '../../../domain/quran';
 import type { Translation } from '../../../domain/quran-translation';
 import { useLocalization } from '../../../i18n';
@@ -50,32 +51,34 @@ export function PassageList({
   const highlights = useMemo(() => ({ recitedAyah, markedAyah }), [recitedAyah, markedAyah]);
 
   return (
-    <LegendList
-      ref={listRef}
-      testID="reader-list"
-      rtl={direction === 'rtl'}
-      data={passages}
-      extraData={highlights}
-      keyExtractor={({ firstAyah }) => String(firstAyah)}
-      recycleItems
-      estimatedItemSize={ESTIMATED_ROW_HEIGHTS[layout] * textSize}
-      // Ayah 1 opens with the heading above it.
-      initialScrollIndex={anchorAyah > 1 ? findPassageIndex(passages, anchorAyah) : undefined}
-      ListHeaderComponent={<SurahHeading surah={surah} />}
-      ListFooterComponent={footer}
-      renderItem={({ item: passage }) => {
-        const rowProps = { passage, textSize, onSelectAyah, ...highlights };
-        return (
-          <PassageFrame passage={passage} hasDivider={layout === 'ayah'}>
-            {layout === 'page' ? (
-              <PageRow {...rowProps} />
-            ) : (
-              <AyahRow {...rowProps} translation={translation} />
-            )}
-          </PassageFrame>
-        );
-      }}
-      {...scrollHandlers}
-    />
+    <View testID="reader-viewport" style={{ flex: 1 }}>
+      <LegendList
+        ref={listRef}
+        testID="reader-list"
+        rtl={direction === 'rtl'}
+        data={passages}
+        extraData={highlights}
+        keyExtractor={({ firstAyah }) => String(firstAyah)}
+        recycleItems
+        estimatedItemSize={ESTIMATED_ROW_HEIGHTS[layout] * textSize}
+        // Ayah 1 opens with the heading above it.
+        initialScrollIndex={anchorAyah > 1 ? findPassageIndex(passages, anchorAyah) : undefined}
+        ListHeaderComponent={<SurahHeading surah={surah} />}
+        ListFooterComponent={footer}
+        renderItem={({ item: passage }) => {
+          const rowProps = { passage, textSize, onSelectAyah, ...highlights };
+          return (
+            <PassageFrame passage={passage} hasDivider={layout === 'ayah'}>
+              {layout === 'page' ? (
+                <PageRow {...rowProps} />
+              ) : (
+                <AyahRow {...rowProps} translation={translation} />
+              )}
+            </PassageFrame>
+          );
+        }}
+        {...scrollHandlers}
+      />
+    </View>
   );
 }

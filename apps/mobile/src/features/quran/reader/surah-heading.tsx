@@ -1,35 +1,46 @@
+import { router } from 'expo-router';
+import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getBasmala, getSurah, hasBasmalaHeading } from '../../../domain/quran';
 import { useLocalization } from '../../../i18n';
-import { FeatureCard, ScriptureText, SPACING, Text } from '../../../ui';
+import { downloadedTranslationsTable, useRows } from '../../../store';
+import { Button, FeatureCard, ScriptureText, SPACING, Text } from '../../../ui';
 import { useSurahDescription } from '../use-surah-description';
 
 export function SurahHeading({ surah }: { surah: number }): ReactNode {
-  const { t } = useLocalization();
+  const { t, language } = useLocalization();
+  const offersTranslation = useRows(downloadedTranslationsTable).size === 0 && language !== 'ar';
   const description = useSurahDescription(surah);
   return (
-    <FeatureCard style={styles.card}>
-      <ScriptureText size={28} color="gold" align="center" maxFontSizeMultiplier={1.2}>
-        {t('quran.reader.arabicTitle', { name: getSurah(surah).names.ar })}
-      </ScriptureText>
-      <Text variant="caption" color="onImage" align="center">
-        {description}
-      </Text>
-      {hasBasmalaHeading(surah) && (
-        <ScriptureText size={26} color="onImage" align="center" maxFontSizeMultiplier={1.2}>
-          {getBasmala()}
+    <View style={styles.container}>
+      <FeatureCard style={styles.card}>
+        <ScriptureText size={28} color="gold" align="center" maxFontSizeMultiplier={1.2}>
+          {t('quran.reader.arabicTitle', { name: getSurah(surah).names.ar })}
         </ScriptureText>
+        <Text variant="caption" color="onImage" align="center">
+          {description}
+        </Text>
+        {hasBasmalaHeading(surah) && (
+          <ScriptureText size={26} color="onImage" align="center" maxFontSizeMultiplier={1.2}>
+            {getBasmala()}
+          </ScriptureText>
+        )}
+      </FeatureCard>
+      {offersTranslation && (
+        <Button
+          variant="plain"
+          icon={TranslateIcon}
+          label={t('quran.translations.add')}
+          onPress={() => router.push('/translations')}
+        />
       )}
-    </FeatureCard>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    marginHorizontal: SPACING.lg,
-    marginBottom: SPACING.sm,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
-  },
+  // Padding, because the list's measurement of its header can leave out a margin.
+  container: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  card: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
 });
