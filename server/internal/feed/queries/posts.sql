@@ -1,30 +1,40 @@
 -- viewer_id is the nil UUID for a guest. Only its author sees content that is not visible.
+-- is_liked uses count, because PostgreSQL answers EXISTS here by hashing all of the viewer's likes.
 
 -- name: ListPosts :many
+-- 101 is the largest row_limit. Without a constant limit, PostgreSQL plans the statement on every call.
 SELECT sqlc.embed(post_details),
-    EXISTS (SELECT 1 FROM post_likes WHERE post_id = post_details.id AND user_id = @viewer_id) AS is_liked
-FROM post_details
-WHERE (created_at, id) < (@cursor_time::timestamptz, @cursor_id::uuid)
-    AND (status = 'visible' OR author_id = @viewer_id)
-    AND author_id NOT IN (SELECT blocked_id FROM user_blocks WHERE blocker_id = @viewer_id)
+    (SELECT count(*) > 0 FROM post_likes WHERE post_id = post_details.id AND user_id = @viewer_id) AS is_liked
+FROM (
+    SELECT * FROM post_details
+    WHERE (created_at, id) < (@cursor_time::timestamptz, @cursor_id::uuid)
+        AND (status = 'visible' OR author_id = @viewer_id)
+        AND author_id NOT IN (SELECT blocked_id FROM user_blocks WHERE blocker_id = @viewer_id)
+    ORDER BY created_at DESC, id DESC
+    LIMIT 101
+) AS post_details
 ORDER BY created_at DESC, id DESC
 LIMIT @row_limit;
 
 -- name: ListVideoPosts :many
 -- A statement of its own, because the generic plan of a parameterized filter cannot use the partial index.
 SELECT sqlc.embed(post_details),
-    EXISTS (SELECT 1 FROM post_likes WHERE post_id = post_details.id AND user_id = @viewer_id) AS is_liked
-FROM post_details
-WHERE (created_at, id) < (@cursor_time::timestamptz, @cursor_id::uuid)
-    AND media_type = 'video'
-    AND (status = 'visible' OR author_id = @viewer_id)
-    AND author_id NOT IN (SELECT blocked_id FROM user_blocks WHERE blocker_id = @viewer_id)
+    (SELECT count(*) > 0 FROM post_likes WHERE post_id = post_details.id AND user_id = @viewer_id) AS is_liked
+FROM (
+    SELECT * FROM post_details
+    WHERE (created_at, id) < (@cursor_time::timestamptz, @cursor_id::uuid)
+        AND media_type = 'video'
+        AND (status = 'visible' OR author_id = @viewer_id)
+        AND author_id NOT IN (SELECT blocked_id FROM user_blocks WHERE blocker_id = @viewer_id)
+    ORDER BY created_at DESC, id DESC
+    LIMIT 101
+) AS post_details
 ORDER BY created_at DESC, id DESC
 LIMIT @row_limit;
 
 -- name: GetPost :one
 SELECT sqlc.embed(post_details),
-    EXISTS (SELECT 1 FROM post_likes WHERE post_id = post_details.id AND user_id = @viewer_id) AS is_liked
+    (SELECT count(*) > 0 FROM post_likes WHERE post_id = post_details.id AND user_id = @viewer_id) AS is_liked
 FROM post_details
 WHERE id = @id
     AND (status = 'visible' OR author_id = @viewer_id)

@@ -79,7 +79,7 @@ export function ContentList<Item extends Content>({
 }
 
 const styles = StyleSheet.create({
-  // LegendList overrides paddingHorizontal with its own left and right padding.
+  // The web build of LegendList ignores paddingHorizontal.
   content: {
     flexGrow: 1,
     paddingLeft: SPACING.lg,

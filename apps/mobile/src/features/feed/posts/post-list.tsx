@@ -80,7 +80,9 @@ export function PostList({
         <PostCard post={content} onComment={() => openPost(content.id)} />
       )}
       estimatedItemSize={ESTIMATED_POST_HEIGHT}
-      ListHeaderComponent={<ComposerPrompt onPress={onCompose} />}
+      ListHeaderComponent={
+        query.isPending || newestPost ? <ComposerPrompt onPress={onCompose} /> : null
+      }
       ListEmptyComponent={<>{renderEmptyState()}</>}
       ListFooterComponent={<PageFooter query={query} />}
     />
