@@ -69,11 +69,12 @@ func openAppWithConfig(ctx context.Context, settings config.Config) (*app.App, e
 		return nil, err
 	}
 	return app.New(app.Dependencies{
-		Config: settings,
-		Pool:   pool,
-		Logger: slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
-		Mailer: mailer,
-		Now:    time.Now,
+		Config:       settings,
+		Pool:         pool,
+		Logger:       slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Mailer:       mailer,
+		PushChannels: dev.NewPushChannels(os.Stdout),
+		Now:          time.Now,
 	}), nil
 }
 

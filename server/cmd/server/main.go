@@ -19,6 +19,7 @@ import (
 	"islamicallone/server/internal/platform/database"
 	"islamicallone/server/internal/platform/httpapi"
 	"islamicallone/server/internal/platform/mail"
+	"islamicallone/server/internal/push"
 )
 
 func main() {
@@ -41,17 +42,30 @@ func openApp(ctx context.Context) (*app.App, error) {
 	if err != nil {
 		return nil, err
 	}
+	pushChannels, err := loadPushChannels()
+	if err != nil {
+		return nil, err
+	}
 	pool, err := database.Connect(ctx, settings.DatabaseURL, settings.DatabasePoolSize)
 	if err != nil {
 		return nil, err
 	}
 	return app.New(app.Dependencies{
-		Config: settings,
-		Pool:   pool,
-		Logger: slog.New(slog.NewJSONHandler(os.Stderr, nil)),
-		Mailer: mailer,
-		Now:    time.Now,
+		Config:       settings,
+		Pool:         pool,
+		Logger:       slog.New(slog.NewJSONHandler(os.Stderr, nil)),
+		Mailer:       mailer,
+		PushChannels: pushChannels,
+		Now:          time.Now,
 	}), nil
+}
+
+func loadPushChannels() (push.Channels, error) {
+	pushConfig, err := env.ParseAs[push.Config]()
+	if err != nil {
+		return nil, err
+	}
+	return push.NewChannels(pushConfig, push.ProductionEndpoints, time.Now)
 }
 
 func serveAPI(application *app.App, ctx context.Context) error {

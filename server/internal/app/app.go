@@ -18,6 +18,7 @@ import (
 	"islamicallone/server/internal/platform/httpapi"
 	"islamicallone/server/internal/platform/jobs"
 	"islamicallone/server/internal/platform/mail"
+	"islamicallone/server/internal/push"
 )
 
 // Dependencies is what an entry point hands in.
@@ -26,7 +27,9 @@ type Dependencies struct {
 	Pool   *pgxpool.Pool
 	Logger *slog.Logger
 	Mailer mail.Sender
-	Now    func() time.Time
+	// PushChannels is empty where push is off.
+	PushChannels push.Channels
+	Now          func() time.Time
 }
 
 // App holds what a feature is wired to.

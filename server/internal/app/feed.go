@@ -10,6 +10,6 @@ func (app *App) NewFeedService() *feed.Service {
 func wireFeed(app *App) {
 	service := app.NewFeedService()
 	service.RegisterRoutes(app.API)
-	service.RegisterJobs(app.Jobs)
+	service.RegisterJobs(app.Jobs, pushNotifier{service: app.newPushService()})
 	app.Account.OnErasure(service.DeleteUserData)
 }

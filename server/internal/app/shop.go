@@ -6,6 +6,7 @@ import "islamicallone/server/internal/shop"
 func (app *App) NewShopService() *shop.Service {
 	return shop.NewService(app.Pool, app.Auth, app.Logger, app.Now, map[string]shop.Notifier{
 		"shopper-email":  shop.ShopperMailer{Sender: app.Mailer, ContactEmail: app.Config.ContactEmail},
+		"shopper-push":   pushNotifier{service: app.newPushService()},
 		"operator-email": shop.OperatorMailer{Sender: app.Mailer, To: app.Config.ContactEmail},
 	})
 }

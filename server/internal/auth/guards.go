@@ -16,7 +16,10 @@ var (
 	errNotOperator = httpapi.NewError(http.StatusForbidden, "forbidden", "route requires the operator role")
 )
 
-type userKey struct{}
+type (
+	userKey        struct{}
+	sessionHashKey struct{}
+)
 
 // FindUser returns the caller of a route that has AllowGuest, and false for a guest.
 func FindUser(ctx context.Context) (User, bool) {
@@ -31,6 +34,11 @@ func GetUser(ctx context.Context) User {
 		panic("auth.GetUser called on a route without a guard that requires a session")
 	}
 	return user
+}
+
+// GetSessionHash returns the primary key of the caller's row in sessions, on the same routes as GetUser.
+func GetSessionHash(ctx context.Context) []byte {
+	return ctx.Value(sessionHashKey{}).([]byte)
 }
 
 // AllowGuest admits a request without a token, and identifies the caller of one that has a token.
@@ -86,14 +94,16 @@ func (service *Service) newGuard(authorize func(User, *http.Request) error) http
 		Check: func(_ http.ResponseWriter, r *http.Request) (context.Context, error) {
 			ctx, cancel := context.WithTimeout(r.Context(), authenticationTimeout)
 			defer cancel()
-			user, err := service.Authenticate(ctx, parseBearerToken(r.Header.Get("Authorization")))
+			token := parseBearerToken(r.Header.Get("Authorization"))
+			user, err := service.Authenticate(ctx, token)
 			if err != nil {
 				return nil, err
 			}
 			if err := authorize(user, r); err != nil {
 				return nil, err
 			}
-			return context.WithValue(r.Context(), userKey{}, user), nil
+			userCtx := context.WithValue(r.Context(), userKey{}, user)
+			return context.WithValue(userCtx, sessionHashKey{}, hashToken(token)), nil
 		},
 	}
 }

@@ -23,7 +23,7 @@ func (mailer ShopperMailer) NotifyStatusChange(ctx context.Context, change Statu
 	}
 	texts := emailTextsByLanguage[change.Shopper.Language]
 	headline := change.FormatHeadline(change.Shopper.Language)
-	paragraphs := []string{texts.greeting, headline + "\n" + texts.explanationByStatus[change.Status]}
+	paragraphs := []string{texts.greeting, headline + "\n" + change.FormatExplanation(change.Shopper.Language)}
 	if change.Status == StatusShipped && change.Order.TrackingNumber != "" {
 		paragraphs = append(paragraphs, texts.trackingLabel+": "+change.Order.TrackingNumber)
 	}
@@ -64,6 +64,11 @@ func (mailer OperatorMailer) NotifyStatusChange(ctx context.Context, change Stat
 // FormatHeadline describes the change to the shopper in one line, such as "Order #1001 is on its way".
 func (change StatusChange) FormatHeadline(code language.Code) string {
 	return fmt.Sprintf(emailTextsByLanguage[code].headlineByStatus[change.Status], change.Order.Number)
+}
+
+// FormatExplanation tells the shopper what the new status means for them.
+func (change StatusChange) FormatExplanation(code language.Code) string {
+	return emailTextsByLanguage[code].explanationByStatus[change.Status]
 }
 
 func formatOrderSummary(order Order, code language.Code) string {
