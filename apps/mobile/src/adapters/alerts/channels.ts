@@ -31,6 +31,8 @@ export function createChannelDefinitions(hasAzanSound: boolean): ChannelDefiniti
       usage: ALARM,
     },
     reminder: { id: 'reminder-v1', sound: SYSTEM_SOUND, usage: NOTIFICATION },
+    // The server names this id in each message: see server/internal/push/fcm.go.
+    push: { id: 'push-v1', sound: SYSTEM_SOUND, usage: NOTIFICATION },
     silent: { id: 'silent-v1', sound: { android: false, ios: false }, usage: NOTIFICATION },
   };
 }

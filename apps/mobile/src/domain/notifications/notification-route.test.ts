@@ -1,6 +1,11 @@
 import { parseNotificationRoute } from '.';
 
-test.each(['/', '/prayer-times', '/orders/42?source=push'])('accepts the path %s', (route) => {
+test.each([
+  '/',
+  '/prayer-times',
+  '/orders/42?source=push',
+  '/posts/00000000-0000-4000-8000-000000000002',
+])('accepts the path %s', (route) => {
   expect(parseNotificationRoute({ route })).toBe(route);
 });
 

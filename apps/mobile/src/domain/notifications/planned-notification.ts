@@ -3,7 +3,7 @@ import type { Reminder } from '../reminders';
 import type { IsoDate } from '../time';
 
 /** Each is an Android channel, and a sound on iOS. */
-export const NOTIFICATION_CHANNELS = ['azan', 'silent', 'reminder', 'alarm'] as const;
+export const NOTIFICATION_CHANNELS = ['azan', 'silent', 'reminder', 'alarm', 'push'] as const;
 export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
 
 /** What a notification announces. `eventTime` is the time of the prayer or of the fast's limit. */

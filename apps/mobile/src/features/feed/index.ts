@@ -3,6 +3,7 @@ export { ComposerScreen } from './composer/composer-screen';
 export { EditPostScreen } from './composer/edit-post-screen';
 export { FeedScreen } from './posts/feed-screen';
 export { PostScreen } from './posts/post-screen';
+export { invalidatePostThread } from './query-cache';
 export { BlockedUsersRow } from './safety/blocked-users-row';
 export { BlockedUsersScreen } from './safety/blocked-users-screen';
 export { ReportScreen } from './safety/report-screen';

@@ -113,3 +113,9 @@ export function removeCachedContent(queryClient: QueryClient, content: Content):
   );
   if (isComment(content)) reloadPost(queryClient, content.postId);
 }
+
+/** Marks a post and its comments as stale, and reloads them if they are on screen. */
+export function invalidatePostThread(queryClient: QueryClient, postId: string): void {
+  void queryClient.invalidateQueries({ queryKey: FEED_KEYS.post(postId) });
+  void queryClient.invalidateQueries({ queryKey: FEED_KEYS.comments(postId) });
+}

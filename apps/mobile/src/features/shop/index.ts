@@ -5,3 +5,4 @@ export { CheckoutScreen } from './checkout/checkout-screen';
 export { OrderConfirmationScreen } from './orders/order-confirmation-screen';
 export { OrderScreen } from './orders/order-screen';
 export { OrdersScreen } from './orders/orders-screen';
+export { invalidateShop } from './queries';
