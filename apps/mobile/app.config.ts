@@ -7,6 +7,7 @@ import { BRAND_COLOR, listPlugins } from './config/plugins';
 import { PRIVACY_MANIFEST } from './config/privacy-manifest';
 import { withBackupRules } from './config/with-backup-rules';
 import { withEmbrace } from './config/with-embrace';
+import { withPushEnvironment } from './config/with-push-environment';
 
 const APPLICATION_ID = 'app.islamicallone';
 
@@ -56,6 +57,9 @@ const appConfig: ExpoConfig = {
 };
 
 export default function createConfig(context: ConfigContext): ExpoConfig {
-  const config = withBackupRules({ ...context.config, ...appConfig });
+  const config = withPushEnvironment(
+    withBackupRules({ ...context.config, ...appConfig }),
+    settings,
+  );
   return settings.embrace ? withEmbrace(config, settings.embrace) : config;
 }

@@ -8,10 +8,7 @@ const WIDGET = { name: 'PrayerTimes', description: 'The next prayer and today’
 const WIDGET_LABEL = 'Prayer times';
 
 /** Several plugins add camera, microphone or background-location permissions unless told not to. */
-export function listPlugins({
-  isRelease,
-  azanSounds,
-}: BuildSettings): NonNullable<ExpoConfig['plugins']> {
+export function listPlugins({ azanSounds }: BuildSettings): NonNullable<ExpoConfig['plugins']> {
   const texts = PERMISSION_TEXTS.en;
   return [
     // Embrace, notification channels, java.time and PBKDF2 with SHA-256 need Android 8.
@@ -51,7 +48,6 @@ export function listPlugins({
         icon: './assets/notification-icon.png',
         color: BRAND_COLOR,
         sounds: ['./assets/alarm_tone.wav', ...azanSounds],
-        mode: isRelease ? 'production' : 'development',
       },
     ],
     [

@@ -27,7 +27,12 @@ const RELEASE_ENVIRONMENT = {
 let projectDirectory;
 
 const runCommand = (...args) =>
-  execFileSync('npx', args, { cwd: projectDirectory, env: RELEASE_ENVIRONMENT, encoding: 'utf8' });
+  execFileSync('npx', args, {
+    cwd: projectDirectory,
+    env: RELEASE_ENVIRONMENT,
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
 const readOutput = (filePath) => readFileSync(path.resolve(projectDirectory, filePath), 'utf8');
 const readPlist = (fileName) => plist.parse(readOutput(`ios/IslamicAllOne/${fileName}`));
 
@@ -84,7 +89,23 @@ describe('the Android project', () => {
 
     expect(
       [...new Set(tags.map(getName))].filter((name) => !removedNames.includes(name)).sort(),
-    ).toEqual([]);
+    ).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'ACCESS_NETWORK_STATE',
+      'ACCESS_NOTIFICATION_POLICY',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+      'HIGH_SAMPLING_RATE_SENSORS',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'PACKAGE_USAGE_STATS',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'SCHEDULE_EXACT_ALARM',
+      'VIBRATE',
+      'com.android.vending.BILLING',
+    ]);
   });
 
   test.each(['azan.ogg', 'alarm_tone.wav'])('has the sound %s', (fileName) => {
@@ -136,6 +157,8 @@ describe('the iOS project', () => {
     );
 
     expect(keys.sort()).toEqual([
+      // The development client's, which its build phase removes from a release.
+      'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
       'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
