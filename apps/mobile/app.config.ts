@@ -7,6 +7,7 @@ import { BRAND_COLOR, listPlugins } from './config/plugins';
 import { PRIVACY_MANIFEST } from './config/privacy-manifest';
 import { withBackupRules } from './config/with-backup-rules';
 import { withEmbrace } from './config/with-embrace';
+import { withPush } from './config/with-push';
 import { withPushEnvironment } from './config/with-push-environment';
 
 const APPLICATION_ID = 'app.islamicallone';
@@ -30,7 +31,11 @@ const appConfig: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  extra: { hasAzanSound: settings.azanSounds.length > 0, hasMonitoring: settings.embrace !== null },
+  extra: {
+    hasAzanSound: settings.azanSounds.length > 0,
+    hasGoogleServices: Boolean(settings.googleServicesFile),
+    hasMonitoring: settings.embrace !== null,
+  },
   locales: Object.fromEntries(
     Object.entries(PERMISSION_TEXTS).map(([language, ios]) => [language, { ios }]),
   ),
@@ -58,7 +63,7 @@ const appConfig: ExpoConfig = {
 
 export default function createConfig(context: ConfigContext): ExpoConfig {
   const config = withPushEnvironment(
-    withBackupRules({ ...context.config, ...appConfig }),
+    withPush(withBackupRules({ ...context.config, ...appConfig })),
     settings,
   );
   return settings.embrace ? withEmbrace(config, settings.embrace) : config;

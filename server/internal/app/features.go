@@ -12,4 +12,5 @@ var features = []func(*App){
 	wireMedia,
 	wireFeed,
 	wireShop,
+	wirePush,
 }

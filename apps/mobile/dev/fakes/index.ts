@@ -9,6 +9,7 @@ import { createFeedFakes } from './feed';
 import { createLearningFakes } from './learning';
 import { createMonitoringFakes } from './monitoring';
 import { createMosqueFakes } from './mosque';
+import { createPushFakes } from './push';
 import { createQiblaFakes } from './qibla';
 import { createQuranFakes } from './quran';
 import { createWellbeingFakes } from './wellbeing';
@@ -29,6 +30,7 @@ export function createFakeServices(
     ...createFeedFakes(environment, base),
     ...createLearningFakes(environment, base),
     ...createMosqueFakes(environment, base),
+    ...createPushFakes(environment, base),
     ...createQiblaFakes(environment),
     ...createQuranFakes(environment, base),
     ...createMonitoringFakes(environment),

@@ -8,6 +8,7 @@ import { createFeedAdapters } from './feed';
 import { createLearningAdapters } from './learning';
 import { createMonitoringAdapters } from './monitoring';
 import { createMosqueAdapters } from './mosque';
+import { createPushAdapters } from './push';
 import { createQiblaAdapters } from './qibla';
 import { createQuranAdapters } from './quran';
 import { createWellbeingAdapters } from './wellbeing';
@@ -24,6 +25,7 @@ export function createAdapters(): Services {
     ...createFeedAdapters(base),
     ...createLearningAdapters(base),
     ...createMosqueAdapters(base),
+    ...createPushAdapters(base),
     ...createQiblaAdapters(base),
     ...createQuranAdapters(base),
     ...createWellbeingAdapters(base),

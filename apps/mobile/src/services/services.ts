@@ -7,6 +7,7 @@ import type { FeedServices } from './feed';
 import type { LearningServices } from './learning';
 import type { MonitoringServices } from './monitoring';
 import type { MosqueServices } from './mosque';
+import type { PushServices } from './push';
 import type { QiblaServices } from './qibla';
 import type { QuranServices } from './quran';
 import type { WellbeingServices } from './wellbeing';
@@ -22,6 +23,7 @@ export type Services = BaseServices &
   FeedServices &
   LearningServices &
   MosqueServices &
+  PushServices &
   QiblaServices &
   QuranServices &
   MonitoringServices &

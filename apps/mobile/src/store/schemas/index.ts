@@ -8,6 +8,7 @@ export * from './learning';
 export * from './library';
 export * from './mosque';
 export * from './prayer-log';
+export * from './push';
 export * from './quran';
 export * from './ramadan';
 export * from './recitation';
