@@ -24,6 +24,8 @@ type Config struct {
 	MediaMinFreeBytes uint64 `env:"MEDIA_MIN_FREE_BYTES" envDefault:"2147483648"`
 	// ContactEmail is the operator's public address.
 	ContactEmail string `env:"CONTACT_EMAIL,notEmpty"`
+	// AdminDirectory holds the build of the operator console. Without it, only the console's API is served.
+	AdminDirectory string `env:"ADMIN_DIRECTORY"`
 
 	HTTPAddress    string `env:"HTTP_ADDRESS"    envDefault:"127.0.0.1:8080"`
 	MetricsAddress string `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9090"`
