@@ -1,0 +1,36 @@
+import { hasErrorCode } from '@islamic-all-one/api-client';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { showFailure } from '../ui/notify';
+import { describeError } from './describe-error';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    mutationMeta: { showsErrorInline?: boolean };
+  }
+}
+
+export const OPERATOR_QUERY_KEY = ['operator'];
+
+export function isSessionError(error: unknown): boolean {
+  return hasErrorCode(error, 'unauthorized', 'forbidden', 'account_suspended');
+}
+
+export const queryClient: QueryClient = new QueryClient({
+  // A request that fails shows its error at once, in place of waiting for the network.
+  defaultOptions: {
+    queries: { retry: false, networkMode: 'always', refetchOnReconnect: true },
+    mutations: { networkMode: 'always' },
+  },
+  queryCache: new QueryCache({
+    onError(error) {
+      if (isSessionError(error)) queryClient.setQueryData(OPERATOR_QUERY_KEY, null);
+    },
+  }),
+  mutationCache: new MutationCache({
+    onError(error, _variables, _context, mutation) {
+      if (!mutation.meta?.showsErrorInline) showFailure(describeError(error));
+    },
+    // Any change can affect a list, a count and the audit log, and a conflict means that the cache is stale.
+    onSettled: () => void queryClient.invalidateQueries(),
+  }),
+});

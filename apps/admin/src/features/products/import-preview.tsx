@@ -1,0 +1,118 @@
+import type { Schemas } from '@islamic-all-one/api-client';
+import { Alert, Badge, Button, Group, Text } from '@mantine/core';
+import { WarningIcon } from '@phosphor-icons/react';
+import type { ReactNode } from 'react';
+import { type Column, DataTable } from '../../ui/data-table';
+import { formatCount } from '../../ui/format';
+import { Section } from '../../ui/section';
+
+type ImportRow = Schemas['ShopImportRow'];
+
+function formatChange(previous: string | number | undefined, next: string | number): string {
+  return previous === undefined || previous === next ? String(next) : `${previous} → ${next}`;
+}
+
+const IDENTITY_COLUMNS: Column<ImportRow>[] = [
+  { header: 'Row', width: 72, render: ({ line }) => line },
+  { header: 'Product code', render: ({ sku }) => sku },
+  { header: 'Name', render: ({ name }) => <bdi className="user-text">{name}</bdi> },
+];
+
+const ERROR_COLUMNS: Column<ImportRow>[] = [
+  ...IDENTITY_COLUMNS,
+  {
+    header: 'What to fix',
+    width: '50%',
+    render: ({ errors }) =>
+      errors.map(({ column, message }) => (
+        <Text key={`${column} ${message}`} inherit c="danger">
+          {column && <b>{column}: </b>}
+          {message}
+        </Text>
+      )),
+  },
+];
+
+const CHANGE_COLUMNS: Column<ImportRow>[] = [
+  ...IDENTITY_COLUMNS,
+  {
+    header: 'Change',
+    render: ({ action }) =>
+      action === 'create' ? <Badge>New</Badge> : <Badge color="info">Update</Badge>,
+  },
+  {
+    header: 'Price',
+    isRightAligned: true,
+    render: (row) => formatChange(row.previousPrice, row.price),
+  },
+  {
+    header: 'Stock',
+    isRightAligned: true,
+    render: (row) => formatChange(row.previousStock, row.stock),
+  },
+];
+
+interface ImportPreviewProps {
+  fileName: string;
+  preview: Schemas['ShopImportPreview'];
+  pickerButton: ReactNode;
+  isImporting: boolean;
+  onImport(): void;
+}
+
+export function ImportPreview({
+  fileName,
+  preview,
+  pickerButton,
+  isImporting,
+  onImport,
+}: ImportPreviewProps): ReactNode {
+  const validRows = preview.rows.filter(({ errors }) => errors.length === 0);
+  const invalidRows = preview.rows.filter(({ errors }) => errors.length > 0);
+  const hasErrors = invalidRows.length > 0;
+
+  return (
+    <>
+      {hasErrors && (
+        <>
+          <Alert
+            color="danger"
+            icon={<WarningIcon />}
+            title={`${formatCount(invalidRows.length, 'row')} can’t be imported`}
+          >
+            Nothing is imported until every row is right. Fix the spreadsheet, save it, and choose
+            it again.
+          </Alert>
+          <Section title="Rows to fix" isFlush>
+            <DataTable
+              label="Rows to fix"
+              columns={ERROR_COLUMNS}
+              rows={invalidRows}
+              getKey={({ line }) => line}
+            />
+          </Section>
+        </>
+      )}
+      <Section
+        title={fileName}
+        description={`${formatCount(validRows.length, 'row')} ready`}
+        isFlush
+        action={
+          <Group gap="xs">
+            {pickerButton}
+            <Button disabled={hasErrors} loading={isImporting} onClick={onImport}>
+              Import {formatCount(preview.rows.length, 'product')}
+            </Button>
+          </Group>
+        }
+      >
+        <DataTable
+          label="Rows that are ready"
+          columns={CHANGE_COLUMNS}
+          rows={validRows}
+          getKey={({ line }) => line}
+        />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export { ClipsPage } from './clips/clips-page';
+export { ContentListPage } from './content-list-page';
+export { ContentPage } from './content-page';

@@ -1,0 +1,28 @@
+import { Alert, Button, Group } from '@mantine/core';
+import { WarningIcon } from '@phosphor-icons/react';
+import type { ReactNode } from 'react';
+
+interface ConflictAlertProps {
+  onLoadLatest(): void;
+  onOverwrite(): void;
+}
+
+export function ConflictAlert({ onLoadLatest, onOverwrite }: ConflictAlertProps): ReactNode {
+  return (
+    <Alert
+      color="accent"
+      icon={<WarningIcon />}
+      title="Someone else changed this after you opened it"
+    >
+      Your edits are still on this page, and haven’t been saved.
+      <Group gap="xs" mt="sm">
+        <Button variant="default" autoFocus onClick={onOverwrite}>
+          Save mine over theirs
+        </Button>
+        <Button variant="default" onClick={onLoadLatest}>
+          Discard mine and load theirs
+        </Button>
+      </Group>
+    </Alert>
+  );
+}

@@ -1,0 +1,50 @@
+import { Table } from '@mantine/core';
+import type { Key, ReactNode } from 'react';
+
+export interface Column<Row> {
+  header: string;
+  isRightAligned?: boolean;
+  width?: number | string;
+  render(row: Row): ReactNode;
+}
+
+interface DataTableProps<Row> {
+  label: string;
+  columns: Column<Row>[];
+  rows: readonly Row[];
+  getKey(row: Row): Key;
+}
+
+export function DataTable<Row>({ label, columns, rows, getKey }: DataTableProps<Row>): ReactNode {
+  return (
+    <Table.ScrollContainer minWidth={300} type="native">
+      <Table aria-label={label}>
+        <Table.Thead>
+          <Table.Tr>
+            {columns.map(({ header, isRightAligned, width }) => (
+              <Table.Th
+                key={header}
+                scope="col"
+                w={width}
+                ta={isRightAligned ? 'right' : undefined}
+              >
+                {header}
+              </Table.Th>
+            ))}
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {rows.map((row) => (
+            <Table.Tr key={getKey(row)}>
+              {columns.map(({ header, isRightAligned, render }) => (
+                <Table.Td key={header} ta={isRightAligned ? 'right' : undefined}>
+                  {render(row)}
+                </Table.Td>
+              ))}
+            </Table.Tr>
+          ))}
+        </Table.Tbody>
+      </Table>
+    </Table.ScrollContainer>
+  );
+}

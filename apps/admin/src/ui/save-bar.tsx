@@ -1,0 +1,26 @@
+import { Group, Paper, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { DiscardGuard } from './discard-guard';
+
+interface SaveBarProps {
+  isDirty: boolean;
+  hasErrors: boolean;
+  /** The form's buttons. */
+  children: ReactNode;
+}
+
+/** Keeps a form's buttons in view, and guards its edits. */
+export function SaveBar({ isDirty, hasErrors, children }: SaveBarProps): ReactNode {
+  const dirtyMessage = isDirty ? 'You have unsaved changes.' : 'No unsaved changes.';
+  return (
+    <Paper withBorder shadow="md" px="lg" py="sm" pos="sticky" bottom={16} style={{ zIndex: 5 }}>
+      <Group justify="space-between">
+        <Text role="status" size="sm" c={hasErrors ? 'danger' : 'dimmed'}>
+          {hasErrors ? 'Some fields need attention.' : dirtyMessage}
+        </Text>
+        <Group gap="xs">{children}</Group>
+      </Group>
+      <DiscardGuard isDirty={isDirty} />
+    </Paper>
+  );
+}
