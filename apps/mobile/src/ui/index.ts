@@ -14,6 +14,7 @@ export * from './components/input-box';
 export * from './components/list-card';
 export * from './components/list-row';
 export * from './components/option-list';
+export * from './components/period-header';
 export * from './components/progress-bar';
 export * from './components/row';
 export * from './components/scripture-text';

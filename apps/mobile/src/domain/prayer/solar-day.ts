@@ -1,7 +1,7 @@
 import { CalculationParameters, Coordinates, Madhab, PrayerTimes, Rounding } from 'adhan';
 import { memoize } from '../cache';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
-import { METHOD_DEFINITIONS, TIME_NAMES, type TimeName } from './methods';
+import { METHOD_DEFINITIONS, type TimeName } from './methods';
 import type { AsrMethod, Method } from './prayer-settings';
 
 /** From this latitude, summer twilight can last most of the night. */
@@ -12,6 +12,7 @@ const POLAR_REFERENCE_LATITUDE = 65;
 const MIN_DAYLIGHT_MS = 3 * HOUR_MS;
 const MAX_DAYLIGHT_MS = 23 * HOUR_MS;
 const MIN_ASR_GAP_MS = 15 * MINUTE_MS;
+const CACHE_SIZE = 256;
 
 export interface SolarQuery {
   /** Days since 1970-01-01, in the mean solar time of `lon`. */
@@ -27,6 +28,10 @@ export interface SolarDay {
   times: Record<TimeName, number>;
   /** Whether the times are those of the polar reference latitude. */
   isPolar: boolean;
+}
+
+function getQueryKey({ epochDay, lat, lon, method, asr }: SolarQuery): string {
+  return `${epochDay} ${lat} ${lon} ${method} ${asr}`;
 }
 
 const calculateAdhanTimes = memoize(
@@ -47,15 +52,19 @@ const calculateAdhanTimes = memoize(
     const times = new PrayerTimes(new Coordinates(lat, lon), phoneLocalDate, parameters);
     return mapTimes((name) => times[name].getTime());
   },
-  (query) => `${query.epochDay} ${query.lat} ${query.lon} ${query.method} ${query.asr}`,
-  256,
+  getQueryKey,
+  CACHE_SIZE,
 );
 
 export function mapTimes<Value>(getValue: (name: TimeName) => Value): Record<TimeName, Value> {
-  return Object.fromEntries(TIME_NAMES.map((name) => [name, getValue(name)])) as Record<
-    TimeName,
-    Value
-  >;
+  return {
+    fajr: getValue('fajr'),
+    sunrise: getValue('sunrise'),
+    dhuhr: getValue('dhuhr'),
+    asr: getValue('asr'),
+    maghrib: getValue('maghrib'),
+    isha: getValue('isha'),
+  };
 }
 
 /** False where the sun does not rise or set, or leaves no room for the prayers. NaN is false. */
@@ -82,13 +91,18 @@ function applyMidnightSunPosition(query: SolarQuery): Record<TimeName, number> {
   });
 }
 
-export function calculateSolarDay(query: SolarQuery): SolarDay {
-  const calculateTimes = METHOD_DEFINITIONS[query.method].usesMidnightSunPosition
-    ? applyMidnightSunPosition
-    : calculateAdhanTimes;
-  const times = calculateTimes(query);
-  if (hasUsableDaylight(times)) return { times, isPolar: false };
+// Each day is also the neighbour of two others.
+export const calculateSolarDay = memoize(
+  (query: SolarQuery): SolarDay => {
+    const calculateTimes = METHOD_DEFINITIONS[query.method].usesMidnightSunPosition
+      ? applyMidnightSunPosition
+      : calculateAdhanTimes;
+    const times = calculateTimes(query);
+    if (hasUsableDaylight(times)) return { times, isPolar: false };
 
-  const lat = Math.sign(query.lat) * POLAR_REFERENCE_LATITUDE;
-  return { times: calculateTimes({ ...query, lat }), isPolar: true };
-}
+    const lat = Math.sign(query.lat) * POLAR_REFERENCE_LATITUDE;
+    return { times: calculateTimes({ ...query, lat }), isPolar: true };
+  },
+  getQueryKey,
+  CACHE_SIZE,
+);

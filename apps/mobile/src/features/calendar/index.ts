@@ -1,5 +1,4 @@
 export { CalendarScreen } from './calendar-screen';
 export { DayGrid } from './day-grid';
 export { LegendItem } from './legend-item';
-export { PeriodHeader } from './period-header';
 export { useWeekCountryCode } from './use-week-country-code';

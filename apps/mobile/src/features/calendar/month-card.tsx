@@ -9,12 +9,11 @@ import { convertToHijriDate } from '../../domain/hijri';
 import { addDays, type IsoDate } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { useToday } from '../../store';
-import { Card, Icon, Row, SPACING } from '../../ui';
+import { Card, Icon, Row, SPACING, PeriodHeader } from '../../ui';
 import { CalendarDay } from './calendar-day';
 import { DayGrid } from './day-grid';
 import { LegendItem } from './legend-item';
 import { MARKER_NAMES, MARKERS } from './markers';
-import { PeriodHeader } from './period-header';
 import { useEventOptions } from './use-event-options';
 
 interface MonthCardProps {

@@ -5,8 +5,8 @@ import { countPrayerStates, type PrayerLog } from '../../domain/prayer-log';
 import { addDays, type IsoDate } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { useToday } from '../../store';
-import { Card, Row, SPACING } from '../../ui';
-import { DayGrid, LegendItem, PeriodHeader, useWeekCountryCode } from '../calendar';
+import { Card, Row, SPACING, PeriodHeader } from '../../ui';
+import { DayGrid, LegendItem, useWeekCountryCode } from '../calendar';
 import { LogDay } from './log-day';
 import { StateDot } from './state-dot';
 

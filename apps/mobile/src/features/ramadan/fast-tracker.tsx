@@ -17,12 +17,11 @@ import {
   useToday,
   useValue,
 } from '../../store';
-import { Button, Card, Divider, Row, SPACING, Text } from '../../ui';
+import { Button, Card, Divider, Row, SPACING, Text, PeriodHeader } from '../../ui';
 import { FastDayCell } from './fast-day-cell';
 import { FastDaySheet } from './fast-day-sheet';
 import { FAST_STATE_STYLES } from './fast-state-styles';
 import { MakeUpCard } from './make-up-card';
-import { PeriodSelector } from './period-selector';
 import { saveFastDay } from './save-fast-day';
 
 const MAX_PAST_YEAR_COUNT = 80;
@@ -57,12 +56,13 @@ export function FastTracker({ latestYear }: { latestYear: number }): ReactNode {
         <Button label={t('ramadan.fastingToday')} onPress={() => markFasted(unmarkedToday)} />
       )}
       <Card isPadded={false}>
-        <PeriodSelector
-          unit="year"
+        <PeriodHeader
+          period="year"
           title={t('ramadan.titleWithYear', { year })}
-          hasPrevious={year > latestYear - MAX_PAST_YEAR_COUNT}
-          hasNext={year < latestYear}
-          onStep={(step) => setYear(year + step)}
+          isPreviousDisabled={year <= latestYear - MAX_PAST_YEAR_COUNT}
+          isNextDisabled={year >= latestYear}
+          onPrevious={() => setYear(year - 1)}
+          onNext={() => setYear(year + 1)}
         />
         <View style={styles.grid}>
           {ramadanDays.map((ramadanDay) => (

@@ -15,9 +15,17 @@ import {
   useToday,
   useValue,
 } from '../../store';
-import { Button, Icon, ListCard, ListRow, ProgressBar, SPACING, Text } from '../../ui';
+import {
+  Button,
+  Icon,
+  ListCard,
+  ListRow,
+  ProgressBar,
+  SPACING,
+  Text,
+  PeriodHeader,
+} from '../../ui';
 import { getRoutineLabel } from './get-routine-label';
-import { PeriodSelector } from './period-selector';
 
 export function RoutineChecklist(): ReactNode {
   const { t, formatDate } = useLocalization();
@@ -47,12 +55,12 @@ export function RoutineChecklist(): ReactNode {
     <>
       <ListCard>
         <View>
-          <PeriodSelector
-            unit="day"
+          <PeriodHeader
+            period="day"
             title={dayOffset === 0 ? t('common.today') : formatDate(date, 'short')}
-            hasPrevious
-            hasNext={dayOffset < 0}
-            onStep={(step) => setDayOffset(dayOffset + step)}
+            isNextDisabled={dayOffset >= 0}
+            onPrevious={() => setDayOffset(dayOffset - 1)}
+            onNext={() => setDayOffset(dayOffset + 1)}
           />
           <View style={styles.progress}>
             {items.length > 0 && (

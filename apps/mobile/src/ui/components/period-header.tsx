@@ -3,12 +3,15 @@ import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLocalization } from '../../i18n';
-import { IconButton, Row, Text } from '../../ui';
+import { IconButton } from './icon-button';
+import { Row } from './row';
+import { Text } from './text';
 
 interface PeriodHeaderProps {
-  period: 'week' | 'month';
+  period: 'day' | 'week' | 'month' | 'year';
   title: string;
   subtitle?: string;
+  isPreviousDisabled?: boolean;
   isNextDisabled?: boolean;
   onPrevious(): void;
   onNext(): void;
@@ -18,6 +21,7 @@ export function PeriodHeader({
   period,
   title,
   subtitle,
+  isPreviousDisabled,
   isNextDisabled,
   onPrevious,
   onNext,
@@ -29,7 +33,8 @@ export function PeriodHeader({
         icon={CaretLeftIcon}
         size={20}
         isDirectional
-        label={t(`calendar.previous.${period}`)}
+        label={t(`common.previousPeriod.${period}`)}
+        isDisabled={isPreviousDisabled}
         onPress={onPrevious}
       />
       <View aria-live="polite" style={{ flex: 1 }}>
@@ -46,7 +51,7 @@ export function PeriodHeader({
         icon={CaretRightIcon}
         size={20}
         isDirectional
-        label={t(`calendar.next.${period}`)}
+        label={t(`common.nextPeriod.${period}`)}
         isDisabled={isNextDisabled}
         onPress={onNext}
       />
