@@ -1,0 +1,1 @@
+export { usePushEffects } from './use-push-effects';
