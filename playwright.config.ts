@@ -12,8 +12,8 @@ function findChromium(): string {
 }
 
 const apiServer = {
-  command: 'npm run dev:server -- e2e',
-  env: { DEV_HOST: '127.0.0.1', DEV_PORT: String(API_PORT) },
+  command: 'npm run build:admin && npm run dev:server -- e2e',
+  env: { DEV_HOST: '127.0.0.1', DEV_PORT: String(API_PORT), ADMIN_DIRECTORY: '../apps/admin/dist' },
   url: `${API_URL}/readyz`,
   timeout: 600_000,
 };

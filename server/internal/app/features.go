@@ -2,6 +2,7 @@ package app
 
 // features lists the function that wires each feature. Each is in a file of its own.
 var features = []func(*App){
+	wireAdmin, // First, because it adds middleware.
 	wireHealth,
 	wireAuth,
 	wireAccount,
