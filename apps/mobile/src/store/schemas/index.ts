@@ -6,7 +6,6 @@ export * from './faraidh';
 export * from './feed';
 export * from './learning';
 export * from './library';
-export * from './mosque';
 export * from './prayer-log';
 export * from './push';
 export * from './quran';
