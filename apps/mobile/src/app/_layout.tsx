@@ -4,6 +4,7 @@ import { useAlertEffects } from '../features/alerts';
 import { useContentSync } from '../features/library';
 import { useLocationTracking } from '../features/location';
 import { useMonitoring } from '../features/privacy';
+import { usePushEffects } from '../features/push';
 import { AppStack } from '../features/shell';
 import { useWellbeingPolicy } from '../features/wellbeing';
 import { useWidgetUpdates } from '../features/widgets';
@@ -23,6 +24,7 @@ export default function RootLayout(): ReactNode {
   useLocationTracking();
   useContentSync();
   useAlertEffects();
+  usePushEffects();
   useWellbeingPolicy();
   useWidgetUpdates();
   useMonitoring();
