@@ -1,6 +1,6 @@
-import { formatAyahReference, listAyahReferences, listSurahs } from '../src/domain/quran';
+import { formatAyahReference, listAyahReferences, SURAH_COUNT } from '../src/domain/quran';
 
-const ALL_SURAHS = listSurahs().map(({ number }) => number);
+const ALL_SURAHS = Array.from({ length: SURAH_COUNT }, (_, index) => index + 1);
 
 export const FREE_RECITER = {
   id: 'free',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Language } from '../language';
 import { SURAH_COUNT, type AyahReference } from './ayah-reference';
-import { loadStructure } from './generated-data';
+import { loadStructure, type QuranStructure } from './generated-data';
 import { SURAH_NAMES } from './surah-names';
 
 export interface Surah {
@@ -13,12 +13,18 @@ export interface Surah {
   startIndex: number;
 }
 
-export function getSurah(number: number): Surah {
+/** Loads none of the generated data, so Home can call it. */
+export function getSurahNames(number: number): Surah['names'] {
   const names = SURAH_NAMES[number - 1];
-  const details = loadStructure().surahs[number - 1];
-  if (!names || !details) {
+  if (!names) {
     throw new RangeError(`surah must be an integer from 1 to ${SURAH_COUNT}, got ${number}`);
   }
+  return names;
+}
+
+export function getSurah(number: number): Surah {
+  const names = getSurahNames(number);
+  const details = loadStructure().surahs[number - 1] as QuranStructure['surahs'][number];
   return { number, names, ...details };
 }
 
