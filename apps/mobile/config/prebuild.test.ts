@@ -123,6 +123,12 @@ describe('the Android project', () => {
     ).toEqual(['path="SQLite/"', 'path="SQLite/"']);
   });
 
+  test('keeps Firebase from registering the phone at launch', () => {
+    expect(readOutput('android/app/src/main/AndroidManifest.xml')).toContain(
+      'android:name="firebase_messaging_auto_init_enabled" android:value="false"',
+    );
+  });
+
   test('has the widget provider that the widget alarm addresses', () => {
     expect(readOutput('android/app/src/main/AndroidManifest.xml')).toContain(
       'android:name=".widget.PrayerTimes"',
