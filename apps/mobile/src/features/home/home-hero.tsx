@@ -20,6 +20,7 @@ import {
   Text,
   Touchable,
 } from '../../ui';
+import { formatPrayerName } from '../prayer';
 import { FastCountdownLine } from '../ramadan';
 
 /** How far the first card reaches up into the hero. */
@@ -81,7 +82,7 @@ export function HomeHero({ location, status }: HomeHeroProps): ReactNode {
         <Text variant="label" color="onImage">
           {current
             ? t('home.currentPrayer', {
-                prayer: t(`prayer.names.${getPrayerName(current.prayer, current.date)}`),
+                prayer: formatPrayerName(getPrayerName(current.prayer, current.date), t),
                 time: formatTime(current.end, location.tz),
               })
             : t('home.startsAt', { time: formatTime(next.time, location.tz) })}

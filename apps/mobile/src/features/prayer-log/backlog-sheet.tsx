@@ -9,7 +9,7 @@ import { useLocalization } from '../../i18n';
 import { prayerBacklogTable, useRows, useStore } from '../../store';
 import { Button, Row, Sheet, Text, useRunAction } from '../../ui';
 import { AmountField, createCountSchema, formatAmountInput } from '../amounts';
-import { formatPrayerName } from './format-prayer-name';
+import { formatPrayerName } from '../prayer';
 
 interface BacklogSheetProps {
   isOpen: boolean;

@@ -5,7 +5,7 @@ import { getPrayerState, type PrayerLog, type PrayerState } from '../../domain/p
 import { getDayOfMonth, type IsoDate } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, Text, Touchable, useTheme } from '../../ui';
-import { formatPrayerName } from './format-prayer-name';
+import { formatPrayerName } from '../prayer';
 import { StateDot } from './state-dot';
 import { StateRing } from './state-ring';
 

@@ -7,9 +7,8 @@ import { useServices } from '../../services';
 import { useStore } from '../../store';
 import { Badge, Button, IconButton, ListCard, ListRow, Screen } from '../../ui';
 import { TotalCard } from '../amounts';
-import { PRAYER_ICONS } from '../prayer';
+import { formatPrayerName, PRAYER_ICONS } from '../prayer';
 import { BacklogSheet } from './backlog-sheet';
-import { formatPrayerName } from './format-prayer-name';
 import { makeUpPrayer } from './prayer-log-actions';
 import { useOwedPrayers } from './use-prayer-log';
 

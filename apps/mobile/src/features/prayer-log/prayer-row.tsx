@@ -9,8 +9,7 @@ import { useLocalization } from '../../i18n';
 import { useServices } from '../../services';
 import { useStore } from '../../store';
 import { Icon, ListRow, MIN_TOUCH_SIZE, Row, SPACING, Touchable } from '../../ui';
-import { PRAYER_ICONS } from '../prayer';
-import { formatPrayerName } from './format-prayer-name';
+import { formatPrayerName, PRAYER_ICONS } from '../prayer';
 import { markPrayer } from './prayer-log-actions';
 
 const MARK_BUTTONS = [

@@ -7,3 +7,4 @@ export { MatchMosqueScreen } from './match-mosque-screen';
 export { PrayerTimesScreen } from './prayer-times-screen';
 export { TimesNotes } from './times-notes';
 export { TimetableScreen } from './timetable-screen';
+export { formatPrayerName } from './format-prayer-name';

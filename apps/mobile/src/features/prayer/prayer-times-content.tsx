@@ -31,7 +31,7 @@ export function PrayerTimesContent({ location }: { location: LocationSetting }):
   return (
     <Screen
       title={t('prayer.title')}
-      subtitle={joinDetails(formatDate(date, 'dayMonth'), formatHijriDate(hijriDate))}
+      subtitle={joinDetails(formatDate(date, 'long'), formatHijriDate(hijriDate))}
       actions={
         <>
           <IconButton

@@ -19,6 +19,7 @@ import {
   useDiscardGuard,
 } from '../../ui';
 import { WithLocation } from '../location';
+import { formatPrayerName } from '../prayer';
 import { PermissionBanner } from './permission-banner';
 import { usePinGuard } from './pin/pin-context';
 import { useWellbeingStatus } from './queries';
@@ -76,7 +77,7 @@ export function AutoSilentScreen(): ReactNode {
             {SILENCED_PRAYERS.map((prayer) => (
               <StepperRow
                 key={prayer}
-                title={t(`prayer.names.${prayer}`)}
+                title={formatPrayerName(prayer, t)}
                 min={0}
                 max={MAX_SILENT_DELAY_MINUTES}
                 step={STEP_MINUTES}

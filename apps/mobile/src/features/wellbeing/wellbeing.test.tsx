@@ -1,5 +1,12 @@
 import policyFixture from '../../../modules/wellbeing/android/src/test/resources/policy.json';
-import { fireEvent, layOutList, pressControl, renderApp, screen } from '../../../test/render-app';
+import {
+  advanceTime,
+  fireEvent,
+  layOutList,
+  pressControl,
+  renderApp,
+  screen,
+} from '../../../test/render-app';
 import { ALL_PERMISSIONS, PIN, seedPin, seedRules } from '../../../test/wellbeing';
 import {
   autoSilentSettingsValue,
@@ -37,6 +44,7 @@ test('sends the Android module the policy of the shared fixture', async () => {
     },
   });
 
+  await advanceTime(0);
   const policy = getPolicy(app);
 
   expect({ ...policy, silentPeriods: policy.silentPeriods.slice(0, 1) }).toEqual(policyFixture);
