@@ -1,0 +1,50 @@
+// Package serviceaccount authenticates requests to Google APIs with a service account's key.
+package serviceaccount
+
+import (
+	"context"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"net/http"
+	"time"
+
+	"golang.org/x/oauth2"
+	"golang.org/x/oauth2/jwt"
+)
+
+const requestTimeout = 8 * time.Second
+
+// Key holds the fields that we use of the JSON key that Google Cloud issues.
+type Key struct {
+	ProjectID    string `json:"project_id"`
+	ClientEmail  string `json:"client_email"`
+	PrivateKeyID string `json:"private_key_id"`
+	PrivateKey   string `json:"private_key"`
+	TokenURI     string `json:"token_uri"`
+}
+
+// ParseKey parses the content of a key file.
+func ParseKey(keyJSON string) (Key, error) {
+	var key Key
+	if err := json.Unmarshal([]byte(keyJSON), &key); err != nil {
+		return Key{}, fmt.Errorf("service account key is not JSON: %w", err)
+	}
+	if key.ClientEmail == "" || key.PrivateKey == "" || key.TokenURI == "" {
+		return Key{}, errors.New("service account key must have client_email, private_key and token_uri")
+	}
+	return key, nil
+}
+
+// NewClient returns a client that sends a cached OAuth 2 access token for scope with each request.
+func (key Key) NewClient(scope string) *http.Client {
+	config := jwt.Config{
+		Email:        key.ClientEmail,
+		PrivateKey:   []byte(key.PrivateKey),
+		PrivateKeyID: key.PrivateKeyID,
+		TokenURL:     key.TokenURI,
+		Scopes:       []string{scope},
+	}
+	// oauth2 requests tokens with the client in the context, and gives its own client the same timeout.
+	return config.Client(context.WithValue(context.Background(), oauth2.HTTPClient, &http.Client{Timeout: requestTimeout}))
+}
