@@ -141,7 +141,7 @@ func (row *ImportRow) readTexts(record csvfile.Row) {
 
 func (row *ImportRow) readNumbers(record csvfile.Row) {
 	if cell := record.Get("price"); cell != "" {
-		price, err := csvfile.ParseAmount(currencySymbols.ReplaceAllString(cell, ""))
+		price, err := csvfile.ParseAmount(strings.TrimSpace(currencySymbols.ReplaceAllString(cell, "")))
 		if err != nil || !price.IsPositive() || price.Floor().GreaterThan(decimal.NewFromInt(maxPrice)) {
 			row.addError("price", fmt.Sprintf("Enter a price above 0 with at most 8 digits and 2 decimals, not %q.", cell))
 		} else {
