@@ -20,18 +20,27 @@ const SELECT_SQL = 'SELECT table_name AS tableName, row_id AS rowId, json FROM r
 const UPSERT_SQL = 'INSERT OR REPLACE INTO records (table_name, row_id, json) VALUES (?, ?, ?)';
 const DELETE_SQL = 'DELETE FROM records WHERE table_name = ? AND row_id = ?';
 
+/** Returns a function whose callers share one result of `load`. A failure is not kept. */
+function shareResult<Result>(load: () => Promise<Result>): () => Promise<Result> {
+  let result: Promise<Result> | undefined;
+  return () =>
+    (result ??= load().catch((error: unknown) => {
+      result = undefined;
+      throw error;
+    }));
+}
+
 export function createSqliteStoreDatabase(
   openConnection: () => Promise<SqliteConnection>,
 ): StoreDatabase {
-  let openedConnection: SqliteConnection | undefined;
-
-  async function getConnection(): Promise<SqliteConnection> {
-    if (openedConnection) return openedConnection;
-    const connection = await openConnection();
+  // On Android, all handles to a file share one native connection, which closes when any of them
+  // is garbage-collected. So the app, the widget and the background task use a single handle.
+  const getHandle = shareResult(openConnection);
+  const getConnection = shareResult(async () => {
+    const connection = await getHandle();
     await connection.execAsync(SETUP_SQL);
-    openedConnection = connection;
     return connection;
-  }
+  });
 
   return {
     readRecords: async () => (await getConnection()).getAllAsync<StoredRecord>(SELECT_SQL),
