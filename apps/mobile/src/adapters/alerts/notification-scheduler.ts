@@ -65,7 +65,8 @@ export function createNotificationScheduler(
         content: {
           title,
           body,
-          sound: channels[channel].sound[platform],
+          // Android takes the sound from the channel. There, false would also stop the vibration.
+          sound: platform === 'android' || channels[channel].sound.ios,
           interruptionLevel: 'timeSensitive',
           data: { route, time: time.toISOString() },
         },
