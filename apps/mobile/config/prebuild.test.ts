@@ -193,6 +193,15 @@ describe('the iOS project', () => {
     );
   });
 
+  test('runs the symbol upload script of Embrace from the hoisted package', () => {
+    const projectText = readOutput('ios/IslamicAllOne.xcodeproj/project.pbxproj');
+    const scriptPaths = [...projectText.matchAll(/\$\{SRCROOT\}\/([^"\\]*\/run\.sh)/g)].map(
+      ([, relativePath]) => path.join(projectDirectory, 'ios', relativePath),
+    );
+
+    expect(scriptPaths).toEqual([require.resolve('@embrace-io/react-native/ios/scripts/run.sh')]);
+  });
+
   test('starts Embrace without capture services', () => {
     expect(readOutput('ios/IslamicAllOne/EmbraceInitializer.swift')).toContain(
       'captureServices: []',

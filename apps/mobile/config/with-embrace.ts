@@ -1,13 +1,16 @@
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import {
   type ConfigPlugin,
   IOSConfig,
+  type ModProps,
   withFinalizedMod,
   withMainApplication,
   withPlugins,
 } from 'expo/config-plugins';
 import type { EmbraceSettings } from './environment';
+
+const PACKAGE_NAME = '@embrace-io/react-native';
 
 // URLs reveal the position, the map tiles and what is recited; activities reveal the block screen.
 const ANDROID_SDK_CONFIG = {
@@ -36,6 +39,19 @@ import Foundation
 `;
 }
 
+/** The vendor's build phase looks in the app's own node_modules, and npm hoists the package. */
+function correctUploadScriptPath({ projectRoot, platformProjectRoot }: ModProps): void {
+  const projectPath = IOSConfig.Paths.getPBXProjectPath(projectRoot);
+  const packageDirectory = path.dirname(require.resolve(`${PACKAGE_NAME}/package.json`));
+  writeFileSync(
+    projectPath,
+    readFileSync(projectPath, 'utf8').replace(
+      `\${SRCROOT}/../node_modules/${PACKAGE_NAME}`,
+      `\${SRCROOT}/${path.relative(platformProjectRoot, packageDirectory)}`,
+    ),
+  );
+}
+
 /** Adds Embrace so that it records crashes and sessions only, and respects the switch in Settings. */
 export const withEmbrace: ConfigPlugin<EmbraceSettings> = (config, settings) => {
   // Mods run in reverse order, so this one sees the line that the vendor's plugin adds.
@@ -54,13 +70,11 @@ export const withEmbrace: ConfigPlugin<EmbraceSettings> = (config, settings) => 
         path.join(sourceDirectory, 'EmbraceInitializer.swift'),
         createIosInitializer(settings.iOSAppId),
       );
+      correctUploadScriptPath(project.modRequest);
       return project;
     },
   ]);
   return withPlugins(withOwnInitializer, [
-    [
-      '@embrace-io/react-native/lib/app.plugin.js',
-      { ...settings, androidSDKConfig: ANDROID_SDK_CONFIG },
-    ],
+    [`${PACKAGE_NAME}/lib/app.plugin.js`, { ...settings, androidSDKConfig: ANDROID_SDK_CONFIG }],
   ]);
 };
