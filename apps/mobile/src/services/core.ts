@@ -120,6 +120,8 @@ export interface KeyboardViews {
   AwareScrollView: ComponentType<ScrollViewProps & { bottomOffset?: number }>;
   /** Shrinks to the space above the keyboard. */
   AvoidingView: ComponentType<ViewProps>;
+  /** Moves up by the keyboard's height, less `offset.opened`. */
+  StickyView: ComponentType<ViewProps & { offset?: { opened: number } }>;
 }
 
 export interface CoreServices {

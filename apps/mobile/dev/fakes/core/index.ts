@@ -55,6 +55,6 @@ export function createCoreFakes(
       copyText: async (text) => recordEvent('copyText', text),
     },
     pickers: { DatePicker, TimePicker },
-    keyboardViews: { AvoidingView: View, AwareScrollView: ScrollView },
+    keyboardViews: { AvoidingView: View, AwareScrollView: ScrollView, StickyView: View },
   };
 }

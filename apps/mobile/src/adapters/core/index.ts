@@ -1,9 +1,8 @@
-import * as Burnt from 'burnt';
 import * as Clipboard from 'expo-clipboard';
 import * as SecureStore from 'expo-secure-store';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Share } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import type { CoreServices } from '../../services';
 import { AvoidingView } from './avoiding-view';
 import { DatePicker } from './date-picker';
@@ -14,6 +13,7 @@ import { locator } from './locator';
 import { createSqliteStoreDatabase } from './sqlite-store-database';
 import { textFileStore } from './text-file-store';
 import { TimePicker } from './time-picker';
+import { toaster } from './toaster';
 
 const STORE_DATABASE_NAME = 'store.db';
 // Background tasks read secrets while the phone is locked, and no backup may carry them.
@@ -35,10 +35,7 @@ export function createCoreAdapters(): Omit<CoreServices, 'errorReporter'> {
       setItem: (key, value) => SecureStore.setItemAsync(key, value, SECURE_STORE_OPTIONS),
       deleteItem: (key) => SecureStore.deleteItemAsync(key, SECURE_STORE_OPTIONS),
     },
-    toaster: {
-      showSuccess: (title) => void Burnt.toast({ title, preset: 'done' }),
-      showError: (title) => void Burnt.toast({ title, preset: 'error', haptic: 'error' }),
-    },
+    toaster,
     textSharing: {
       async shareText(message) {
         await Share.share({ message });
@@ -48,6 +45,10 @@ export function createCoreAdapters(): Omit<CoreServices, 'errorReporter'> {
       },
     },
     pickers: { DatePicker, TimePicker },
-    keyboardViews: { AvoidingView, AwareScrollView: KeyboardAwareScrollView },
+    keyboardViews: {
+      AvoidingView,
+      AwareScrollView: KeyboardAwareScrollView,
+      StickyView: KeyboardStickyView,
+    },
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services';
 import { useTheme } from '../theme/theme-context';
@@ -6,8 +6,8 @@ import { SPACING } from '../theme/tokens';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { useBottomInset } from './use-bottom-inset';
 
-/** Room for a field's error message and the footer between the field and the keyboard. */
-const FOCUSED_FIELD_CLEARANCE = 120;
+/** Room for the error message under the focused field. */
+const FOCUSED_FIELD_CLEARANCE = 56;
 
 interface ScreenProps extends Omit<ScreenHeaderProps, 'isOnImage'> {
   /** False for content that scrolls by itself, such as a list. It then has no gutters. */
@@ -25,25 +25,39 @@ export function Screen({
   ...headerProps
 }: ScreenProps): ReactNode {
   const { colors } = useTheme();
-  const { AvoidingView, AwareScrollView } = useServices().keyboardViews;
+  const { AvoidingView, AwareScrollView, StickyView } = useServices().keyboardViews;
   const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const background = { backgroundColor: colors.background };
   return (
-    <View style={[styles.fill, { backgroundColor: colors.background, paddingBottom: bottomInset }]}>
-      <AvoidingView style={styles.fill}>
-        <ScreenHeader {...headerProps} />
-        {isScrollable ? (
+    <View style={[styles.fill, background, { paddingBottom: bottomInset }]}>
+      <ScreenHeader {...headerProps} />
+      {isScrollable ? (
+        // The scroll view adds the keyboard's height itself, so it must not also shrink.
+        <>
           <AwareScrollView
-            bottomOffset={FOCUSED_FIELD_CLEARANCE}
+            bottomOffset={FOCUSED_FIELD_CLEARANCE + (footer ? footerHeight : 0)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
             {children}
           </AwareScrollView>
-        ) : (
+          {footer ? (
+            <StickyView
+              offset={{ opened: bottomInset }}
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+              style={[styles.footer, background]}
+            >
+              {footer}
+            </StickyView>
+          ) : null}
+        </>
+      ) : (
+        <AvoidingView style={styles.fill}>
           <View style={styles.fill}>{children}</View>
-        )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </AvoidingView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </AvoidingView>
+      )}
     </View>
   );
 }
