@@ -8,6 +8,9 @@ import type { InstalledApp } from '../../services/wellbeing';
 import { ErrorState, ListSkeleton, SearchField, SPACING, StateView } from '../../ui';
 import { useInstalledApps } from './queries';
 
+// On Hermes, localeCompare constructs a native collator for each comparison.
+const compareNames = new Intl.Collator().compare;
+
 interface AppListProps {
   /** Scrolls with the list. */
   header: ReactNode;
@@ -27,7 +30,7 @@ export function AppList({ header, ruledPackages, renderApp }: AppListProps): Rea
   const getRank = (app: InstalledApp): number => (ruledPackages.includes(app.packageName) ? 0 : 1);
   const matchingApps = apps
     .filter((app) => normalizeSearchText(app.name).includes(normalizeSearchText(query)))
-    .sort((a, b) => getRank(a) - getRank(b) || a.name.localeCompare(b.name));
+    .sort((a, b) => getRank(a) - getRank(b) || compareNames(a.name, b.name));
 
   return (
     <>

@@ -20,7 +20,12 @@ export function CourseProgressBar({ course }: { course: Course }): ReactNode {
       <ProgressBar label={label} progress={completed / total} />
       <Row gap={SPACING.xs}>
         {!nextLesson && <Icon icon={SealCheckIcon} size={18} color="primary" weight="fill" />}
-        <Text variant="caption" weight="medium" color={nextLesson ? 'textMuted' : 'primary'}>
+        <Text
+          variant="caption"
+          weight="medium"
+          color={nextLesson ? 'textMuted' : 'primary'}
+          style={{ flexShrink: 1 }}
+        >
           {label}
         </Text>
       </Row>

@@ -84,7 +84,7 @@ export function ProductGrid({ filter, onClearFilter }: ProductGridProps): ReactN
           {query.data.length > 0 && (
             <Row style={styles.paymentNote}>
               <Icon icon={TruckIcon} size={18} color="textMuted" isDirectional />
-              <Text variant="label" color="textMuted">
+              <Text variant="label" color="textMuted" style={{ flexShrink: 1 }}>
                 {t('shop.cashOnDelivery')}
               </Text>
             </Row>
