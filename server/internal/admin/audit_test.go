@@ -2,6 +2,7 @@ package admin_test
 
 import (
 	"bytes"
+	"encoding/json"
 	"image"
 	"image/png"
 	"net/http"
@@ -62,6 +63,18 @@ func TestAuditNamesTheSuspendedUser(t *testing.T) {
 	operator.Put("/admin/suspensions/"+member.ID.String(), nil)
 
 	assert.Equal(t, member.Email, getLatestEntry(t, operator).TargetEmail)
+}
+
+func TestAuditNamesTheUnblockedWord(t *testing.T) {
+	t.Parallel()
+	operator := apptest.NewServer(t).SignInOperator()
+	added := operator.Post("/admin/blocked-words", apptest.JSON{"word": "lottery"})
+	var word struct{ ID string }
+	require.NoError(t, json.Unmarshal(added.Body, &word))
+
+	operator.Delete("/admin/blocked-words/" + word.ID)
+
+	assert.JSONEq(t, `{"id": "`+word.ID+`", "word": "lottery"}`, string(getLatestEntry(t, operator).Result))
 }
 
 func TestAuditKeepsNoShopperDetails(t *testing.T) {

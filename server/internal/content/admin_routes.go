@@ -31,9 +31,8 @@ type DraftUpdate struct {
 
 type listItemsInput struct {
 	httpapi.PageQuery
-	Kind   Kind     `path:"kind"`
-	Search string   `query:"search" maxLength:"100"`
-	IDs    []string `query:"ids,explode" maxItems:"100" doc:"Selects these items, on one page, in place of a search."`
+	ItemFilter
+	IDs []string `query:"ids,explode" maxItems:"100" doc:"Selects these items, on one page, in place of a search."`
 }
 
 type saveDraftInput struct {
@@ -87,7 +86,7 @@ func newChangeHandler(applyChange func(context.Context, Key, int32) (Item, error
 
 func (service *Service) handleListItems(ctx context.Context, input *listItemsInput) (*httpapi.Response[httpapi.Page[Item]], error) {
 	if len(input.IDs) == 0 {
-		page, err := service.ListItems(ctx, input.Kind, input.Search, input.PageQuery)
+		page, err := service.ListItems(ctx, input.ItemFilter, input.PageQuery)
 		return httpapi.Respond(page), err
 	}
 	rows, err := service.queries.ListItemsByID(ctx, queries.ListItemsByIDParams{Kind: string(input.Kind), Ids: input.IDs})

@@ -146,7 +146,7 @@ func TestListItemsSearchesWithinOneKind(t *testing.T) {
 	publishItem(t, service, content.Key{Kind: content.KindDua, ID: "iftar"}, 0, "Thirst")
 	publishItem(t, service, content.Key{Kind: content.KindHadith, ID: "other"}, 0, "Mercy")
 
-	page, err := service.ListItems(t.Context(), content.KindDua, "mercy", httpapi.PageQuery{Limit: 10})
+	page, err := service.ListItems(t.Context(), content.ItemFilter{Kind: content.KindDua, Search: "mercy"}, httpapi.PageQuery{Limit: 10})
 
 	require.NoError(t, err)
 	require.Len(t, page.Items, 1)

@@ -45,14 +45,27 @@ func (service *Service) GetItem(ctx context.Context, key Key) (Item, error) {
 	return newItem(row), nil
 }
 
-// ListItems returns the items of kind, by id. A non-empty search must occur in the id or the latest document.
-func (service *Service) ListItems(ctx context.Context, kind Kind, search string, query httpapi.PageQuery) (httpapi.Page[Item], error) {
-	afterID, err := httpapi.DecodeCursor(query, "")
+// ItemFilter selects items for ListItems.
+type ItemFilter struct {
+	Kind       Kind   `path:"kind"`
+	Search     string `query:"search" maxLength:"100" doc:"Must occur in the id or the latest document."`
+	IsImported bool   `query:"isImported" doc:"Lists the imported items that no operator has changed, in place of the others."`
+}
+
+type itemSortKey struct {
+	UpdatedAt time.Time `json:"updatedAt"`
+	ID        string    `json:"id"`
+}
+
+// ListItems returns the items that match filter, most recently changed first.
+func (service *Service) ListItems(ctx context.Context, filter ItemFilter, query httpapi.PageQuery) (httpapi.Page[Item], error) {
+	cursor, err := httpapi.DecodeCursor(query, itemSortKey{UpdatedAt: httpapi.MaxTimeKey.Time})
 	if err != nil {
 		return httpapi.Page[Item]{}, err
 	}
 	rows, err := service.queries.ListItems(ctx, queries.ListItemsParams{
-		Kind: string(kind), AfterID: afterID, Search: search, RowLimit: query.RowLimit(),
+		Kind: string(filter.Kind), Search: filter.Search, IsImported: filter.IsImported,
+		BeforeTime: cursor.UpdatedAt, BeforeID: cursor.ID, RowLimit: query.RowLimit(),
 	})
 	if err != nil {
 		return httpapi.Page[Item]{}, fmt.Errorf("list content items: %w", err)
@@ -61,7 +74,7 @@ func (service *Service) ListItems(ctx context.Context, kind Kind, search string,
 	for index, row := range rows {
 		items[index] = newItem(row)
 	}
-	return httpapi.NewPage(query, items, func(item Item) string { return item.ID })
+	return httpapi.NewPage(query, items, func(item Item) itemSortKey { return itemSortKey{UpdatedAt: item.UpdatedAt, ID: item.ID} })
 }
 
 // runLocked runs write in a transaction that excludes every other writer. write increments

@@ -2,12 +2,14 @@ package feed
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"net/http"
 	"strings"
 	"unicode"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"golang.org/x/text/unicode/norm"
 
 	"islamicallone/server/internal/feed/queries"
@@ -87,10 +89,11 @@ func (service *Service) handleAddBlockedWord(ctx context.Context, input *addBloc
 	return respondWith(BlockedWord{ID: wordID, Word: word}, err)
 }
 
-func (service *Service) handleDeleteBlockedWord(ctx context.Context, input *idInput) (*struct{}, error) {
-	rowCount, err := service.queries.DeleteBlockedWord(ctx, input.ID)
-	if err == nil && rowCount == 0 {
+// handleDeleteBlockedWord responds with the word, so that the audit log can name it.
+func (service *Service) handleDeleteBlockedWord(ctx context.Context, input *idInput) (*httpapi.Response[BlockedWord], error) {
+	word, err := service.queries.DeleteBlockedWord(ctx, input.ID)
+	if errors.Is(err, pgx.ErrNoRows) {
 		return nil, httpapi.NewNotFoundError("blocked word")
 	}
-	return nil, err
+	return respondWith(BlockedWord{ID: input.ID, Word: word}, err)
 }

@@ -72,7 +72,7 @@ func TestDeletedWordIsAllowed(t *testing.T) {
 	operator := server.SignInOperator()
 	word := addBlockedWord(operator, "bet")
 
-	operator.Delete("/admin/blocked-words/" + word.ID.String()).RequireStatus(http.StatusNoContent)
+	operator.Delete("/admin/blocked-words/" + word.ID.String()).RequireStatus(http.StatusOK)
 
 	joinCommunity(server).Post("/posts", newSubmission("bet")).RequireStatus(http.StatusCreated)
 }

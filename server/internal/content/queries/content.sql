@@ -19,10 +19,12 @@ SELECT * FROM content_items WHERE kind = $1 AND id = $2;
 
 -- name: ListItems :many
 SELECT * FROM content_items
-WHERE kind = sqlc.arg(kind) AND id > sqlc.arg(after_id)
+WHERE kind = sqlc.arg(kind)
+  AND (is_imported AND draft IS NULL) = sqlc.arg(is_imported)::boolean
+  AND (updated_at, id) < (sqlc.arg(before_time)::timestamptz, sqlc.arg(before_id)::text)
   AND (sqlc.arg(search)::text = ''
     OR strpos(lower(concat(id, ' ', coalesce(draft, published))), lower(sqlc.arg(search))) > 0)
-ORDER BY id
+ORDER BY updated_at DESC, id DESC
 LIMIT sqlc.arg(row_limit);
 
 -- name: SaveItem :one

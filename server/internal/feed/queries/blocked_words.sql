@@ -15,5 +15,5 @@ INSERT INTO blocked_words (word, normalized_word) VALUES (@word, @normalized_wor
 ON CONFLICT (normalized_word) DO UPDATE SET word = excluded.word
 RETURNING id;
 
--- name: DeleteBlockedWord :execrows
-DELETE FROM blocked_words WHERE id = @id;
+-- name: DeleteBlockedWord :one
+DELETE FROM blocked_words WHERE id = @id RETURNING word;
