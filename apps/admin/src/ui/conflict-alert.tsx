@@ -3,18 +3,20 @@ import { WarningIcon } from '@phosphor-icons/react';
 import type { ReactNode } from 'react';
 
 interface ConflictAlertProps {
+  /** A consequence of overwriting that the form does not show. */
+  note?: string;
   onLoadLatest(): void;
   onOverwrite(): void;
 }
 
-export function ConflictAlert({ onLoadLatest, onOverwrite }: ConflictAlertProps): ReactNode {
+export function ConflictAlert({ note, onLoadLatest, onOverwrite }: ConflictAlertProps): ReactNode {
   return (
     <Alert
       color="accent"
       icon={<WarningIcon />}
       title="Someone else changed this after you opened it"
     >
-      Your edits are still on this page, and haven’t been saved.
+      Your edits are still on this page, and haven’t been saved. {note}
       <Group gap="xs" mt="sm">
         <Button variant="default" autoFocus onClick={onOverwrite}>
           Save mine over theirs

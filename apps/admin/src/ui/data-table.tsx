@@ -37,7 +37,7 @@ export function DataTable<Row>({ label, columns, rows, getKey }: DataTableProps<
           {rows.map((row) => (
             <Table.Tr key={getKey(row)}>
               {columns.map(({ header, isRightAligned, render }) => (
-                <Table.Td key={header} ta={isRightAligned ? 'right' : undefined}>
+                <Table.Td key={header} className={isRightAligned ? 'numeric-cell' : undefined}>
                   {render(row)}
                 </Table.Td>
               ))}

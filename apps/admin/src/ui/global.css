@@ -1,6 +1,15 @@
-html {
-  /* Keeps a focused field clear of the sticky save bar. */
-  scroll-padding-block: 96px;
+/* Keeps a focused field clear of the sticky save bar. */
+:is(input, textarea, select) {
+  scroll-margin-block: 120px;
+}
+
+/* Mantine marks focus by the border's colour alone, which an error's colour hides. */
+.mantine-Input-input:focus-within {
+  outline: 1px solid var(--input-bd);
+}
+
+.mantine-Input-input:is([lang='ar'], [lang='bn']) {
+  font-size: 0.9375rem;
 }
 
 body {
@@ -31,6 +40,12 @@ body {
   content: '';
   position: absolute;
   inset: 0;
+}
+
+.numeric-cell {
+  font-variant-numeric: tabular-nums;
+  text-align: right;
+  white-space: nowrap;
 }
 
 .user-text {

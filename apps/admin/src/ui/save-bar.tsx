@@ -1,4 +1,4 @@
-import { Group, Paper, Text } from '@mantine/core';
+import { Box, Group, Paper, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { DiscardGuard } from './discard-guard';
 
@@ -13,14 +13,23 @@ interface SaveBarProps {
 export function SaveBar({ isDirty, hasErrors, children }: SaveBarProps): ReactNode {
   const dirtyMessage = isDirty ? 'You have unsaved changes.' : 'No unsaved changes.';
   return (
-    <Paper withBorder shadow="md" px="lg" py="sm" pos="sticky" bottom={16} style={{ zIndex: 5 }}>
-      <Group justify="space-between">
-        <Text role="status" size="sm" c={hasErrors ? 'danger' : 'dimmed'}>
-          {hasErrors ? 'Some fields need attention.' : dirtyMessage}
-        </Text>
-        <Group gap="xs">{children}</Group>
-      </Group>
-      <DiscardGuard isDirty={isDirty} />
-    </Paper>
+    <Box
+      pos="sticky"
+      bottom={0}
+      pb="md"
+      bg="var(--app-background)"
+      bdrs="16px 16px 0 0"
+      style={{ zIndex: 5 }}
+    >
+      <Paper withBorder shadow="md" px="lg" py="sm">
+        <Group justify="space-between">
+          <Text role="status" size="sm" c={hasErrors ? 'danger' : 'dimmed'}>
+            {hasErrors ? 'Some fields need attention.' : dirtyMessage}
+          </Text>
+          <Group gap="xs">{children}</Group>
+        </Group>
+        <DiscardGuard isDirty={isDirty} />
+      </Paper>
+    </Box>
   );
 }

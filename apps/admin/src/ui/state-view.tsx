@@ -32,7 +32,7 @@ export function StateView({
         <StateIcon size={32} weight="duotone" />
       </ThemeIcon>
       <Text fw={600}>{title}</Text>
-      <Text c="dimmed" size="sm" maw={420} mb={action ? 'xs' : 0}>
+      <Text c="dimmed" size="sm" maw={440} style={{ textWrap: 'balance' }} mb={action ? 'xs' : 0}>
         {message}
       </Text>
       {action}

@@ -128,7 +128,7 @@ export const theme = createTheme({
       styles: { title: { fontWeight: 600 } },
     },
     Paper: { defaultProps: { radius: 'lg' } },
-    Table: { defaultProps: { verticalSpacing: 'sm', horizontalSpacing: 'lg', tabularNums: true } },
+    Table: { defaultProps: { verticalSpacing: 'sm', horizontalSpacing: 'lg' } },
   },
 });
 

@@ -57,7 +57,7 @@ export function describeEntry(entry: AuditEntry): EntryDescription {
     suspendUser: { text: `Suspended ${member}` },
     liftSuspension: { text: `Lifted the suspension of ${member}` },
     addBlockedWord: { text: `Blocked “${result.word}”` },
-    deleteBlockedWord: { text: result.word ? `Unblocked “${result.word}”` : 'Unblocked a word' },
+    deleteBlockedWord: { text: `Unblocked “${result.word}”` },
     uploadAudioClip: { text: 'Uploaded a recording' },
     adminSaveDraft: { text: `Saved a draft of ${contentName}`, path: contentPath },
     adminDiscardDraft: { text: `Discarded the draft of ${contentName}` },

@@ -40,6 +40,7 @@ export function SalesChart({ overview }: { overview: Schemas['ShopOverview'] }):
         dataKey="day"
         series={[{ name: 'total', label: 'Sales', color: 'primary' }]}
         tickLine="none"
+        gridProps={{ yAxisId: 'left' }}
         textColor="var(--mantine-color-dimmed)"
         barProps={{ radius: [4, 4, 0, 0] }}
         barChartProps={{ title: 'Sales for each day' }}

@@ -17,6 +17,7 @@ import {
 export function ProductEditor({ latest }: { latest: Product }): ReactNode {
   const [loaded, setLoaded] = useState(latest);
   const form = useForm({ initialValues: createProductValues(latest), validate: validateProduct });
+  const { stockChange } = convertToProductUpdate(form.values, loaded);
 
   function loadProduct(product: Product): void {
     setLoaded(product);
@@ -41,6 +42,7 @@ export function ProductEditor({ latest }: { latest: Product }): ReactNode {
     <>
       {hasErrorCode(save.error, 'version_conflict') && (
         <ConflictAlert
+          note={`The stock is now ${latest.stock}, and saving yours would make it ${latest.stock + stockChange}.`}
           onOverwrite={() => save.mutate(latest.version)}
           onLoadLatest={() => {
             loadProduct(latest);

@@ -26,6 +26,7 @@ import { createContentId } from './document';
 
 interface ListQuery {
   search: string;
+  isImported: boolean;
   cursor?: string;
   limit: number;
 }
@@ -57,9 +58,10 @@ export function ContentListPage({ kind }: { kind: EditableKind }): ReactNode {
   const { getFilter, setFilter } = useFilters();
   const search = getFilter('search').trim();
   const showsBundled = getFilter('view') === 'built-in';
+  const isImported = getFilter('view') === 'imported';
   const fetchPage = showsBundled ? fetchBundledPage : fetchChangedPage;
-  const list = usePagedQuery(['content', kind, showsBundled, search], (page) =>
-    fetchPage(kind, { search, ...page }),
+  const list = usePagedQuery(['content', kind, showsBundled, isImported, search], (page) =>
+    fetchPage(kind, { search, isImported, ...page }),
   );
 
   const summarizeItem = (item: ContentItem) => summarize(findLatestDocument(kind, item) ?? {});
@@ -105,6 +107,7 @@ export function ContentListPage({ kind }: { kind: EditableKind }): ReactNode {
         labelByValue={{
           '': 'Added or changed',
           'built-in': `Built into the app (${bundledDocuments.length})`,
+          ...(kind === 'hadith' && { imported: 'Imported' }),
         }}
       />
       <PagedTable
@@ -118,8 +121,12 @@ export function ContentListPage({ kind }: { kind: EditableKind }): ReactNode {
           ) : (
             <StateView
               icon={icon}
-              title="Nothing added or changed yet"
-              message={`Write a new ${kind}, or correct one that is built into the app.`}
+              title={isImported ? 'No hadith are imported' : 'Nothing added or changed yet'}
+              message={
+                isImported
+                  ? 'Whoever runs the server can add thousands with the import-hadith command.'
+                  : `Write a new ${kind}, or correct one that is built into the app.`
+              }
               action={
                 <Button variant="light" onClick={() => setFilter('view', 'built-in')}>
                   Show what’s built in

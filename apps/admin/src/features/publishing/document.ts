@@ -17,6 +17,8 @@ export type Incomplete<Value> = Value extends (infer Element)[]
     ? { [Key in keyof Value]?: Incomplete<Value[Key]> }
     : Value;
 
+const RANDOM_ID_LENGTH = 8;
+
 export const REQUIRED_MESSAGE = 'Fill this in.';
 
 /** Returns `value` without blank texts and the objects that they leave empty. List elements keep their indexes. */
@@ -67,6 +69,5 @@ export function validateDocument(kind: PublishedKind, values: ContentDocument): 
 }
 
 export function createContentId(prefix: string): string {
-  // The time makes a list by id oldest first.
-  return `${prefix}-${Date.now().toString(36)}${crypto.randomUUID().slice(0, 2)}`;
+  return `${prefix}-${crypto.randomUUID().slice(0, RANDOM_ID_LENGTH)}`;
 }

@@ -6,5 +6,5 @@
   background:
     url('../../assets/skyline.svg') bottom right / min(100%, 780px) no-repeat,
     linear-gradient(#05241e, #05241e) bottom / 100% 12px no-repeat,
-    light-dark(#16806a, #07392f) linear-gradient(#07392f, transparent 60%, #c9a45c);
+    linear-gradient(#07392f, #16806a 62%, #c9a45c);
 }

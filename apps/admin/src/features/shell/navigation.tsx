@@ -32,7 +32,7 @@ const GROUPS: { heading?: string; links: { path: string; label: string; icon: Ic
     ],
   },
   {
-    heading: 'Community',
+    heading: 'Moderation',
     links: [
       { path: '/reports', label: 'Reports', icon: FlagIcon },
       { path: '/suspensions', label: 'Suspended users', icon: UserMinusIcon },

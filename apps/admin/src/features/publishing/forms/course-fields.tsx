@@ -34,7 +34,7 @@ export function CourseFields(): ReactNode {
       </Section>
       <Section
         title="Lessons"
-        description="Learners take them in this order."
+        description="The app lists them in this order."
         isFlush
         action={
           <Button variant="light" leftSection={<PlusIcon />} onClick={addLesson}>

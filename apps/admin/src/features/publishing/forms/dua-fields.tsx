@@ -1,6 +1,7 @@
 import { Group, MultiSelect, SegmentedControl, SimpleGrid } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { listOptions } from '../../../ui/format';
+import { requestConfirmation } from '../../../ui/request-confirmation';
 import { Section } from '../../../ui/section';
 import { createSource } from '../content-kinds';
 import type { ContentDocument } from '../document';
@@ -20,11 +21,16 @@ export function DuaFields(): ReactNode {
   const isFromQuran = recitation.value?.quran !== undefined;
 
   function changeOrigin(origin: string): void {
-    const { pronunciation, meaning } = recitation.value ?? {};
-    recitation.setValue({
-      pronunciation,
-      meaning,
-      ...(origin === 'quran' ? { quran: {} } : { source: createSource() }),
+    const { pronunciation, meaning, arabic } = recitation.value ?? {};
+    const originFields = origin === 'quran' ? { quran: {} } : { source: createSource() };
+    const applyOrigin = (): void =>
+      recitation.setValue({ pronunciation, meaning, ...originFields });
+    if (!arabic) return applyOrigin();
+    requestConfirmation({
+      title: 'Use words from the Quran?',
+      message: 'The Arabic text and the source that you entered are removed.',
+      confirmLabel: 'Remove them',
+      onConfirm: applyOrigin,
     });
   }
 
