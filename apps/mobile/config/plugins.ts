@@ -11,8 +11,15 @@ const WIDGET_LABEL = 'Prayer times';
 export function listPlugins({ azanSounds }: BuildSettings): NonNullable<ExpoConfig['plugins']> {
   const texts = PERMISSION_TEXTS.en;
   return [
-    // Embrace, notification channels, java.time and PBKDF2 with SHA-256 need Android 8.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      {
+        // Embrace, notification channels, java.time and PBKDF2 with SHA-256 need Android 8.
+        android: { minSdkVersion: 26 },
+        // Without the scene life cycle, a build from Xcode 27 crashes at launch on iOS 27.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     'expo-router',
     'expo-font',
     'expo-sqlite',

@@ -187,6 +187,13 @@ describe('the iOS project', () => {
     expect(readPlist('PrivacyInfo.xcprivacy').NSPrivacyTracking).toBe(false);
   });
 
+  test('adopts the scene life cycle', () => {
+    expect(readPlist('Info.plist').UIApplicationSceneManifest).toBeDefined();
+    expect(readOutput('ios/IslamicAllOne/AppDelegate.swift')).toContain(
+      'ExpoReactNativeFactoryProvider',
+    );
+  });
+
   test('keeps downloads out of the backup', () => {
     expect(readOutput('ios/IslamicAllOne/AppDelegate.swift')).toContain(
       'isExcludedFromBackup = true',
