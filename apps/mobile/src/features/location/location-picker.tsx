@@ -1,10 +1,10 @@
 import { CrosshairIcon } from 'phosphor-react-native/src/icons/Crosshair';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
-import { createCityLocation, searchCities } from '../../domain/city';
+import { type City, createCityLocation, searchCities } from '../../domain/city';
 import type { LocationSetting } from '../../domain/location';
 import { useLocalization } from '../../i18n';
-import { Button, ListCard, SearchField, Sheet, StateView } from '../../ui';
+import { Button, ListCard, SearchField, Sheet, StateView, useRunAction } from '../../ui';
 import { CityRow } from './city-row';
 import { CoordinatesForm } from './coordinates-form';
 import { GpsPrompt } from './gps-prompt';
@@ -16,6 +16,7 @@ export function LocationPicker({
   onSelect(location: LocationSetting): void;
 }): ReactNode {
   const { t } = useLocalization();
+  const runAction = useRunAction();
   const [query, setQuery] = useState('');
   const [isCoordinatesFormOpen, setIsCoordinatesFormOpen] = useState(false);
   const deferredQuery = useDeferredValue(query.trim());
@@ -23,6 +24,10 @@ export function LocationPicker({
     () => (deferredQuery === '' ? null : searchCities(deferredQuery)),
     [deferredQuery],
   );
+
+  // The store rejects a time zone that is newer than the phone's data, such as Europe/Kyiv on Android 9.
+  const selectCity = (city: City): void =>
+    runAction(async () => onSelect(createCityLocation(city)));
 
   return (
     <>
@@ -38,7 +43,7 @@ export function LocationPicker({
       {cities !== null && cities.length > 0 && (
         <ListCard>
           {cities.map((city) => (
-            <CityRow key={city.id} city={city} onPress={() => onSelect(createCityLocation(city))} />
+            <CityRow key={city.id} city={city} onPress={() => selectCity(city)} />
           ))}
         </ListCard>
       )}
