@@ -75,6 +75,8 @@ func openAppWithConfig(ctx context.Context, settings config.Config) (*app.App, e
 		Mailer:       mailer,
 		PushChannels: dev.NewPushChannels(os.Stdout),
 		Now:          time.Now,
+
+		StoreVerifiers: dev.NewStoreVerifiers(),
 	}), nil
 }
 

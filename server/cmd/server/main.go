@@ -35,7 +35,8 @@ func main() {
 func openApp(ctx context.Context) (*app.App, error) {
 	settings, settingsErr := config.Load(env.ToMap(os.Environ()))
 	smtpConfig, smtpErr := env.ParseAs[mail.SMTPConfig]()
-	if err := errors.Join(settingsErr, smtpErr); err != nil {
+	storeVerifiers, storeErr := loadStoreVerifiers()
+	if err := errors.Join(settingsErr, smtpErr, storeErr); err != nil {
 		return nil, err
 	}
 	mailer, err := mail.NewSMTPSender(smtpConfig)
@@ -57,6 +58,8 @@ func openApp(ctx context.Context) (*app.App, error) {
 		Mailer:       mailer,
 		PushChannels: pushChannels,
 		Now:          time.Now,
+
+		StoreVerifiers: storeVerifiers,
 	}), nil
 }
 

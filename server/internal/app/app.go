@@ -14,6 +14,7 @@ import (
 
 	"islamicallone/server/internal/account"
 	"islamicallone/server/internal/auth"
+	"islamicallone/server/internal/billing"
 	"islamicallone/server/internal/platform/config"
 	"islamicallone/server/internal/platform/httpapi"
 	"islamicallone/server/internal/platform/jobs"
@@ -30,6 +31,8 @@ type Dependencies struct {
 	// PushChannels is empty where push is off.
 	PushChannels push.Channels
 	Now          func() time.Time
+
+	StoreVerifiers map[billing.Store]billing.Verifier
 }
 
 // App holds what a feature is wired to.

@@ -23,12 +23,6 @@ type EntitlementChecker interface {
 	IsEntitled(ctx context.Context, accessToken string) (bool, error)
 }
 
-// NoEntitlements is the EntitlementChecker of a server that sells nothing: it refuses every token.
-type NoEntitlements struct{}
-
-// IsEntitled implements EntitlementChecker.
-func (NoEntitlements) IsEntitled(context.Context, string) (bool, error) { return false, nil }
-
 // Service manages reciters and translations.
 type Service struct {
 	queries        *queries.Queries
