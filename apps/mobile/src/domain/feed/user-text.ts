@@ -24,7 +24,7 @@ export function detectScriptLanguage(text: string): Language | null {
   return BENGALI_PATTERN.test(firstLetter) ? 'bn' : 'en';
 }
 
-/** Returns the start of `text`, cut at whitespace if it has any, or null if all of it fits. */
+/** Returns the start of `text`, cut at whitespace where possible, or null if all of it fits. */
 export function createExcerpt(
   text: string,
   maxLength: number,
