@@ -9,6 +9,7 @@ var features = []func(*App){
 	wireLegal,
 	wireMosque,
 	wireContent,
+	wireBilling,
 	wireQuran,
 	wireMedia,
 	wireFeed,
