@@ -1,7 +1,6 @@
 import { normalizeDigits } from '../language';
 
 /** Latin accents, Arabic vowel marks, hamzas and Quranic signs, tatweel, joiners and apostrophes. */
-// eslint-disable-next-line no-misleading-character-class -- it matches combining marks one by one
 const IGNORED_CHARACTERS =
   /[\u0300-\u036f\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06ed\u0640\u200c-\u200f'’‘`ʻʼʿʾ]/g;
 const SEPARATORS = /[\s\-–—_.,;:!?()/"“”،؛؟।]+/g;
