@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"islamicallone/server/internal/content/queries"
+	"islamicallone/server/internal/platform/database"
 	"islamicallone/server/internal/platform/httpapi"
 )
 
@@ -91,6 +92,10 @@ func (service *Service) changeItem(
 			Kind: string(key.Kind), ID: key.ID, Draft: row.Draft, Published: row.Published,
 			Revision: row.Revision, IsImported: row.IsImported, UpdatedAt: service.now(),
 		})
+		// jsonb is stricter than JSON.
+		if database.HasErrorCode(err, database.InvalidTextRepresentation) || database.HasErrorCode(err, database.NumericValueOutOfRange) {
+			return httpapi.NewBadRequestError("document must have no unpaired surrogate and no number outside the range of numeric")
+		}
 		if err != nil {
 			return fmt.Errorf("save content item: %w", err)
 		}

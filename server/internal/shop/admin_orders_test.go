@@ -72,6 +72,12 @@ func TestExportHasEveryMatchingOrderAcrossBatches(t *testing.T) {
 	assert.Len(t, f.exportOrders("status=delivered"), f.CountRows("orders WHERE status = 'delivered'"))
 }
 
+func TestExportRefusesSearchWithNULCharacter(t *testing.T) {
+	f := newFixture(t)
+
+	f.operator.Get("/admin/orders/export?search=%00").RequireError(http.StatusBadRequest, "invalid_request")
+}
+
 func (f fixture) getOverview(query string) shop.Overview {
 	return apptest.Decode[shop.Overview](f.operator.Get("/admin/shop/overview?"+query), http.StatusOK)
 }

@@ -5,6 +5,8 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
+	"net"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgconn"
@@ -20,10 +22,14 @@ const connectTimeout = 10 * time.Second
 
 // SQLSTATE codes, from appendix A of the PostgreSQL manual.
 const (
-	ForeignKeyViolation      = "23503"
-	UniqueViolation          = "23505"
-	CharacterNotInRepertoire = "22021"
-	UntranslatableCharacter  = "22P05"
+	ForeignKeyViolation       = "23503"
+	UniqueViolation           = "23505"
+	CharacterNotInRepertoire  = "22021"
+	UntranslatableCharacter   = "22P05"
+	InvalidTextRepresentation = "22P02"
+	NumericValueOutOfRange    = "22003"
+	adminShutdown             = "57P01"
+	crashShutdown             = "57P02"
 )
 
 // Connect opens a pool of up to poolSize connections and checks that the database answers.
@@ -62,6 +68,15 @@ func Migrate(ctx context.Context, pool *pgxpool.Pool) error {
 		return fmt.Errorf("apply migrations: %w", err)
 	}
 	return nil
+}
+
+// IsConnectionError reports whether err means that a connection could not be opened or was lost.
+// pgx passes on the errors of its socket without a type of its own.
+func IsConnectionError(err error) bool {
+	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
+	_, isSocketError := errors.AsType[*net.OpError](err)
+	return isConnectError || isSocketError || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed) ||
+		HasErrorCode(err, adminShutdown) || HasErrorCode(err, crashShutdown)
 }
 
 // HasErrorCode reports whether err is a PostgreSQL error with the SQLSTATE code.

@@ -83,6 +83,9 @@ func ConvertError(ctx context.Context, err error) *Error {
 	case errors.Is(err, context.DeadlineExceeded):
 		recordFailure(ctx, err)
 		return NewError(http.StatusServiceUnavailable, "timeout", "request timed out")
+	case database.IsConnectionError(err):
+		recordFailure(ctx, err)
+		return newStatusError(http.StatusServiceUnavailable, "connection to a backing service failed")
 	default:
 		recordFailure(ctx, err)
 		return newStatusError(http.StatusInternalServerError, "internal server error")
@@ -113,6 +116,9 @@ func newStatusError(status int, message string) *Error {
 
 // newHumaError gives the errors that huma raises itself, such as validation failures, our shape.
 func newHumaError(status int, message string, causes ...error) huma.StatusError {
+	if errors.Is(errors.Join(causes...), errIncompleteBody) {
+		return errIncompleteBody
+	}
 	if status == http.StatusUnprocessableEntity {
 		status = http.StatusBadRequest
 	}

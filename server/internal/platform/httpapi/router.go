@@ -21,6 +21,7 @@ func NewRouter(settings config.Config, logger *slog.Logger, metrics prometheus.R
 	router.Use(
 		observeRequests(logger, metrics),
 		recoverPanics,
+		wrapRequestBody,
 		middleware.SetHeader("X-Content-Type-Options", "nosniff"),
 		resolveClientIP(settings.TrustedProxies),
 		LimitRate(settings.IPRequestsPerMinute, time.Minute, GetClientIP).Middleware,

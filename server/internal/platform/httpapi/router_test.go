@@ -53,6 +53,16 @@ func TestCauseOfInternalErrorIsLoggedNotSent(t *testing.T) {
 	assert.Contains(t, server.ReadLogs(), "simulated failure")
 }
 
+func TestLostDatabaseConnectionIsReportedAsUnavailable(t *testing.T) {
+	server := apptest.NewServer(t)
+	addOperation(server, "/disconnection", func(ctx context.Context) error {
+		_, err := server.Pool.Exec(ctx, "SELECT pg_terminate_backend(pg_backend_pid())")
+		return err
+	})
+
+	server.NewGuest().Get("/disconnection").RequireError(http.StatusServiceUnavailable, "unavailable")
+}
+
 func TestForwardedAddressCountsOnlyFromTrustedProxy(t *testing.T) {
 	for trustedProxy, expectedStatus := range map[string]int{"127.0.0.0/8": http.StatusNoContent, "10.0.0.0/8": http.StatusTooManyRequests} {
 		guest := apptest.NewServer(t, func(dependencies *app.Dependencies) {
