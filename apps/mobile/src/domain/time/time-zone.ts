@@ -1,7 +1,17 @@
-import { fromAbsolute, parseDate, Time, toCalendarDateTime } from '@internationalized/date';
+import {
+  fromAbsolute,
+  parseDate,
+  setLocalTimeZone,
+  Time,
+  toCalendarDateTime,
+} from '@internationalized/date';
 import { memoize } from '../cache';
 import { DAY_MS } from './duration';
 import { getUtcDate, type IsoDate } from './iso-date';
+
+// The library remembers the name of the phone's zone and takes that zone's offset from Date, which
+// is wrong once the phone moves to another zone. Any override turns that shortcut off.
+setLocalTimeZone('UTC');
 
 /** A wall-clock time; `hour` is 0 to 23. */
 export interface ClockTime {
