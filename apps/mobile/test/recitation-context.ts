@@ -79,6 +79,7 @@ export async function createRecitationContext({
     clock,
     device: { getLanguageCodes: () => ['en'], uses24HourClock: () => false },
     errorReporter: failingErrorReporter,
+    secureStorage: { getItem: async () => (isPremium ? 'test-access-token' : null) },
     audioPlayer: createManualAudioPlayer(),
     recordingStore: createMemoryRecordingStore(),
     quranCatalog: { ...createQuranCatalog({ apiUrl: '' }), listReciters: async () => reciters },

@@ -1,10 +1,11 @@
 import type { BillingServices } from '../../../src/services/billing';
 import type { BaseServices } from '../../../src/services/services';
 import type { FakeEnvironment } from '../environment';
+import { createFakeBillingClient } from './billing-client';
 
 export function createBillingFakes(
-  _environment: FakeEnvironment,
-  _base: BaseServices,
+  environment: FakeEnvironment,
+  base: BaseServices,
 ): BillingServices {
-  return {};
+  return { billingClient: createFakeBillingClient(environment, base) };
 }

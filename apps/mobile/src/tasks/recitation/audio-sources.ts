@@ -1,14 +1,9 @@
-import { type Entitlement, isEntitlementActive } from '../../domain/entitlement';
 import type { AyahReference } from '../../domain/quran';
 import { type Reciter, selectReciter } from '../../domain/recitation';
 import type { AudioSource } from '../../services/quran';
-import { entitlementValue, recitationSettingsValue, recitersValue } from '../../store';
+import { recitationSettingsValue, recitersValue } from '../../store';
+import { getAccessToken, getActiveEntitlement } from '../billing/entitlement';
 import type { TaskContext } from '../task-context';
-
-export function getActiveEntitlement({ services, store }: TaskContext): Entitlement | null {
-  const entitlement = store.getValue(entitlementValue);
-  return isEntitlementActive(entitlement, services.clock.getNow()) ? entitlement : null;
-}
 
 export function getSelectedReciter(context: TaskContext): Reciter | undefined {
   return selectReciter(
@@ -24,15 +19,15 @@ export async function refreshReciters({ services, store }: TaskContext): Promise
   return reciters;
 }
 
-export function getRemoteSource(
+export async function getRemoteSource(
   context: TaskContext,
   reciter: Reciter,
   { surah, ayah }: AyahReference,
-): AudioSource {
+): Promise<AudioSource> {
   // A free reciter's requests carry nothing that identifies the listener.
-  const accessToken = reciter.isPremium ? getActiveEntitlement(context)?.accessToken : null;
+  const accessToken = reciter.isPremium ? await getAccessToken(context) : null;
   const recording = { reciterId: reciter.id, surah, ayah };
-  return context.services.quranCatalog.getAudioSource(recording, accessToken ?? null);
+  return context.services.quranCatalog.getAudioSource(recording, accessToken);
 }
 
 /** Prefers a downloaded file, which plays only while premium is active. */

@@ -1,6 +1,7 @@
 import { listMissingAyahs, type Reciter, type StoredSurah } from '../../domain/recitation';
+import { getActiveEntitlement } from '../billing/entitlement';
 import type { TaskContext } from '../task-context';
-import { getActiveEntitlement, getRemoteSource } from './audio-sources';
+import { getRemoteSource } from './audio-sources';
 import { createObservableState, type ObservableState } from './observable-state';
 
 /** Left free for the store and the rest of the phone. It exceeds the size of any one ayah. */
@@ -84,7 +85,7 @@ export function createRecitationDownloader(context: TaskContext): RecitationDown
         if (signal.aborted) break;
         if (!getActiveEntitlement(context)) return 'premiumRequired';
         if (isStorageFull()) return 'storageFull';
-        const source = getRemoteSource(context, reciter, { surah, ayah });
+        const source = await getRemoteSource(context, reciter, { surah, ayah });
         const recording = { reciterId: reciter.id, surah, ayah };
         addStoredAyah(job, ayah, await recordingStore.downloadFile(recording, source, signal));
       }
