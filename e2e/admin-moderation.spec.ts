@@ -45,3 +45,14 @@ test('a suspension from the queue holds until it is lifted', async ({ consolePag
   await confirmDialog(consolePage, 'Lift suspension');
   await expect.poll(async () => (await author.call('GET', '/me')).isSuspended).toBe(false);
 });
+
+test('a removed post leaves the queue and is marked for its author', async ({ consolePage }) => {
+  const { author, post } = await createReportedPost(1);
+  const report = await openReport(consolePage, post);
+
+  await findButton(report, 'Remove').click();
+  await confirmDialog(consolePage, 'Remove');
+
+  await expect(report).toHaveCount(0);
+  expect((await author.call('GET', `/posts/${post.id}`)).status).toBe('removed');
+});

@@ -156,3 +156,29 @@ test('an uploaded recording is published for its guide step', async ({ consolePa
   const { published } = await operator.call('GET', '/admin/content/clip/visiting-graves');
   expect(published.url).toBe(await step.locator('audio').getAttribute('src'));
 });
+
+test('discarding the draft of a new item deletes it', async ({ consolePage }) => {
+  const meaning = createUniqueText('Test meaning');
+  await writeHadith(consolePage, meaning);
+  await findButton(consolePage, 'Save draft').click();
+
+  await findButton(consolePage, 'Discard draft').click();
+  await confirmDialog(consolePage, 'Discard draft');
+
+  await consolePage.getByRole('searchbox').fill(meaning);
+  await expect(consolePage.getByText('Nothing matches')).toBeVisible();
+});
+
+test('after a conflict, the other operator’s draft can be loaded', async ({
+  consolePage,
+  operator,
+}) => {
+  const id = await writeHadith(consolePage, 'My meaning');
+  const document = { id, topic: 'faith', arabic: 'نصهم' };
+  await operator.call('PUT', `/admin/content/hadith/${id}/draft`, { version: 0, document });
+
+  await findButton(consolePage, 'Save draft').click();
+  await findButton(consolePage, 'Discard mine and load theirs').click();
+
+  await expect(findField(consolePage, 'Arabic text')).toHaveValue(document.arabic);
+});

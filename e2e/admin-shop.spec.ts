@@ -158,3 +158,42 @@ test('Back from an order returns to the same page of the list', async ({ console
 
   await expect(consolePage.getByText('Page 2')).toBeVisible();
 });
+
+test('cancelling an order returns its stock', async ({ consolePage, operator }) => {
+  const product = await createProduct(operator, { stock: 10 });
+  const order = await placeOrder(await createMember(), [product], 3);
+  await consolePage.goto(`orders/${order.id}`);
+
+  await findButton(consolePage, 'Cancel order').click();
+  await confirmDialog(consolePage, 'Cancel order');
+  await consolePage.getByText('Cancelled by an operator').waitFor();
+
+  await consolePage.getByRole('link', { name: product.name }).click();
+  await expect(findField(consolePage, 'In stock')).toHaveValue('10');
+});
+
+test('an archived product moves to the archived list', async ({ consolePage, operator }) => {
+  const product = await createProduct(operator);
+  await consolePage.goto(`products/${product.id}`);
+
+  await findButton(consolePage, 'Archive').click();
+  await confirmDialog(consolePage, 'Archive');
+  await findButton(consolePage, 'Put back on sale').waitFor();
+
+  await consolePage.goto(`products?search=${product.sku}`);
+  await consolePage.getByText('Nothing matches').waitFor();
+  await findButton(consolePage, 'Archived').click();
+  await expect(consolePage.getByRole('link', { name: product.name })).toBeVisible();
+});
+
+test('a delivery area is saved in its language', async ({ consolePage, operator }) => {
+  const area = `Bölge ${createSku()}`;
+  await consolePage.goto('delivery');
+
+  await findField(consolePage, 'Turkish').fill(area);
+  await findButton(consolePage, 'Save settings').click();
+  await consolePage.getByText('The delivery settings are saved.').waitFor();
+
+  const settings = await operator.call('GET', '/admin/shop/settings');
+  expect(settings.deliveryAreaTranslations.tr).toBe(area);
+});

@@ -1,4 +1,3 @@
-import { createOperator, generateEmail, callApi, readCode } from './support/api';
 import {
   confirmDialog,
   findButton,
@@ -7,6 +6,7 @@ import {
   test,
   waitUntilLoaded,
 } from './support/admin';
+import { callApi, createOperator, generateEmail, readCode } from './support/api';
 import { expect } from './support/app';
 
 async function submitCode(page, email) {

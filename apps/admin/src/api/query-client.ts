@@ -27,8 +27,10 @@ export const queryClient: QueryClient = new QueryClient({
     },
   }),
   mutationCache: new MutationCache({
-    onError(error, _variables, _context, mutation) {
+    async onError(error, _variables, _context, mutation) {
       if (!mutation.meta?.showsErrorInline) showFailure(describeError(error));
+      // The mutation stays pending until the other version is loaded, because its form then offers it.
+      if (hasErrorCode(error, 'version_conflict')) await queryClient.invalidateQueries();
     },
     // Any change can affect a list, a count and the audit log, and a conflict means that the cache is stale.
     onSettled: () => void queryClient.invalidateQueries(),

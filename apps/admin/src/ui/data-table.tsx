@@ -1,6 +1,9 @@
 import { Table } from '@mantine/core';
 import type { Key, ReactNode } from 'react';
 
+/** In pixels. A narrower window scrolls the table sideways. */
+const MIN_COLUMN_WIDTH = 130;
+
 export interface Column<Row> {
   header: string;
   isRightAligned?: boolean;
@@ -17,7 +20,7 @@ interface DataTableProps<Row> {
 
 export function DataTable<Row>({ label, columns, rows, getKey }: DataTableProps<Row>): ReactNode {
   return (
-    <Table.ScrollContainer minWidth={300} type="native">
+    <Table.ScrollContainer minWidth={columns.length * MIN_COLUMN_WIDTH} type="native">
       <Table aria-label={label}>
         <Table.Thead>
           <Table.Tr>

@@ -20,7 +20,7 @@ export function Section({
   return (
     <Paper component="section" aria-label={title} withBorder>
       <Group justify="space-between" p="lg" pb={isFlush ? 'xs' : 0}>
-        <Box flex={1}>
+        <Box flex="1 1 200px">
           <Title order={2}>{title}</Title>
           {description && (
             <Text c="dimmed" size="sm">

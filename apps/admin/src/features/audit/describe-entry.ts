@@ -21,7 +21,7 @@ export function describeEntry(entry: AuditEntry): EntryDescription {
   const result: Record<string, string> = Object(entry.result);
   const productPath = `/products/${result.id}`;
   const orderPath = `/orders/${result.id}`;
-  const contentName = `the ${CONTENT_NOUNS[result.kind ?? '']} ${result.id}`;
+  const contentName = `the ${CONTENT_NOUNS[result.kind ?? '']} “${result.id}”`;
   const contentPath =
     result.kind === 'clip' ? '/content/clip' : `/content/${result.kind}/${result.id}`;
   const member = entry.targetEmail ?? 'a deleted account';

@@ -14,12 +14,13 @@
 }
 
 .slip :is(th, td) {
-  padding: 10px 0;
+  padding: 10px 16px 10px 0;
   border-bottom: 1px solid #bbb;
   text-align: left;
 }
 
 .slip :is(th, td):last-child {
+  padding-right: 0;
   text-align: right;
 }
 
