@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAlertEffects } from '../features/alerts';
+import { useEntitlementSync } from '../features/billing';
 import { useContentSync } from '../features/library';
 import { useLocationTracking } from '../features/location';
 import { useMonitoring } from '../features/privacy';
@@ -23,6 +24,7 @@ export default function RootLayout(): ReactNode {
   const isFeedHidden = useValue(isFeedHiddenValue);
   useLocationTracking();
   useContentSync();
+  useEntitlementSync();
   useAlertEffects();
   usePushEffects();
   useWellbeingPolicy();

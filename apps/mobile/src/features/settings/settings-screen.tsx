@@ -8,6 +8,7 @@ import { LANGUAGE_OPTIONS, useLocalization } from '../../i18n';
 import { languageValue, themeValue, useStore, useValue } from '../../store';
 import { ListCard, ListRow, Screen, SectionTitle, SelectRow } from '../../ui';
 import { AccountRow } from '../account';
+import { PremiumRow } from '../billing';
 import { PrayerSection } from './prayer-section';
 import { PrivacySection } from './privacy-section';
 
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactNode {
     <Screen title={t('settings.title')}>
       <ListCard>
         <AccountRow />
+        <PremiumRow />
       </ListCard>
       <PrayerSection />
       <SectionTitle>{t('settings.appearance')}</SectionTitle>
