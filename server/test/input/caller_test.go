@@ -1,6 +1,7 @@
 package input_test
 
 import (
+	"fmt"
 	"maps"
 	"net/http"
 	"net/http/httptest"
@@ -69,6 +70,8 @@ func (caller *caller) sendRequest(change mutation) *httptest.ResponseRecorder {
 	if token := caller.fixture.tokenByRole[caller.role]; token != "" && request.Header.Get("Authorization") == "" {
 		request.Header.Set("Authorization", "Bearer "+token)
 	}
+	// Each fixture has its own address, which resets the limits for each IP address.
+	request.RemoteAddr = fmt.Sprintf("[2001:db8:%x::1]:1234", caller.fixture.number)
 	response := httptest.NewRecorder()
 	caller.server.Router.ServeHTTP(response, request)
 	// A loaded machine can make any handler time out.

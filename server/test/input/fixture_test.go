@@ -6,6 +6,7 @@ import (
 	"image"
 	"image/png"
 	"net/http"
+	"sync/atomic"
 	"testing"
 
 	"github.com/google/uuid"
@@ -22,8 +23,11 @@ const (
 	operator role = "operator"
 )
 
+var fixtureCount atomic.Int32
+
 // fixture holds new accounts and the rows that a valid request can refer to.
 type fixture struct {
+	number      int32
 	tokenByRole map[role]string
 	// pathIDs lists one id of each kind, in a fixed order.
 	pathIDs []string
@@ -56,6 +60,7 @@ func createFixture(t *testing.T, server *apptest.Server) fixture {
 	operatorClient.Put("/admin/content/hadith/"+contentID+"/draft", apptest.JSON{"version": 0, "document": document}).RequireStatus(http.StatusOK)
 
 	return fixture{
+		number:      fixtureCount.Add(1),
 		tokenByRole: map[role]string{member: memberClient.Token, operator: operatorClient.Token},
 		pathIDs:     []string{productID, orderID, postID, commentID, reporter.User.ID.String(), imageID, contentID, wordID},
 		valueByName: map[string]any{

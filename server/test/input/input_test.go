@@ -6,18 +6,18 @@ import (
 	"math"
 	"testing"
 
+	"islamicallone/server/dev"
 	"islamicallone/server/internal/app"
 	"islamicallone/server/internal/apptest"
+	"islamicallone/server/internal/billing"
+	"islamicallone/server/internal/billing/appstore"
 )
 
 func TestNoRouteAnswersInvalidInputWithServerError(t *testing.T) {
 	for _, callerRole := range []role{guest, member, operator} {
 		t.Run(string(callerRole), func(t *testing.T) {
 			t.Parallel()
-			server := apptest.NewServer(t, func(dependencies *app.Dependencies) {
-				dependencies.Config.IPRequestsPerMinute = math.MaxInt32
-				dependencies.Config.MediaMinFreeBytes = 0
-			})
+			server := apptest.NewServer(t, configureServer)
 			for _, operation := range listOperations(t, server) {
 				t.Run(operation.Method+" "+operation.Path, func(t *testing.T) {
 					caller := &caller{t: t, server: server, role: callerRole, operation: operation}
@@ -29,4 +29,12 @@ func TestNoRouteAnswersInvalidInputWithServerError(t *testing.T) {
 			}
 		})
 	}
+}
+
+func configureServer(dependencies *app.Dependencies) {
+	dependencies.Config.IPRequestsPerMinute = math.MaxInt32
+	dependencies.Config.MediaMinFreeBytes = 0
+	dependencies.StoreVerifiers = dev.NewStoreVerifiers()
+	// Unlike Google's, the App Store's real verifier makes no network request.
+	dependencies.StoreVerifiers[billing.Apple] = appstore.NewVerifier(appstore.Config{}, appstore.RootFingerprint)
 }
