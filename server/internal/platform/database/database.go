@@ -39,6 +39,7 @@ func Connect(ctx context.Context, databaseURL string, poolSize int32) (*pgxpool.
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	poolConfig.MaxConns = poolSize
+	poolConfig.AfterConnect = registerUUIDCodec
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("create pool with DATABASE_POOL_SIZE %d: %w", poolSize, err)
