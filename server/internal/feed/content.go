@@ -1,10 +1,10 @@
 package feed
 
 import (
-	"encoding/json"
 	"fmt"
 	"time"
 
+	"github.com/goccy/go-json"
 	"github.com/google/uuid"
 
 	"islamicallone/server/internal/feed/queries"
@@ -99,6 +99,7 @@ func newComment(row queries.CommentDetail) Comment {
 }
 
 // decodeMedia decodes post_details.media, which is NULL for a post without media.
+// It runs for each row of the feed, where go-json takes less than half of encoding/json's time.
 func decodeMedia(encodedMedia []byte) ([]Media, error) {
 	media := []Media{}
 	if encodedMedia == nil {
