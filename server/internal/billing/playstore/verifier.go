@@ -80,12 +80,12 @@ type Verifier struct {
 
 // NewVerifier validates config. It sends no request.
 func NewVerifier(config Config, endpoints Endpoints, now func() time.Time) (*Verifier, error) {
+	if config.NotificationEmail == "" || config.NotificationAudience == "" {
+		return nil, errors.New("PLAY_NOTIFICATION_EMAIL and PLAY_NOTIFICATION_AUDIENCE are required with PLAY_SERVICE_ACCOUNT_FILE")
+	}
 	key, err := serviceaccount.ParseKey(config.ServiceAccountKey)
 	if err != nil {
 		return nil, fmt.Errorf("PLAY_SERVICE_ACCOUNT_FILE: %w", err)
-	}
-	if config.NotificationEmail == "" || config.NotificationAudience == "" {
-		return nil, errors.New("PLAY_NOTIFICATION_EMAIL and PLAY_NOTIFICATION_AUDIENCE are required with PLAY_SERVICE_ACCOUNT_FILE")
 	}
 	keySet := oidc.NewRemoteKeySet(oidc.ClientContext(context.Background(), &http.Client{Timeout: keyRequestTimeout}), endpoints.KeySetURL)
 	return &Verifier{

@@ -9,8 +9,9 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/golang-jwt/jwt/v5"
 	"golang.org/x/oauth2"
-	"golang.org/x/oauth2/jwt"
+	oauth2jwt "golang.org/x/oauth2/jwt"
 )
 
 const requestTimeout = 8 * time.Second
@@ -33,12 +34,15 @@ func ParseKey(keyJSON string) (Key, error) {
 	if key.ClientEmail == "" || key.PrivateKey == "" || key.TokenURI == "" {
 		return Key{}, errors.New("service account key must have client_email, private_key and token_uri")
 	}
+	if _, err := jwt.ParseRSAPrivateKeyFromPEM([]byte(key.PrivateKey)); err != nil {
+		return Key{}, fmt.Errorf("parse private_key of service account key: %w", err)
+	}
 	return key, nil
 }
 
 // NewClient returns a client that sends a cached OAuth 2 access token for scope with each request.
 func (key Key) NewClient(scope string) *http.Client {
-	config := jwt.Config{
+	config := oauth2jwt.Config{
 		Email:        key.ClientEmail,
 		PrivateKey:   []byte(key.PrivateKey),
 		PrivateKeyID: key.PrivateKeyID,
