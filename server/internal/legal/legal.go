@@ -1,4 +1,4 @@
-// Package legal serves the privacy page and the terms of use.
+// Package legal serves the privacy page and the terms of use. Both are model-written.
 package legal
 
 import (

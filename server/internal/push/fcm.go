@@ -9,9 +9,9 @@ import (
 	"net/url"
 	"strings"
 
-	"github.com/golang-jwt/jwt/v5"
 	"golang.org/x/oauth2"
-	oauth2jwt "golang.org/x/oauth2/jwt"
+
+	"islamicallone/server/internal/platform/serviceaccount"
 )
 
 const (
@@ -24,14 +24,6 @@ const (
 type FCMConfig struct {
 	// ServiceAccountJSON is the content of the file that the variable names.
 	ServiceAccountJSON string `env:"FCM_SERVICE_ACCOUNT_FILE,file"`
-}
-
-type serviceAccount struct {
-	ProjectID    string `json:"project_id"`
-	ClientEmail  string `json:"client_email"`
-	PrivateKeyID string `json:"private_key_id"`
-	PrivateKey   string `json:"private_key"`
-	TokenURI     string `json:"token_uri"`
 }
 
 type fcmFailure struct {
@@ -52,27 +44,17 @@ type fcmChannel struct {
 }
 
 func newFCMChannel(config FCMConfig, baseURL string, client *http.Client) (*fcmChannel, error) {
-	var account serviceAccount
-	if err := json.Unmarshal([]byte(config.ServiceAccountJSON), &account); err != nil {
+	account, err := serviceaccount.ParseKey(config.ServiceAccountJSON)
+	if err != nil {
 		return nil, fmt.Errorf("parse FCM_SERVICE_ACCOUNT_FILE: %w", err)
 	}
-	if account.ProjectID == "" || account.ClientEmail == "" || account.TokenURI == "" {
-		return nil, errors.New("FCM_SERVICE_ACCOUNT_FILE must be a service account key with project_id, client_email and token_uri")
-	}
-	if _, err := jwt.ParseRSAPrivateKeyFromPEM([]byte(account.PrivateKey)); err != nil {
-		return nil, fmt.Errorf("parse private_key of FCM_SERVICE_ACCOUNT_FILE: %w", err)
-	}
-	credentials := oauth2jwt.Config{
-		Email:        account.ClientEmail,
-		PrivateKey:   []byte(account.PrivateKey),
-		PrivateKeyID: account.PrivateKeyID,
-		Scopes:       []string{fcmScope},
-		TokenURL:     account.TokenURI,
+	if account.ProjectID == "" {
+		return nil, errors.New("FCM_SERVICE_ACCOUNT_FILE must have a project_id")
 	}
 	return &fcmChannel{
 		client:      client,
 		sendURL:     baseURL + "/v1/projects/" + url.PathEscape(account.ProjectID) + "/messages:send",
-		tokenSource: credentials.TokenSource(context.WithValue(context.Background(), oauth2.HTTPClient, client)),
+		tokenSource: account.NewTokenSource(fcmScope, client),
 	}, nil
 }
 

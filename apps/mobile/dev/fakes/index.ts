@@ -25,10 +25,10 @@ export function createFakeServices(
   return {
     ...base,
     ...createAlertFakes(environment, base),
-    ...createBackupFakes(environment, base),
+    ...createBackupFakes(environment),
     ...createBillingFakes(environment, base),
     ...createFeedFakes(environment, base),
-    ...createLearningFakes(environment, base),
+    ...createLearningFakes(environment),
     ...createMosqueFakes(environment, base),
     ...createPushFakes(environment, base),
     ...createQiblaFakes(environment),

@@ -20,10 +20,10 @@ export function createAdapters(): Services {
   return {
     ...base,
     ...createAlertAdapters(base),
-    ...createBackupAdapters(base),
+    ...createBackupAdapters(),
     ...createBillingAdapters(base),
     ...createFeedAdapters(base),
-    ...createLearningAdapters(base),
+    ...createLearningAdapters(),
     ...createMosqueAdapters(base),
     ...createPushAdapters(base),
     ...createQiblaAdapters(base),

@@ -40,8 +40,8 @@ func ParseKey(keyJSON string) (Key, error) {
 	return key, nil
 }
 
-// NewClient returns a client that sends a cached OAuth 2 access token for scope with each request.
-func (key Key) NewClient(scope string) *http.Client {
+// NewTokenSource returns cached OAuth 2 access tokens for scope, which it requests with client.
+func (key Key) NewTokenSource(scope string, client *http.Client) oauth2.TokenSource {
 	config := oauth2jwt.Config{
 		Email:        key.ClientEmail,
 		PrivateKey:   []byte(key.PrivateKey),
@@ -49,6 +49,11 @@ func (key Key) NewClient(scope string) *http.Client {
 		TokenURL:     key.TokenURI,
 		Scopes:       []string{scope},
 	}
-	// oauth2 requests tokens with the client in the context, and gives its own client the same timeout.
-	return config.Client(context.WithValue(context.Background(), oauth2.HTTPClient, &http.Client{Timeout: requestTimeout}))
+	return config.TokenSource(context.WithValue(context.Background(), oauth2.HTTPClient, client))
+}
+
+// NewClient returns a client that sends an access token for scope with each request.
+func (key Key) NewClient(scope string) *http.Client {
+	tokenSource := key.NewTokenSource(scope, &http.Client{Timeout: requestTimeout})
+	return &http.Client{Transport: &oauth2.Transport{Source: tokenSource}, Timeout: requestTimeout}
 }

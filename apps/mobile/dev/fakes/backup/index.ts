@@ -1,12 +1,12 @@
 import type { BackupServices } from '../../../src/services/backup';
-import type { BaseServices } from '../../../src/services/services';
 import type { FakeEnvironment } from '../environment';
 
 /** Option: `pickedFileText`, the file that the picker returns; null cancels. Sharing a file sets it. */
-export function createBackupFakes(
-  { getOption, setOption, recordEvent }: FakeEnvironment,
-  _base: BaseServices,
-): BackupServices {
+export function createBackupFakes({
+  getOption,
+  setOption,
+  recordEvent,
+}: FakeEnvironment): BackupServices {
   return {
     backupFiles: {
       async shareFile(fileName, json) {

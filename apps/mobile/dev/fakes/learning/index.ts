@@ -1,16 +1,12 @@
 import type { Voice } from '../../../src/domain/learning';
 import type { LearningServices } from '../../../src/services/learning';
-import type { BaseServices } from '../../../src/services/services';
 import type { FakeEnvironment } from '../environment';
 
 const UTTERANCE_DURATION_MS = 4000;
 const DEFAULT_VOICES: Voice[] = [{ id: 'arabic-voice', languageTag: 'ar-SA', isEnhanced: false }];
 
 /** Options: `speechVoices` and `isSpeechFailing`. Events: `speak` and `stopSpeech`. */
-export function createLearningFakes(
-  environment: FakeEnvironment,
-  _base: BaseServices,
-): LearningServices {
+export function createLearningFakes(environment: FakeEnvironment): LearningServices {
   let endUtterance: (() => void) | undefined;
   return {
     speechSynthesizer: {

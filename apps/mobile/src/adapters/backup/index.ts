@@ -2,7 +2,6 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { BackupFiles, BackupServices } from '../../services/backup';
-import type { BaseServices } from '../../services/services';
 
 const backupFiles: BackupFiles = {
   async shareFile(fileName, json) {
@@ -20,6 +19,6 @@ const backupFiles: BackupFiles = {
   },
 };
 
-export function createBackupAdapters(_base: BaseServices): BackupServices {
+export function createBackupAdapters(): BackupServices {
   return { backupFiles };
 }
