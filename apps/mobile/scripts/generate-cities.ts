@@ -42,7 +42,7 @@ function createIndexLine(nameKeys: string[], aliasKeys: string[], rowIndex: numb
   const keys = [...new Set(nameKeys)].map((key) => `|${key}=`);
   const otherKeys = [...new Set(aliasKeys)]
     .filter((key) => !nameKeys.includes(key))
-    .map((key) => `|${key}~`);
+    .map((key) => `~${key}=`);
   return keys.length + otherKeys.length === 0
     ? ''
     : `${keys.join('')}${otherKeys.join('')}#${rowIndex}\n`;

@@ -13,7 +13,7 @@ export interface CityData {
   regionNames: string[];
   countryNames: Record<Language, Record<string, string>>;
   /**
-   * One line a row: `|name=` for each name, `|alias~` for each alias, then `#rowIndex`.
+   * One line a row: `|name=` for each name, `~alias=` for each alias, then `#rowIndex`.
    * `indexOf` over one string is native code, so it is fast without a JIT compiler. The Latin keys
    * are apart because Hermes stores an all-ASCII string in half the space.
    */

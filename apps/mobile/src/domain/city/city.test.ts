@@ -37,6 +37,14 @@ test.each(['', '   ', '|', '#12', '1234', 'zzzzqqqqxxxx'])('"%s" finds nothing',
   expect(searchCities(query)).toEqual([]);
 });
 
+test('the start of a name ranks above the start of a larger city’s alias', () => {
+  const initials = searchCities('ma')
+    .slice(0, 5)
+    .map((city) => city.name.slice(0, 2));
+
+  expect(new Set(initials)).toEqual(new Set(['Ma']));
+});
+
 describe('a position', () => {
   const BENAPOLE = { lat: 23.04, lon: 88.9 };
 

@@ -18,8 +18,10 @@ function listPatterns(key: string): Pattern[] {
   const index = isLatinKey(key) ? latinIndex : nonLatinIndex;
   const patterns = [
     { index, text: `|${key}=`, bonus: 3 },
-    { index, text: `|${key}~`, bonus: 1.5 },
-    { index, text: `|${key}`, bonus: 0 },
+    { index, text: `~${key}=`, bonus: 1.5 },
+    { index, text: `|${key}`, bonus: 0.5 },
+    // Large cities have aliases that start with almost anything.
+    { index, text: `~${key}`, bonus: -1.5 },
   ];
   if (key.length < MIN_FUZZY_KEY_LENGTH || /\d/.test(key)) return patterns;
 

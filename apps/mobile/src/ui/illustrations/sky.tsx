@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { SkyPeriod } from '../../domain/prayer';
 import { useTheme } from '../theme/theme-context';
@@ -8,6 +8,7 @@ import { Gradient } from './gradient';
 import { Skyline } from './skyline';
 
 const SIZE = 160;
+const DESIGN_WIDTH = 390;
 const SUN_COLOR = '#FFE6B3';
 const SKYLINE_COLOR = '#06140F';
 /** The light colour stays near the horizon, which keeps white text above it legible. */
@@ -33,10 +34,12 @@ export function Sky({ period, horizonHeight = 0 }: SkyProps): ReactNode {
   const { colors } = useTheme();
   // The skyline is translucent, so the sun stays above the dome.
   const sunY = period === 'day' ? 58 : 66;
+  // On a narrow phone the sun and moon move aside for a long countdown.
+  const end = Math.min(0, (useWindowDimensions().width - DESIGN_WIDTH) * 0.4);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.sky]}>
       <Gradient colors={SKY_GRADIENTS[period]} offsets={GRADIENT_OFFSETS} />
-      <View style={[styles.celestialBody, { bottom: horizonHeight }]}>
+      <View style={[styles.celestialBody, { end, bottom: horizonHeight }]}>
         <Svg width={SIZE} height={SIZE}>
           {period === 'day' || period === 'dusk' ? (
             <>
@@ -62,7 +65,7 @@ export function Sky({ period, horizonHeight = 0 }: SkyProps): ReactNode {
 
 const styles = StyleSheet.create({
   sky: { overflow: 'hidden' },
-  celestialBody: { position: 'absolute', end: 0 },
+  celestialBody: { position: 'absolute' },
   ground: {
     position: 'absolute',
     start: 0,
