@@ -44,9 +44,9 @@ type fcmChannel struct {
 }
 
 func newFCMChannel(config FCMConfig, baseURL string, client *http.Client) (*fcmChannel, error) {
-	account, err := serviceaccount.ParseKey(config.ServiceAccountJSON)
+	account, err := serviceaccount.ParseKey("FCM_SERVICE_ACCOUNT_FILE", config.ServiceAccountJSON)
 	if err != nil {
-		return nil, fmt.Errorf("parse FCM_SERVICE_ACCOUNT_FILE: %w", err)
+		return nil, err
 	}
 	if account.ProjectID == "" {
 		return nil, errors.New("FCM_SERVICE_ACCOUNT_FILE must have a project_id")

@@ -4,7 +4,6 @@ package serviceaccount
 import (
 	"context"
 	"encoding/json"
-	"errors"
 	"fmt"
 	"net/http"
 	"time"
@@ -25,17 +24,17 @@ type Key struct {
 	TokenURI     string `json:"token_uri"`
 }
 
-// ParseKey parses the content of a key file.
-func ParseKey(keyJSON string) (Key, error) {
+// ParseKey parses the content of the key file that the environment variable variableName names.
+func ParseKey(variableName, keyJSON string) (Key, error) {
 	var key Key
 	if err := json.Unmarshal([]byte(keyJSON), &key); err != nil {
-		return Key{}, fmt.Errorf("service account key is not JSON: %w", err)
+		return Key{}, fmt.Errorf("parse %s: %w", variableName, err)
 	}
 	if key.ClientEmail == "" || key.PrivateKey == "" || key.TokenURI == "" {
-		return Key{}, errors.New("service account key must have client_email, private_key and token_uri")
+		return Key{}, fmt.Errorf("%s must be a service account key with client_email, private_key and token_uri", variableName)
 	}
 	if _, err := jwt.ParseRSAPrivateKeyFromPEM([]byte(key.PrivateKey)); err != nil {
-		return Key{}, fmt.Errorf("parse private_key of service account key: %w", err)
+		return Key{}, fmt.Errorf("parse private_key of %s: %w", variableName, err)
 	}
 	return key, nil
 }
