@@ -83,9 +83,9 @@ func NewVerifier(config Config, endpoints Endpoints, now func() time.Time) (*Ver
 	if config.NotificationEmail == "" || config.NotificationAudience == "" {
 		return nil, errors.New("PLAY_NOTIFICATION_EMAIL and PLAY_NOTIFICATION_AUDIENCE are required with PLAY_SERVICE_ACCOUNT_FILE")
 	}
-	key, err := serviceaccount.ParseKey("PLAY_SERVICE_ACCOUNT_FILE", config.ServiceAccountKey)
+	key, err := serviceaccount.ParseKey("the file", config.ServiceAccountKey)
 	if err != nil {
-		return nil, err
+		return nil, fmt.Errorf("PLAY_SERVICE_ACCOUNT_FILE: %w", err)
 	}
 	keySet := oidc.NewRemoteKeySet(oidc.ClientContext(context.Background(), &http.Client{Timeout: keyRequestTimeout}), endpoints.KeySetURL)
 	return &Verifier{

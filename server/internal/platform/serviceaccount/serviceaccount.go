@@ -24,17 +24,17 @@ type Key struct {
 	TokenURI     string `json:"token_uri"`
 }
 
-// ParseKey parses the content of the key file that the environment variable variableName names.
-func ParseKey(variableName, keyJSON string) (Key, error) {
+// ParseKey parses the content of a key file. Its errors call that file sourceName.
+func ParseKey(sourceName, keyJSON string) (Key, error) {
 	var key Key
 	if err := json.Unmarshal([]byte(keyJSON), &key); err != nil {
-		return Key{}, fmt.Errorf("parse %s: %w", variableName, err)
+		return Key{}, fmt.Errorf("parse %s: %w", sourceName, err)
 	}
 	if key.ClientEmail == "" || key.PrivateKey == "" || key.TokenURI == "" {
-		return Key{}, fmt.Errorf("%s must be a service account key with client_email, private_key and token_uri", variableName)
+		return Key{}, fmt.Errorf("%s must be a service account key with client_email, private_key and token_uri", sourceName)
 	}
 	if _, err := jwt.ParseRSAPrivateKeyFromPEM([]byte(key.PrivateKey)); err != nil {
-		return Key{}, fmt.Errorf("parse private_key of %s: %w", variableName, err)
+		return Key{}, fmt.Errorf("parse private_key of %s: %w", sourceName, err)
 	}
 	return key, nil
 }
