@@ -6,18 +6,27 @@ const REGULAR_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 44
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
 const LARGE_TEXT_SCALE = 2;
 
-const VARIANTS = [
-  ...LANGUAGES.flatMap((language) =>
-    ['light', 'dark'].map((theme) => ({
-      name: `${language}-${theme}`,
-      language,
-      theme,
-      ...REGULAR_PHONE,
-    })),
-  ),
-  { name: 'bn-small', language: 'bn', theme: 'light', ...SMALL_PHONE },
-  { name: 'tr-small', language: 'tr', theme: 'light', ...SMALL_PHONE },
-  { name: 'en-large', language: 'en', theme: 'light', hasLargeText: true, ...REGULAR_PHONE },
+/** One page load serves every capture of a device, because loading takes most of the time. */
+const DEVICES = [
+  ...LANGUAGES.map((language) => ({
+    name: language,
+    language,
+    ...REGULAR_PHONE,
+    captures: [
+      { variant: `${language}-light`, colorScheme: 'light' },
+      { variant: `${language}-dark`, colorScheme: 'dark' },
+      // Enlarging cannot be undone, so it comes last.
+      ...(language === 'en'
+        ? [{ variant: 'en-large', colorScheme: 'light', hasLargeText: true }]
+        : []),
+    ],
+  })),
+  ...['bn', 'tr'].map((language) => ({
+    name: `${language}-small`,
+    language,
+    ...SMALL_PHONE,
+    captures: [{ variant: `${language}-small`, colorScheme: 'light' }],
+  })),
 ];
 
 /** A browser has no system font scale, so this applies one, within the limit of each `Text`. */
@@ -37,6 +46,13 @@ function enlargeText(systemScale) {
   }
 }
 
+/** Waits for deferred renders and fonts. */
+async function waitUntilRendered(page) {
+  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+  await page.evaluate(() => document.fonts.ready);
+}
+
 /**
  * Captures each state in every variant, as `screenshots/<feature>/<name>.<variant>.png`.
  * A state is `{ name, path, scenario?, prepare?({ page, t, language }) }`; `scenario` may be an
@@ -44,25 +60,27 @@ function enlargeText(systemScale) {
  */
 export function defineScreenshots(feature, states) {
   for (const { name, path, scenario, prepare } of states) {
-    for (const { language, theme, viewport, insets, ...variant } of VARIANTS) {
-      test(`${feature}/${name}.${variant.name}`, async ({ page }) => {
+    for (const { language, viewport, insets, captures, ...device } of DEVICES) {
+      test(`${feature}/${name}.${device.name}`, async ({ page }) => {
         await page.setViewportSize(viewport);
-        await page.emulateMedia({ reducedMotion: 'reduce', colorScheme: theme });
+        await page.emulateMedia({ reducedMotion: 'reduce' });
         const session = await page.context().newCDPSession(page);
         await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
         const stateScenario =
           typeof scenario === 'function' ? await scenario({ page, language }) : scenario;
-        await openApp(page, path, { language, theme, ...stateScenario });
+        await openApp(page, path, { language, theme: 'system', ...stateScenario });
         await prepare?.({ page, language, t: createLocalization(language, false).t });
-        // Deferred renders and fonts settle before the capture.
-        await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
-        await page.evaluate(() => document.fonts.ready);
-        if (variant.hasLargeText) await page.evaluate(enlargeText, LARGE_TEXT_SCALE);
-        await page.screenshot({
-          path: `screenshots/${feature}/${name}.${variant.name}.png`,
-          animations: 'disabled',
-        });
+
+        for (const { variant, colorScheme, hasLargeText } of captures) {
+          await page.emulateMedia({ colorScheme });
+          await waitUntilRendered(page);
+          if (hasLargeText) await page.evaluate(enlargeText, LARGE_TEXT_SCALE);
+          await page.screenshot({
+            path: `screenshots/${feature}/${name}.${variant}.png`,
+            animations: 'disabled',
+          });
+        }
       });
     }
   }
