@@ -1,13 +1,20 @@
 // Builds the offline city index from GeoNames (CC BY 4.0). `CityData` describes the output.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import type { CityData } from '../src/domain/city/city-data';
+import {
+  type Area,
+  type CityData,
+  COORDINATE_UNITS_PER_DEGREE,
+} from '../src/domain/city/city-data';
+import { createIndexEntry } from '../src/domain/city/search-index';
 import { createSearchKey, createSoundKey, isLatinKey } from '../src/domain/city/search-key';
 import { type Language, LANGUAGES } from '../src/domain/language';
 import { type Place, readPlaces } from './cities/read-places';
 import translatedNames from './cities/translated-names.json';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../src/domain/city/generated');
+/** GeoNames gives some towns a population of 0, which has no logarithm. */
+const MIN_RANKED_POPULATION = 1000;
 const MIN_POPULATION_FOR_LATIN_ALIASES = 100_000;
 /** GeoNames writes machine transliterations in lower case, and airport codes in upper case. */
 const LATIN_ALIAS = /^\p{Lu}\p{Ll}[\p{Script=Latin} '’-]+$/u;
@@ -38,19 +45,18 @@ function listAliases({ aliases, population, countryCode }: Place): string[] {
   );
 }
 
-function createIndexLine(nameKeys: string[], aliasKeys: string[], rowIndex: number): string {
-  const keys = [...new Set(nameKeys)].map((key) => `|${key}=`);
-  const otherKeys = [...new Set(aliasKeys)]
-    .filter((key) => !nameKeys.includes(key))
-    .map((key) => `~${key}=`);
-  return keys.length + otherKeys.length === 0
-    ? ''
-    : `${keys.join('')}${otherKeys.join('')}#${rowIndex}\n`;
+function getAreaKey({ countryCode, regionName, tz }: Area): string {
+  return [countryCode, regionName, tz].join('|');
 }
 
 const places = readPlaces();
-const timeZones = [...new Set(places.map((place) => place.tz))];
-const regionNames = [...new Set(places.map((place) => place.regionName))];
+const areasByKey = new Map(
+  places.map(({ countryCode, regionName, tz }) => {
+    const area = { countryCode, regionName, tz };
+    return [getAreaKey(area), area];
+  }),
+);
+const areaKeys = [...areasByKey.keys()];
 const countryCodes = [...new Set(places.map((place) => place.countryCode))];
 const countryNames = LANGUAGES.map((language) => {
   const displayNames = new Intl.DisplayNames(language, { type: 'region' });
@@ -58,10 +64,13 @@ const countryNames = LANGUAGES.map((language) => {
 });
 
 const data: CityData = {
-  rows: [],
+  names: [],
+  latitudes: places.map(({ lat }) => Math.round(lat * COORDINATE_UNITS_PER_DEGREE)),
+  longitudes: places.map(({ lon }) => Math.round(lon * COORDINATE_UNITS_PER_DEGREE)),
+  populations: places.map(({ population }) => Math.max(population, MIN_RANKED_POPULATION)),
+  areaIndexes: places.map((place) => areaKeys.indexOf(getAreaKey(place))),
   translatedNames: {},
-  timeZones,
-  regionNames,
+  areas: [...areasByKey.values()],
   countryNames: Object.fromEntries(countryNames) as CityData['countryNames'],
   latinIndex: '',
   nonLatinIndex: '',
@@ -70,34 +79,27 @@ const data: CityData = {
 
 for (const [rowIndex, place] of places.entries()) {
   const { en: name = getDisplayName(place), ...otherNames } = getTranslatedNames(place);
-  const magnitude = Math.log10(Math.max(place.population, 1000)).toFixed(1);
-  const coordinates = [place.lat, place.lon].map((degrees) => Number(degrees.toFixed(3)));
-  data.rows.push(
-    [
-      ...coordinates,
-      name,
-      place.countryCode,
-      regionNames.indexOf(place.regionName),
-      timeZones.indexOf(place.tz),
-      magnitude,
-    ].join('\t'),
-  );
+  data.names.push(name);
   if (Object.keys(otherNames).length > 0) data.translatedNames[rowIndex] = otherNames;
 
   const nameKeys = [name, place.name, ...Object.values(otherNames)].map(createSearchKey);
   const aliasKeys = listAliases(place).map(createSearchKey);
   const isNonLatinKey = (key: string): boolean => !isLatinKey(key);
-  data.latinIndex += createIndexLine(
+  data.latinIndex += createIndexEntry(
     nameKeys.filter(isLatinKey),
     aliasKeys.filter(isLatinKey),
     rowIndex,
   );
-  data.nonLatinIndex += createIndexLine(
+  data.nonLatinIndex += createIndexEntry(
     nameKeys.filter(isNonLatinKey),
     aliasKeys.filter(isNonLatinKey),
     rowIndex,
   );
-  data.soundIndex += createIndexLine(nameKeys.filter(isLatinKey).map(createSoundKey), [], rowIndex);
+  data.soundIndex += createIndexEntry(
+    nameKeys.filter(isLatinKey).map(createSoundKey),
+    [],
+    rowIndex,
+  );
 }
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });

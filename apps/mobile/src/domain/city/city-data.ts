@@ -1,35 +1,37 @@
 import type { Language } from '../language';
 import type { Coordinates } from '../location';
 
-/** The output of `scripts/generate-cities.ts`. */
+/** Hermes stores an integer in half the space of a fraction. */
+export const COORDINATE_UNITS_PER_DEGREE = 1000;
+
+export interface Area {
+  countryCode: string;
+  regionName: string;
+  tz: string;
+}
+
+/** The output of `scripts/generate-cities.ts`: columns by row index, most populous city first. */
 export interface CityData {
-  /**
-   * Most populous first. Tab-separated: lat, lon, name, country code, index into `regionNames`,
-   * index into `timeZones`, log10 of the population.
-   */
-  rows: string[];
+  names: string[];
+  latitudes: number[];
+  longitudes: number[];
+  populations: number[];
+  /** Indexes into `areas`. */
+  areaIndexes: number[];
   translatedNames: Record<number, Partial<Record<Language, string>>>;
-  timeZones: string[];
-  regionNames: string[];
+  areas: Area[];
   countryNames: Record<Language, Record<string, string>>;
-  /**
-   * One line a row: `|name=` for each name, `~alias=` for each alias, then `#rowIndex`.
-   * `indexOf` over one string is native code, so it is fast without a JIT compiler. The Latin keys
-   * are apart because Hermes stores an all-ASCII string in half the space.
-   */
+  /** Search indexes. The Latin keys are apart because Hermes stores ASCII in half the space. */
   latinIndex: string;
   nonLatinIndex: string;
   soundIndex: string;
 }
 
-export interface City extends Coordinates {
+export interface City extends Coordinates, Area {
   id: number;
   name: string;
   translatedNames: Partial<Record<Language, string>>;
-  regionName: string;
-  countryCode: string;
-  tz: string;
-  populationMagnitude: number;
+  population: number;
 }
 
 export function loadCityData(): CityData {
@@ -38,20 +40,16 @@ export function loadCityData(): CityData {
 }
 
 export function readCity(rowIndex: number): City {
-  const { rows, translatedNames, regionNames, timeZones } = loadCityData();
-  const [lat, lon, name = '', countryCode = '', regionIndex, timeZoneIndex, magnitude] = (
-    rows[rowIndex] ?? ''
-  ).split('\t');
+  const { names, translatedNames, latitudes, longitudes, populations, areaIndexes, areas } =
+    loadCityData();
   return {
     id: rowIndex,
-    name,
+    name: names[rowIndex] as string,
     translatedNames: translatedNames[rowIndex] ?? {},
-    regionName: regionNames[Number(regionIndex)] ?? '',
-    countryCode,
-    lat: Number(lat),
-    lon: Number(lon),
-    tz: timeZones[Number(timeZoneIndex)] ?? 'UTC',
-    populationMagnitude: Number(magnitude),
+    lat: (latitudes[rowIndex] as number) / COORDINATE_UNITS_PER_DEGREE,
+    lon: (longitudes[rowIndex] as number) / COORDINATE_UNITS_PER_DEGREE,
+    population: populations[rowIndex] as number,
+    ...(areas[areaIndexes[rowIndex] as number] as Area),
   };
 }
 

@@ -1,5 +1,5 @@
 import { calculateDistanceKm, type Coordinates, type LocationSetting } from '../location';
-import { type City, loadCityData, readCity } from './city-data';
+import { type City, COORDINATE_UNITS_PER_DEGREE, loadCityData, readCity } from './city-data';
 
 /** Beyond this, a city's name or zone says little about a position. */
 const NEARBY_KM = 100;
@@ -7,17 +7,18 @@ const RESIDENTS_PER_SQUARE_KM = 20_000;
 const KM_PER_DEGREE_OF_LATITUDE = 111;
 
 /** Estimates a city's extent, so that central Dhaka is not named after one of its neighbourhoods. */
-function estimateRadiusKm({ populationMagnitude }: City): number {
-  return Math.sqrt(10 ** populationMagnitude / (Math.PI * RESIDENTS_PER_SQUARE_KM));
+function estimateRadiusKm({ population }: City): number {
+  return Math.sqrt(population / (Math.PI * RESIDENTS_PER_SQUARE_KM));
 }
 
 /** Returns the cities within 100 km, nearest first; in a desert or at sea, the nearest one. */
 function findNearbyCities(position: Coordinates, radiusKm = NEARBY_KM): [City, ...City[]] {
-  const maxLatitudeDifference = radiusKm / KM_PER_DEGREE_OF_LATITUDE;
+  const latitude = position.lat * COORDINATE_UNITS_PER_DEGREE;
+  const maxDifference = (radiusKm / KM_PER_DEGREE_OF_LATITUDE) * COORDINATE_UNITS_PER_DEGREE;
   const [nearestCity, ...otherCities] = loadCityData()
-    // A row starts with its latitude, so most are rejected without being parsed.
-    .rows.flatMap((row, rowIndex) =>
-      Math.abs(parseFloat(row) - position.lat) <= maxLatitudeDifference ? readCity(rowIndex) : [],
+    // Most rows are rejected by latitude alone, without being read.
+    .latitudes.flatMap((rowLatitude, rowIndex) =>
+      Math.abs(rowLatitude - latitude) <= maxDifference ? readCity(rowIndex) : [],
     )
     .map((city) => ({
       city,

@@ -1,5 +1,6 @@
 import { LANGUAGES } from '../language';
 import { type City, getCountryName, loadCityData, readCity } from './city-data';
+import { findRowIndexes } from './search-index';
 import { createSearchKey, createSoundKey, isLatinKey } from './search-key';
 
 const MAX_RESULT_COUNT = 20;
@@ -31,27 +32,16 @@ function listPatterns(key: string): Pattern[] {
   return patterns;
 }
 
-function findRowIndexes({ index, text }: Pattern): number[] {
-  const rowIndexes: number[] = [];
-  let position = index.indexOf(text);
-  while (position >= 0 && rowIndexes.length < MAX_MATCHES_PER_PATTERN) {
-    const lineEnd = index.indexOf('\n', position);
-    rowIndexes.push(Number(index.slice(index.indexOf('#', position) + 1, lineEnd)));
-    position = index.indexOf(text, lineEnd);
-  }
-  return rowIndexes;
-}
-
 function rankCities(name: string): City[] {
   const key = createSearchKey(name);
   if (key === '') return [];
 
   const matches = new Map<number, { city: City; score: number }>();
-  for (const pattern of listPatterns(key)) {
-    for (const rowIndex of findRowIndexes(pattern)) {
+  for (const { index, text, bonus } of listPatterns(key)) {
+    for (const rowIndex of findRowIndexes(index, text, MAX_MATCHES_PER_PATTERN)) {
       if (matches.has(rowIndex)) continue;
       const city = readCity(rowIndex);
-      matches.set(rowIndex, { city, score: city.populationMagnitude + pattern.bonus });
+      matches.set(rowIndex, { city, score: Math.log10(city.population) + bonus });
     }
   }
   return [...matches.values()].sort((a, b) => b.score - a.score).map(({ city }) => city);
