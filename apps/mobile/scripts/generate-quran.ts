@@ -1,6 +1,7 @@
 // Writes the Quran text, its structure and its search terms to src/domain/quran/generated/, which git ignores.
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { packTexts } from '../src/domain/quran/packed-texts';
 import { buildWordTable, type SourceAyah } from '../src/domain/quran/search/word-table';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../src/domain/quran/generated');
@@ -26,10 +27,7 @@ async function generateQuran(): Promise<void> {
   const ayahs = readSourceAyahs();
 
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  writeJson(
-    'ayahs.json',
-    ayahs.map(({ text }) => text),
-  );
+  writeJson('ayahs.json', packTexts(ayahs.map(({ text }) => text)));
   writeJson('word-table.json', buildWordTable(ayahs));
   writeJson('structure.json', {
     surahs: SurahList.slice(1, -1).map(([firstAyahId, ayahCount, , , , isMakkan]) => ({

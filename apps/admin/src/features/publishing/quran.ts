@@ -1,4 +1,5 @@
 // The phone app's generated Quran data, so that the console checks and shows the text that readers get.
+import { unpackText } from '../../../../mobile/src/domain/quran/packed-texts';
 import structure from '../../../../mobile/src/domain/quran/generated/structure.json';
 
 /** Returns 0 if `surah` does not exist. */
@@ -12,8 +13,10 @@ export async function loadAyahTexts(
   firstAyah: number,
   lastAyah: number,
 ): Promise<string[]> {
-  const { default: texts } =
+  const { default: packedTexts } =
     await import('../../../../mobile/src/domain/quran/generated/ayahs.json');
   const { startIndex = 0, ayahCount = 0 } = structure.surahs[surah - 1] ?? {};
-  return texts.slice(startIndex, startIndex + ayahCount).slice(firstAyah - 1, lastAyah);
+  return Array.from({ length: ayahCount }, (_, offset) => startIndex + offset)
+    .slice(firstAyah - 1, lastAyah)
+    .map((ayahIndex) => unpackText(packedTexts, ayahIndex));
 }

@@ -2,10 +2,11 @@ import { localizeDigits } from '../language';
 import { getAyahIndex } from './ayah-position';
 import type { AyahReference } from './ayah-reference';
 import { loadAyahTexts } from './generated-data';
+import { unpackText } from './packed-texts';
 
 /** Returns the verbatim Uthmani text. Throws a RangeError if the ayah does not exist. */
 export function getAyahText(reference: AyahReference): string {
-  return loadAyahTexts()[getAyahIndex(reference)] as string;
+  return unpackText(loadAyahTexts(), getAyahIndex(reference));
 }
 
 export function getBasmala(): string {

@@ -2,6 +2,7 @@
 // renders without evaluating them.
 /* eslint-disable @typescript-eslint/no-require-imports */
 
+import type { PackedTexts } from './packed-texts';
 import type { WordTable } from './search/word-table';
 
 /** An ayah index counts from 0 for 1:1 to 6235 for 114:6. */
@@ -16,8 +17,8 @@ export function loadStructure(): QuranStructure {
   return require('./generated/structure.json') as QuranStructure;
 }
 
-export function loadAyahTexts(): readonly string[] {
-  return require('./generated/ayahs.json') as string[];
+export function loadAyahTexts(): PackedTexts {
+  return require('./generated/ayahs.json') as PackedTexts;
 }
 
 export function loadWordTable(): WordTable {
