@@ -88,7 +88,7 @@ func (service *Service) handleCreateSession(ctx context.Context, input *createSe
 	if user.IsSuspended {
 		return nil, errSuspended
 	}
-	token, err := service.auth.CreateSession(ctx, user.ID)
+	token, err := service.auth.CreateFixedSession(ctx, user.ID, cookieLifetime)
 	if err != nil {
 		return nil, err
 	}

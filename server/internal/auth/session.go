@@ -25,17 +25,27 @@ const (
 
 var errUnauthorized = httpapi.NewError(http.StatusUnauthorized, "unauthorized", "session token is missing, expired or revoked")
 
-// CreateSession returns a new session token for the user. Only its hash is stored.
+// CreateSession returns the token of a session that ends after SessionLifetime without use.
 func (service *Service) CreateSession(ctx context.Context, userID uuid.UUID) (string, error) {
+	return service.insertSession(ctx, queries.InsertSessionParams{UserID: userID, ExpiresAt: service.now().Add(SessionLifetime), IsRenewable: true})
+}
+
+// CreateFixedSession returns the token of a session that ends after lifetime, used or not.
+func (service *Service) CreateFixedSession(ctx context.Context, userID uuid.UUID, lifetime time.Duration) (string, error) {
+	return service.insertSession(ctx, queries.InsertSessionParams{UserID: userID, ExpiresAt: service.now().Add(lifetime), IsRenewable: false})
+}
+
+// insertSession generates the token of params, and stores only its hash.
+func (service *Service) insertSession(ctx context.Context, params queries.InsertSessionParams) (string, error) {
 	token := rand.Text()
-	params := queries.InsertSessionParams{TokenHash: hashToken(token), UserID: userID, ExpiresAt: service.now().Add(SessionLifetime)}
+	params.TokenHash = hashToken(token)
 	if err := service.queries.InsertSession(ctx, params); err != nil {
 		return "", fmt.Errorf("create session: %w", err)
 	}
 	return token, nil
 }
 
-// Authenticate returns the user whom token belongs to, and renews the session.
+// Authenticate returns the user whom token belongs to, and renews the session if it is renewable.
 func (service *Service) Authenticate(ctx context.Context, token string) (User, error) {
 	now, tokenHash := service.now(), hashToken(token)
 	session, err := service.queries.GetSession(ctx, queries.GetSessionParams{TokenHash: tokenHash, Now: now})
@@ -45,7 +55,7 @@ func (service *Service) Authenticate(ctx context.Context, token string) (User, e
 	if err != nil {
 		return User{}, fmt.Errorf("load session: %w", err)
 	}
-	if expiresAt := now.Add(SessionLifetime); expiresAt.Sub(session.ExpiresAt) > renewalInterval {
+	if expiresAt := now.Add(SessionLifetime); session.IsRenewable && expiresAt.Sub(session.ExpiresAt) > renewalInterval {
 		if err := service.queries.RenewSession(ctx, queries.RenewSessionParams{TokenHash: tokenHash, ExpiresAt: expiresAt}); err != nil {
 			return User{}, fmt.Errorf("renew session: %w", err)
 		}

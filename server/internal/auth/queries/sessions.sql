@@ -1,10 +1,11 @@
 -- name: InsertSession :exec
-INSERT INTO sessions (token_hash, user_id, expires_at) VALUES (@token_hash, @user_id, @expires_at);
+INSERT INTO sessions (token_hash, user_id, expires_at, is_renewable) VALUES (@token_hash, @user_id, @expires_at, @is_renewable);
 
 -- name: GetSession :one
 SELECT
     sqlc.embed(users),
     sessions.expires_at,
+    sessions.is_renewable,
     EXISTS (SELECT 1 FROM suspensions WHERE suspensions.email_hash = users.email_hash) AS is_suspended
 FROM sessions
 JOIN users ON users.id = sessions.user_id
