@@ -97,10 +97,8 @@ func (service *Service) deleteWithCode(ctx context.Context, emailText, code stri
 // normalizeCode maps Bangla and Arabic digits to ASCII and drops every other character.
 func normalizeCode(text string) string {
 	return strings.Map(func(character rune) rune {
-		for _, zero := range "0০٠۰" {
-			if character >= zero && character <= zero+9 {
-				return '0' + character - zero
-			}
+		if digit := language.NormalizeDigit(character); digit >= '0' && digit <= '9' {
+			return digit
 		}
 		return -1
 	}, text)

@@ -3,9 +3,10 @@ package shop
 import (
 	"regexp"
 	"strings"
-	"unicode"
 
 	"golang.org/x/text/unicode/norm"
+
+	"islamicallone/server/internal/platform/language"
 )
 
 var (
@@ -22,18 +23,9 @@ var (
 
 // normalizeSearchText folds case, accents, vowel marks and digits, for both a query and what it searches.
 func normalizeSearchText(text string) string {
-	folded := strings.Map(foldCharacter, norm.NFKD.String(text))
+	folded := strings.ToLower(strings.Map(language.NormalizeDigit, norm.NFKD.String(text)))
 	folded = letterReplacer.Replace(ignoredCharacters.ReplaceAllString(folded, ""))
 	return strings.Join(strings.Fields(folded), " ")
-}
-
-func foldCharacter(character rune) rune {
-	for _, zero := range []rune{'০', '٠', '۰'} {
-		if character >= zero && character <= zero+9 {
-			return '0' + character - zero
-		}
-	}
-	return unicode.ToLower(character)
 }
 
 // createWordPatterns returns a LIKE pattern for each word of query.
