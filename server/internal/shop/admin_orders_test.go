@@ -67,6 +67,7 @@ func TestExportKeepsShoppersTextAsText(t *testing.T) {
 
 func TestExportHasEveryMatchingOrderAcrossBatches(t *testing.T) {
 	f := newFixture(t)
+	insertProducts(t, f.Server, 2)
 	insertOrders(t, f.Server, 2500)
 
 	assert.Len(t, f.exportOrders("status=delivered"), f.CountRows("orders WHERE status = 'delivered'"))

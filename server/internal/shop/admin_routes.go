@@ -65,7 +65,7 @@ func (service *Service) RegisterAdminRoutes(api huma.API) {
 	}, service.handleGetSettings, requireOperator)
 	httpapi.Register(api, huma.Operation{
 		OperationID: "adminUpdateShopSettings", Method: http.MethodPut, Path: "/admin/shop/settings", Summary: "Change the currency, delivery area and fee",
-		Description: "409 code: currency_in_use.",
+		Description: "409 codes: currency_in_use, version_conflict.",
 	}, func(ctx context.Context, input *bodyInput[Settings]) (*httpapi.Response[Settings], error) {
 		return respond(service.UpdateSettings(ctx, input.Body))
 	}, requireOperator)

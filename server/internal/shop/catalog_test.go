@@ -5,7 +5,9 @@ import (
 	"net/url"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"islamicallone/server/internal/apptest"
 	"islamicallone/server/internal/platform/httpapi"
@@ -133,18 +135,18 @@ func TestStockChangeCannotMakeTheStockNegative(t *testing.T) {
 	f.editProduct(f.createProduct(nil), apptest.JSON{"stockChange": -11}).RequireError(http.StatusConflict, "insufficient_stock")
 }
 
-func TestDeliveryIsFreeByDefault(t *testing.T) {
+func TestImagesInUseAreThoseOfProductsAndOrders(t *testing.T) {
 	f := newFixture(t)
+	newImagePath := func() string { return "/media/products/" + uuid.NewString() + ".jpg" }
+	sold, replaced, current, archived := newImagePath(), newImagePath(), newImagePath(), newImagePath()
+	product := f.createProduct(apptest.JSON{"images": []string{sold, replaced}})
+	placeOrder(f.shopper, newOrderRequest(1, product, f.createProduct(nil)))
+	f.editProduct(product, apptest.JSON{"images": []string{current}}).RequireStatus(http.StatusOK)
+	archivedID := f.createProduct(apptest.JSON{"images": []string{archived}}).ID
+	f.operator.Post("/admin/products/"+archivedID.String()+"/archive", nil).RequireStatus(http.StatusOK)
 
-	settings := apptest.Decode[shop.Settings](f.NewGuest().Get("/shop/settings"), http.StatusOK)
+	paths, err := f.NewShopService().ListImagePaths(t.Context())
 
-	assert.EqualValues(t, "0.00", settings.DeliveryFee)
-}
-
-func TestCurrencyChangesOnlyWithoutProductsOnSale(t *testing.T) {
-	f := newFixture(t)
-	f.updateSettings("TRY", "0").RequireStatus(http.StatusOK)
-	assert.Equal(t, "TRY", f.createProduct(nil).Currency)
-
-	f.updateSettings("USD", "0").RequireError(http.StatusConflict, "currency_in_use")
+	require.NoError(t, err)
+	assert.ElementsMatch(t, []string{sold, current, archived}, paths)
 }

@@ -161,3 +161,12 @@ func (service *Service) listProducts(ctx context.Context, filter productFilter) 
 	}
 	return httpapi.NewPage(filter.PageQuery, products, func(product AdminProduct) int64 { return product.number })
 }
+
+// ListImagePaths returns each image in use: those of every product, archived or not, and those that orders show.
+func (service *Service) ListImagePaths(ctx context.Context) ([]string, error) {
+	paths, err := service.queries.ListImagePaths(ctx)
+	if err != nil {
+		return nil, fmt.Errorf("list product images: %w", err)
+	}
+	return paths, nil
+}

@@ -18,7 +18,7 @@ import (
 
 var (
 	errSKUTaken        = httpapi.NewError(http.StatusConflict, "sku_taken", "another product has this sku")
-	errVersionConflict = httpapi.NewError(http.StatusConflict, "version_conflict", "the product was edited after this version was loaded")
+	errVersionConflict = httpapi.NewError(http.StatusConflict, "version_conflict", "version is outdated: another edit was saved after it was loaded")
 )
 
 // ImagePath is the url that POST /admin/media/products returned.

@@ -22,10 +22,11 @@ type Settings struct {
 	DeliveryFee              Amount                   `json:"deliveryFee"`
 	DeliveryArea             string                   `json:"deliveryArea"             maxLength:"200"      doc:"Where the shop delivers, as shown to shoppers."`
 	DeliveryAreaTranslations map[language.Code]string `json:"deliveryAreaTranslations"`
+	Version                  int32                    `json:"version,omitempty" minimum:"1" doc:"Counts the saves. An update sends the version that its form loaded; one without a version always overwrites."`
 }
 
 func convertSettings(row queries.ShopSetting) (Settings, error) {
-	settings := Settings{Currency: row.Currency, DeliveryFee: formatAmount(row.DeliveryFee), DeliveryArea: row.DeliveryArea}
+	settings := Settings{Currency: row.Currency, DeliveryFee: formatAmount(row.DeliveryFee), DeliveryArea: row.DeliveryArea, Version: row.Version}
 	return settings, json.Unmarshal(row.DeliveryAreaTranslations, &settings.DeliveryAreaTranslations)
 }
 
@@ -37,7 +38,7 @@ func (service *Service) loadSettings(ctx context.Context) (Settings, error) {
 	return convertSettings(row)
 }
 
-// UpdateSettings refuses a change of currency that would reprice the products on sale.
+// UpdateSettings refuses an outdated settings.Version, and a change of currency that would reprice the products on sale.
 func (service *Service) UpdateSettings(ctx context.Context, settings Settings) (Settings, error) {
 	translations, err := encodeTranslations("body.deliveryAreaTranslations", settings.DeliveryAreaTranslations)
 	if err != nil {
@@ -49,6 +50,9 @@ func (service *Service) UpdateSettings(ctx context.Context, settings Settings) (
 		current, err := txQueries.LockSettings(ctx)
 		if err != nil {
 			return err
+		}
+		if settings.Version != 0 && settings.Version != current.Version {
+			return errVersionConflict
 		}
 		hasProducts, err := txQueries.HasActiveProducts(ctx)
 		if err != nil {
@@ -69,17 +73,4 @@ func (service *Service) UpdateSettings(ctx context.Context, settings Settings) (
 		return Settings{}, fmt.Errorf("update settings: %w", err)
 	}
 	return convertSettings(row)
-}
-
-// encodeTranslations returns a JSON object, and refuses a key that is not an interface language.
-func encodeTranslations[Text any](location string, translations map[language.Code]Text) ([]byte, error) {
-	if len(translations) == 0 {
-		return []byte("{}"), nil
-	}
-	for code := range translations {
-		if !code.IsSupported() {
-			return nil, httpapi.NewBadRequestError(fmt.Sprintf("%s: expected keys among %v, got %q", location, language.All, code))
-		}
-	}
-	return json.Marshal(translations)
 }

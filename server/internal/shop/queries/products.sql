@@ -49,3 +49,8 @@ RETURNING *;
 
 -- name: SetProductArchived :one
 UPDATE products SET is_archived = @is_archived WHERE id = @id RETURNING *;
+
+-- name: ListImagePaths :many
+SELECT unnest(images)::text AS path FROM products
+UNION
+SELECT image FROM order_items WHERE image <> '';
