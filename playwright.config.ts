@@ -19,7 +19,7 @@ const apiServer = {
 };
 
 const previewServer = {
-  command: `npm run preview:export && sirv apps/mobile/dev/dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+  command: `npm run preview:export && sirv apps/mobile/dev/dist --single --quiet --maxage 3600 --host 127.0.0.1 --port ${PREVIEW_PORT}`,
   port: PREVIEW_PORT,
   timeout: 600_000,
 };

@@ -4,15 +4,12 @@ import { API_URL } from './api-url';
 
 export { expect };
 
-/** Opens the preview at `path`. `scenario` is that of `createPhone`; its clock runs from `now`. */
-export async function openApp(page, path = '/', scenario = {}) {
-  const { environment, options, now } = await createPhone(scenario);
+/** Copies the storage and options of a `createPhone` result into the page before it loads. */
+export async function seedPage(page, { environment, options }) {
   const optionItems = Object.entries({ apiUrl: API_URL, ...options }).map(([name, value]) => [
     `option.${name}`,
     JSON.stringify(value),
   ]);
-
-  await page.clock.install({ time: now });
   await page.addInitScript(
     (items) => {
       // A reload is a restart of the app, which keeps what it stored.
@@ -22,6 +19,13 @@ export async function openApp(page, path = '/', scenario = {}) {
     },
     [...environment.items, ...optionItems],
   );
+}
+
+/** Opens the preview at `path`. `scenario` is that of `createPhone`; its clock runs from `now`. */
+export async function openApp(page, path = '/', scenario = {}) {
+  const phone = await createPhone(scenario);
+  await page.clock.install({ time: phone.now });
+  await seedPage(page, phone);
   await page.goto(path);
   await page.locator('#root [dir]').first().waitFor();
 }

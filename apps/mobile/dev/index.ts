@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
 import { createElement } from 'react';
 import { AppRoot } from '../src/app-root';
 import { createBrowserEnvironment } from './browser/environment';
@@ -8,5 +9,8 @@ import { createFakeServices } from './fakes';
 
 const environment = createBrowserEnvironment();
 const services = createFakeServices(environment, createBrowserHostServices(environment));
+
+// The screen benchmark navigates through it.
+Object.assign(window, { router });
 
 registerRootComponent(() => createElement(AppRoot, { services }));
