@@ -7,21 +7,27 @@ import { hasSchedulingFailedValue, useValue } from '../../store';
 import { listPendingAlerts } from '../../tasks/reschedule-alerts';
 import { useRunAction } from '../../ui';
 import type { AlertStatus } from './use-alert-status';
+import { useReschedule } from './use-reschedule';
 
 /**
  * Returns the notifications that the system holds, soonest first, or null until they are read.
- * It reads them again for each new `status`.
+ * For each new `status` it reschedules first, because a changed setting can delete alarms.
  */
 export function useUpcomingAlerts(status: AlertStatus | null): PendingNotification[] | null {
   const { notificationScheduler } = useServices();
   const runAction = useRunAction();
+  const reschedule = useReschedule();
   const hasSchedulingFailed = useValue(hasSchedulingFailedValue);
   const now = useNow(MINUTE_MS);
   const [pending, setPending] = useState<PendingNotification[] | null>(null);
 
   useEffect(() => {
-    if (status) runAction(async () => setPending(await listPendingAlerts(notificationScheduler)));
-  }, [status, hasSchedulingFailed, notificationScheduler, runAction]);
+    if (!status) return;
+    runAction(async () => {
+      await reschedule();
+      setPending(await listPendingAlerts(notificationScheduler));
+    });
+  }, [status, hasSchedulingFailed, notificationScheduler, reschedule, runAction]);
 
   if (!pending) return null;
   return pending
