@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LocationSetting } from '../../domain/location';
@@ -15,6 +15,8 @@ import { TodayCard } from './today-card';
 export function HomeContent({ location }: { location: LocationSetting }): ReactNode {
   const status = usePrayerStatus(location);
   const insets = useSafeAreaInsets();
+  // False in the first render, so that the times do not wait for native calls or the library.
+  const hasRendered = useDeferredValue(true, false);
   return (
     <>
       <LightStatusBar />
@@ -23,13 +25,21 @@ export function HomeContent({ location }: { location: LocationSetting }): ReactN
         <HomeHero location={location} status={status} />
         <View style={styles.sections}>
           <TodayCard location={location} status={status} />
-          <AlertsBanner />
-          <MovePrompt location={location} />
+          {hasRendered && (
+            <>
+              <AlertsBanner />
+              <MovePrompt location={location} />
+            </>
+          )}
           <ForbiddenTimeBanner window={status.activeWindow} tz={location.tz} />
           <TimesNotes days={[status.today]} location={location} />
           <HomeShortcuts />
-          <DailyHadithCard />
-          <DailyDuaCard />
+          {hasRendered && (
+            <>
+              <DailyHadithCard />
+              <DailyDuaCard />
+            </>
+          )}
         </View>
       </ScrollView>
     </>
