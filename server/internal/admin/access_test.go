@@ -1,12 +1,13 @@
 package admin_test
 
 import (
-	"encoding/json"
 	"net/http"
 	"regexp"
+	"slices"
 	"strings"
 	"testing"
 
+	"github.com/danielgtaylor/huma/v2"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -18,29 +19,12 @@ import (
 
 var pathParameter = regexp.MustCompile(`\{\w+\}`)
 
-type documentedRoute struct {
-	method, pattern string
-	security        []map[string][]string
-}
-
-// listOperatorRoutes returns the routes under /admin/ in the document that openapi.json is written from.
-func listOperatorRoutes(t *testing.T, server *apptest.Server) []documentedRoute {
-	encodedDocument, err := json.Marshal(server.API.OpenAPI())
-	require.NoError(t, err)
-	var document struct {
-		Paths map[string]map[string]struct{ Security []map[string][]string }
-	}
-	require.NoError(t, json.Unmarshal(encodedDocument, &document))
-	var routes []documentedRoute
-	for pattern, operations := range document.Paths {
-		for method, operation := range operations {
-			if strings.HasPrefix(pattern, admin.RoutePrefix) {
-				routes = append(routes, documentedRoute{strings.ToUpper(method), pattern, operation.Security})
-			}
-		}
-	}
-	require.NotEmpty(t, routes)
-	return routes
+func listOperatorOperations(t *testing.T, server *apptest.Server) []*huma.Operation {
+	operations := slices.DeleteFunc(server.ListOperations(), func(operation *huma.Operation) bool {
+		return !strings.HasPrefix(operation.Path, admin.RoutePrefix)
+	})
+	require.NotEmpty(t, operations)
+	return operations
 }
 
 func createConsoleSession(server *apptest.Server, browser *apptest.Client, email string) apptest.Response {
@@ -61,12 +45,12 @@ func TestEveryOperatorRouteRefusesGuestsAndMembers(t *testing.T) {
 	server := apptest.NewServer(t)
 	guest, member, operator := server.NewGuest(), server.SignInMember(), server.SignInOperator()
 
-	for _, route := range listOperatorRoutes(t, server) {
-		name, path := route.method+" "+route.pattern, pathParameter.ReplaceAllString(route.pattern, uuid.NewString())
-		assert.NotEmpty(t, route.security, name)
-		assert.Equal(t, http.StatusUnauthorized, guest.Send(route.method, path, nil).Status, name)
-		assert.Equal(t, http.StatusForbidden, member.Send(route.method, path, nil).Status, name)
-		assert.NotContains(t, []int{http.StatusUnauthorized, http.StatusForbidden}, operator.Send(route.method, path, nil).Status, name)
+	for _, operation := range listOperatorOperations(t, server) {
+		name, path := operation.Method+" "+operation.Path, pathParameter.ReplaceAllString(operation.Path, uuid.NewString())
+		assert.NotEmpty(t, operation.Security, name)
+		assert.Equal(t, http.StatusUnauthorized, guest.Send(operation.Method, path, nil).Status, name)
+		assert.Equal(t, http.StatusForbidden, member.Send(operation.Method, path, nil).Status, name)
+		assert.NotContains(t, []int{http.StatusUnauthorized, http.StatusForbidden}, operator.Send(operation.Method, path, nil).Status, name)
 	}
 }
 
@@ -75,13 +59,13 @@ func TestEveryOperatorWriteRefusesAnotherOrigin(t *testing.T) {
 	server := apptest.NewServer(t)
 	browser, _ := signInWithCookie(t, server)
 
-	for _, route := range listOperatorRoutes(t, server) {
-		if route.method == http.MethodGet {
+	for _, operation := range listOperatorOperations(t, server) {
+		if operation.Method == http.MethodGet {
 			continue
 		}
-		path := pathParameter.ReplaceAllString(route.pattern, uuid.NewString())
+		path := pathParameter.ReplaceAllString(operation.Path, uuid.NewString())
 		for header, value := range map[string]string{"Sec-Fetch-Site": "same-site", "Origin": "https://other.example"} {
-			browser.WithHeader(header, value).Send(route.method, path, nil).RequireError(http.StatusForbidden, "cross_site_request")
+			browser.WithHeader(header, value).Send(operation.Method, path, nil).RequireError(http.StatusForbidden, "cross_site_request")
 		}
 	}
 }

@@ -3,8 +3,6 @@ package admin_test
 import (
 	"bytes"
 	"encoding/json"
-	"image"
-	"image/png"
 	"net/http"
 	"strings"
 	"testing"
@@ -44,10 +42,8 @@ func TestAuditRecordsWhoChangedWhat(t *testing.T) {
 func TestAuditRecordsAnUploadWithoutItsContent(t *testing.T) {
 	t.Parallel()
 	operator := apptest.NewServer(t).SignInOperator()
-	var file bytes.Buffer
-	require.NoError(t, png.Encode(&file, image.NewGray(image.Rect(0, 0, 8, 8))))
 
-	response := operator.Post("/admin/media/products", &file).RequireStatus(http.StatusCreated)
+	response := operator.Post("/admin/media/products", bytes.NewReader(apptest.EncodeImage(t))).RequireStatus(http.StatusCreated)
 
 	entry := getLatestEntry(t, operator)
 	assert.Equal(t, "uploadProductImage", entry.OperationID)

@@ -21,12 +21,12 @@ import (
 func createDatabase(t testing.TB, serverURL string) string {
 	t.Helper()
 	name := "iao_test_" + strings.ToLower(rand.Text())
-	withMaintenanceConnection(t, serverURL, func(ctx context.Context, connection *pgx.Conn) {
+	runOnMaintenanceDatabase(t, serverURL, func(ctx context.Context, connection *pgx.Conn) {
 		_, err := connection.Exec(ctx, "CREATE DATABASE "+name+" TEMPLATE "+ensureTemplate(t, connection, serverURL))
 		require.NoError(t, err)
 	})
 	t.Cleanup(func() {
-		withMaintenanceConnection(t, serverURL, func(ctx context.Context, connection *pgx.Conn) {
+		runOnMaintenanceDatabase(t, serverURL, func(ctx context.Context, connection *pgx.Conn) {
 			_, err := connection.Exec(ctx, "DROP DATABASE "+name+" WITH (FORCE)")
 			require.NoError(t, err)
 		})
@@ -40,12 +40,12 @@ func ensureTemplate(t testing.TB, connection *pgx.Conn, serverURL string) string
 	t.Helper()
 	ctx := t.Context()
 	name := "iao_template_" + hashMigrations(t)
-	execute := func(statement string, arguments ...any) {
+	executeStatement := func(statement string, arguments ...any) {
 		_, err := connection.Exec(ctx, statement, arguments...)
 		require.NoError(t, err)
 	}
-	execute("SELECT pg_advisory_lock(hashtext($1))", name)
-	defer execute("SELECT pg_advisory_unlock(hashtext($1))", name)
+	executeStatement("SELECT pg_advisory_lock(hashtext($1))", name)
+	defer executeStatement("SELECT pg_advisory_unlock(hashtext($1))", name)
 
 	exists, err := dev.HasDatabase(ctx, connection, name)
 	require.NoError(t, err)
@@ -54,18 +54,18 @@ func ensureTemplate(t testing.TB, connection *pgx.Conn, serverURL string) string
 	}
 	// The rename makes the template appear only once it is complete.
 	partialName := name + "_partial"
-	execute("DROP DATABASE IF EXISTS " + partialName)
-	execute("CREATE DATABASE " + partialName + " TEMPLATE template0 ENCODING 'UTF8'")
+	executeStatement("DROP DATABASE IF EXISTS " + partialName)
+	executeStatement("CREATE DATABASE " + partialName + " TEMPLATE template0 ENCODING 'UTF8'")
 	pool, err := database.Connect(ctx, replaceDatabaseName(t, serverURL, partialName), poolSize)
 	require.NoError(t, err)
 	err = database.Migrate(ctx, pool)
 	pool.Close()
 	require.NoError(t, err)
-	execute("ALTER DATABASE " + partialName + " RENAME TO " + name)
+	executeStatement("ALTER DATABASE " + partialName + " RENAME TO " + name)
 	return name
 }
 
-func withMaintenanceConnection(t testing.TB, serverURL string, run func(context.Context, *pgx.Conn)) {
+func runOnMaintenanceDatabase(t testing.TB, serverURL string, run func(context.Context, *pgx.Conn)) {
 	t.Helper()
 	// t.Context() ends before cleanup functions run.
 	ctx := context.Background()

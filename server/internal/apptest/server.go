@@ -9,12 +9,14 @@ import (
 	"log/slog"
 	"net/http/httptest"
 	"regexp"
+	"slices"
 	"strings"
 	"sync"
 	"sync/atomic"
 	"testing"
 	"time"
 
+	"github.com/danielgtaylor/huma/v2"
 	"github.com/spf13/cobra"
 	"github.com/stretchr/testify/require"
 
@@ -159,6 +161,15 @@ func (server *Server) RunCommand(args ...string) (string, error) {
 	root.SetArgs(args)
 	err := root.ExecuteContext(server.t.Context())
 	return output.String(), err
+}
+
+// ListOperations returns the operations of openapi.json, in no fixed order.
+func (server *Server) ListOperations() []*huma.Operation {
+	var operations []*huma.Operation
+	for _, item := range server.API.OpenAPI().Paths {
+		operations = append(operations, item.Get, item.Post, item.Put, item.Patch, item.Delete)
+	}
+	return slices.DeleteFunc(operations, func(operation *huma.Operation) bool { return operation == nil })
 }
 
 // ReadLogs returns what the app has logged.

@@ -3,14 +3,11 @@ package input_test
 import (
 	"bytes"
 	"crypto/rand"
-	"image"
-	"image/png"
 	"net/http"
 	"sync/atomic"
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 
 	"islamicallone/server/internal/apptest"
 )
@@ -53,7 +50,7 @@ func createFixture(t *testing.T, server *apptest.Server) fixture {
 	postID := createResource(memberClient, "/posts", apptest.JSON{"idempotencyKey": uuid.New(), "text": "A post"})
 	commentID := createResource(memberClient, "/posts/"+postID+"/comments", apptest.JSON{"idempotencyKey": uuid.New(), "text": "A comment"})
 	reporter.Post("/reports", apptest.JSON{"targetId": postID, "reason": "spam"}).RequireStatus(http.StatusNoContent)
-	imageID := createResource(memberClient, "/media", bytes.NewReader(encodeImage(t)))
+	imageID := createResource(memberClient, "/media", bytes.NewReader(apptest.EncodeImage(t)))
 	wordID := createResource(operatorClient, "/admin/blocked-words", apptest.JSON{"word": rand.Text()})
 	contentID := uuid.NewString()
 	document := apptest.JSON{"id": contentID}
@@ -74,10 +71,4 @@ func createFixture(t *testing.T, server *apptest.Server) fixture {
 // createResource returns the id of what the request creates.
 func createResource(client *apptest.Client, path string, body any) string {
 	return apptest.Decode[struct{ ID string }](client.Post(path, body), http.StatusCreated).ID
-}
-
-func encodeImage(t *testing.T) []byte {
-	var buffer bytes.Buffer
-	require.NoError(t, png.Encode(&buffer, image.NewGray(image.Rect(0, 0, 4, 3))))
-	return buffer.Bytes()
 }

@@ -26,12 +26,8 @@ func listOperations(t *testing.T, server *apptest.Server) []*huma.Operation {
 		operationByRoute[method+" "+path] = describeUndocumentedRoute(method, path)
 		return nil
 	}))
-	for _, item := range server.API.OpenAPI().Paths {
-		for _, operation := range []*huma.Operation{item.Get, item.Post, item.Put, item.Patch, item.Delete} {
-			if operation != nil {
-				operationByRoute[operation.Method+" "+operation.Path] = operation
-			}
-		}
+	for _, operation := range server.ListOperations() {
+		operationByRoute[operation.Method+" "+operation.Path] = operation
 	}
 	require.NotEmpty(t, operationByRoute)
 	return slices.SortedFunc(maps.Values(operationByRoute), func(first, second *huma.Operation) int {
