@@ -30,14 +30,26 @@ DELETE FROM reports WHERE target_id = @target_id;
 DELETE FROM reports WHERE target_id = @target_id AND is_dismissed;
 
 -- name: ListQueue :many
+-- A target is represented by its oldest open report, so that a page reads only its own part of reports_queue_index.
 WITH targets AS (
-    SELECT target_id, target_type, author_id, post_id, min(created_at)::timestamptz AS first_reported_at,
-        json_agg(json_build_object('reason', reason, 'reportedText', reported_text, 'createdAt', created_at) ORDER BY created_at) AS reports
-    FROM reports
-    WHERE NOT is_dismissed
-    GROUP BY target_id, target_type, author_id, post_id
+    SELECT oldest.target_id, oldest.target_type, oldest.author_id, oldest.post_id, oldest.created_at AS first_reported_at
+    FROM reports AS oldest
+    JOIN users AS authors ON authors.id = oldest.author_id
+    WHERE NOT oldest.is_dismissed
+        AND authors.deletion_requested_at IS NULL
+        AND (oldest.created_at, oldest.target_id) > (@cursor_time::timestamptz, @cursor_id::uuid)
+        AND NOT EXISTS (
+            SELECT 1 FROM reports AS older
+            WHERE older.target_id = oldest.target_id AND NOT older.is_dismissed AND (older.created_at, older.id) < (oldest.created_at, oldest.id)
+        )
+    ORDER BY oldest.created_at, oldest.target_id
+    LIMIT @row_limit
 )
-SELECT targets.target_id, targets.target_type, targets.author_id, targets.post_id, targets.first_reported_at, targets.reports,
+SELECT targets.target_id, targets.target_type, targets.author_id, targets.post_id, targets.first_reported_at,
+    (
+        SELECT json_agg(json_build_object('reason', reason, 'reportedText', reported_text, 'createdAt', reports.created_at) ORDER BY reports.created_at)
+        FROM reports WHERE reports.target_id = targets.target_id AND NOT is_dismissed
+    ) AS reports,
     users.display_name, users.avatar_url, users.email,
     EXISTS (SELECT 1 FROM suspensions WHERE suspensions.email_hash = users.email_hash) AS is_suspended,
     coalesce(post_details.text, comments.text, users.display_name)::text AS text,
@@ -48,10 +60,7 @@ FROM targets
 JOIN users ON users.id = targets.author_id
 LEFT JOIN post_details ON post_details.id = targets.target_id
 LEFT JOIN comments ON comments.id = targets.target_id
-WHERE users.deletion_requested_at IS NULL
-    AND (targets.first_reported_at, targets.target_id) > (@cursor_time::timestamptz, @cursor_id::uuid)
-ORDER BY targets.first_reported_at, targets.target_id
-LIMIT @row_limit;
+ORDER BY targets.first_reported_at, targets.target_id;
 
 -- name: CountOpenReports :one
 SELECT count(*) AS report_count, count(DISTINCT reports.target_id) AS target_count
