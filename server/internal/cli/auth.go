@@ -6,12 +6,12 @@ import (
 	"islamicallone/server/internal/app"
 )
 
-func newCreateOperatorCommand(open OpenApp) *cobra.Command {
+func newCreateOperatorCommand(openApp OpenApp) *cobra.Command {
 	return &cobra.Command{
 		Use:   "create-operator EMAIL",
 		Short: "Give the operator role to an account, creating it if needed",
 		Args:  cobra.ExactArgs(1),
-		RunE: open.RunWithApp(func(command *cobra.Command, args []string, application *app.App) error {
+		RunE: openApp.RunWithApp(func(command *cobra.Command, args []string, application *app.App) error {
 			operator, err := application.Auth.EnsureOperator(command.Context(), args[0])
 			if err != nil {
 				return err

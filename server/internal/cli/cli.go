@@ -17,9 +17,9 @@ import (
 type OpenApp func(ctx context.Context) (*app.App, error)
 
 // RunWithApp returns a cobra RunE that opens the app, calls run and closes the app.
-func (open OpenApp) RunWithApp(run func(command *cobra.Command, args []string, application *app.App) error) func(*cobra.Command, []string) error {
+func (openApp OpenApp) RunWithApp(run func(command *cobra.Command, args []string, application *app.App) error) func(*cobra.Command, []string) error {
 	return func(command *cobra.Command, args []string) error {
-		application, err := open(command.Context())
+		application, err := openApp(command.Context())
 		if err != nil {
 			return err
 		}
@@ -29,9 +29,9 @@ func (open OpenApp) RunWithApp(run func(command *cobra.Command, args []string, a
 }
 
 // AddCommands adds the shared commands to root.
-func AddCommands(root *cobra.Command, open OpenApp) {
+func AddCommands(root *cobra.Command, openApp OpenApp) {
 	for _, newCommand := range commands {
-		root.AddCommand(newCommand(open))
+		root.AddCommand(newCommand(openApp))
 	}
 }
 

@@ -7,12 +7,12 @@ import (
 	"islamicallone/server/internal/platform/database"
 )
 
-func newMigrateCommand(open OpenApp) *cobra.Command {
+func newMigrateCommand(openApp OpenApp) *cobra.Command {
 	return &cobra.Command{
 		Use:   "migrate",
 		Short: "Apply the pending database migrations",
 		Args:  cobra.NoArgs,
-		RunE: open.RunWithApp(func(command *cobra.Command, _ []string, application *app.App) error {
+		RunE: openApp.RunWithApp(func(command *cobra.Command, _ []string, application *app.App) error {
 			if err := database.Migrate(command.Context(), application.Pool); err != nil {
 				return err
 			}

@@ -11,7 +11,7 @@ import (
 	"islamicallone/server/internal/mosque"
 )
 
-func newImportMosquesCommand(open OpenApp) *cobra.Command {
+func newImportMosquesCommand(openApp OpenApp) *cobra.Command {
 	var countryCode, overpassURL string
 	command := &cobra.Command{
 		Use:   "import-mosques (--country CODE | FILE...)",
@@ -22,7 +22,7 @@ func newImportMosquesCommand(open OpenApp) *cobra.Command {
 			}
 			return nil
 		},
-		RunE: open.RunWithApp(func(command *cobra.Command, paths []string, application *app.App) error {
+		RunE: openApp.RunWithApp(func(command *cobra.Command, paths []string, application *app.App) error {
 			service := application.NewMosqueService()
 			if countryCode != "" {
 				return importMosques(command, service, countryCode, func() (mosque.Batch, error) {

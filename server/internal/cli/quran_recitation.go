@@ -9,7 +9,7 @@ import (
 	"islamicallone/server/internal/quran"
 )
 
-func newImportRecitationCommand(open OpenApp) *cobra.Command {
+func newImportRecitationCommand(openApp OpenApp) *cobra.Command {
 	var request quran.RecitationImport
 	var access, surahList string
 	command := &cobra.Command{
@@ -29,7 +29,7 @@ func newImportRecitationCommand(open OpenApp) *cobra.Command {
 			request.Source, err = quran.NewRecordingSource(args[1])
 			return err
 		},
-		RunE: open.RunWithApp(func(command *cobra.Command, _ []string, application *app.App) error {
+		RunE: openApp.RunWithApp(func(command *cobra.Command, _ []string, application *app.App) error {
 			request.OnSurahDone = func(surah int) { command.Printf("Surah %d processed.\n", surah) }
 			report, err := application.NewQuranService().ImportRecitation(command.Context(), request)
 			if err != nil {

@@ -12,7 +12,7 @@ import (
 	"islamicallone/server/internal/quran"
 )
 
-func newImportTranslationCommand(open OpenApp) *cobra.Command {
+func newImportTranslationCommand(openApp OpenApp) *cobra.Command {
 	var flagSummary quran.TranslationSummary
 	var filePath, apiURL string
 	command := &cobra.Command{
@@ -21,7 +21,7 @@ func newImportTranslationCommand(open OpenApp) *cobra.Command {
 		Example: `  import-translation english_rwwad
   import-translation house --file house.json --language en --title "House translation" --credit "Publisher" --version 1.0`,
 		Args: cobra.ExactArgs(1),
-		RunE: open.RunWithApp(func(command *cobra.Command, args []string, application *app.App) (err error) {
+		RunE: openApp.RunWithApp(func(command *cobra.Command, args []string, application *app.App) (err error) {
 			summary := flagSummary
 			summary.ID = args[0]
 			var ayahs []quran.TranslatedAyah
