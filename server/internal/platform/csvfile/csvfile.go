@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"maps"
 	"slices"
 	"strings"
 	"unicode"
@@ -35,18 +36,29 @@ type Row struct {
 	// Err says why the record is unusable. The other rows are still read.
 	Err error
 
-	cellByName map[string]string
+	cells  []string
+	header *header
 }
 
 // Get returns the trimmed cell of the column, or "" if the file lacks the column.
 func (row Row) Get(columnName string) string {
-	return row.cellByName[columnName]
+	index, ok := row.header.indexByName[columnName]
+	if !ok || index >= len(row.cells) {
+		return ""
+	}
+	return strings.TrimSpace(row.cells[index])
 }
 
-// Has reports whether the file has the column.
-func (row Row) Has(columnName string) bool {
-	_, ok := row.cellByName[columnName]
-	return ok
+// IgnoredColumns returns the file's headers that match no column, or that repeat one. It is never nil.
+func (row Row) IgnoredColumns() []string {
+	readIndexes := slices.Collect(maps.Values(row.header.indexByName))
+	names := []string{}
+	for index, cell := range row.header.cells {
+		if name := strings.TrimSpace(cell); name != "" && !slices.Contains(readIndexes, index) {
+			names = append(names, name)
+		}
+	}
+	return names
 }
 
 type header struct {
@@ -69,7 +81,7 @@ func Read(source io.Reader, columns []Column) ([]Row, error) {
 		reader.FieldsPerRecord = -1
 		reader.TrimLeadingSpace = delimiter != '\t'
 		if found, ok := findHeader(reader, columns); ok {
-			return readRows(reader, found), nil
+			return readRows(reader, &found), nil
 		}
 	}
 	var requiredNames []string
@@ -127,12 +139,12 @@ func normalizeHeader(name string) string {
 	}, name)
 }
 
-func readRows(reader *csv.Reader, fileHeader header) []Row {
+func readRows(reader *csv.Reader, fileHeader *header) []Row {
 	var rows []Row
 	for {
 		cells, err := reader.Read()
 		if parseError, ok := errors.AsType[*csv.ParseError](err); ok {
-			rows = append(rows, Row{Line: parseError.StartLine, Err: describeParseError(parseError)})
+			rows = append(rows, Row{Line: parseError.StartLine, Err: describeParseError(parseError), header: fileHeader})
 			continue
 		}
 		if err != nil {
@@ -153,21 +165,16 @@ func describeParseError(parseError *csv.ParseError) error {
 	return parseError.Err
 }
 
-func newRow(line int, cells []string, fileHeader header) Row {
-	row := Row{Line: line, cellByName: make(map[string]string, len(fileHeader.indexByName))}
+func newRow(line int, cells []string, fileHeader *header) Row {
+	row := Row{Line: line, cells: cells, header: fileHeader}
 	columnCount := len(fileHeader.cells)
 	if len(cells) > columnCount && !isBlank(cells[columnCount:]) {
 		row.Err = fmt.Errorf("row has %d cells but the header has %d", len(cells), columnCount)
 	}
-	for name, index := range fileHeader.indexByName {
-		cell := ""
-		if index < len(cells) {
-			cell = strings.TrimSpace(cells[index])
-		}
-		if !utf8.ValidString(cell) || strings.ContainsRune(cell, 0) {
+	for name := range fileHeader.indexByName {
+		if cell := row.Get(name); !utf8.ValidString(cell) || strings.ContainsRune(cell, 0) {
 			row.Err = fmt.Errorf("column %s is not UTF-8 text; save the file as CSV UTF-8", name)
 		}
-		row.cellByName[name] = cell
 	}
 	return row
 }

@@ -52,7 +52,13 @@ func TestLineCountsTitleRowsAndMultilineCells(t *testing.T) {
 	assert.Equal(t, []int{3, 5}, []int{rows[0].Line, rows[1].Line})
 }
 
-func TestUnusableRowSparesNextRow(t *testing.T) {
+func TestIgnoredColumnsListsUnknownAndRepeatedHeaders(t *testing.T) {
+	rows := readRows(t, "name,Stock (units),unit_price,,title\nOud,3,5,,Attar\n")
+
+	assert.Equal(t, []string{"Stock (units)", "title"}, rows[0].IgnoredColumns())
+}
+
+func TestRowAfterAnInvalidRowIsRead(t *testing.T) {
 	for badRow, expectedError := range map[string]string{"a,5,50": "3 cells", "\xfe,5": "not UTF-8", `"a"b,5`: "quote"} {
 		rows := readRows(t, "name,unit_price\n"+badRow+"\nnext,6\n")
 
