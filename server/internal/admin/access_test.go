@@ -83,9 +83,16 @@ func TestCookieIdentifiesTheOperator(t *testing.T) {
 	t.Parallel()
 	browser, _ := signInWithCookie(t, apptest.NewServer(t))
 
-	response := browser.Get("/admin/me")
+	user := apptest.Decode[auth.User](browser.Get("/admin/me"), http.StatusOK)
 
-	assert.Equal(t, auth.RoleOperator, apptest.Decode[auth.User](response, http.StatusOK).Role)
+	assert.Equal(t, auth.RoleOperator, user.Role)
+}
+
+func TestOperatorResponsesAreNotCached(t *testing.T) {
+	t.Parallel()
+
+	response := apptest.NewServer(t).SignInOperator().Get("/admin/me").RequireStatus(http.StatusOK)
+
 	assert.Equal(t, "no-store", response.Header.Get("Cache-Control"))
 }
 

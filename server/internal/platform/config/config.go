@@ -31,7 +31,7 @@ type Config struct {
 	MetricsAddress string `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9090"`
 	// DatabasePoolSize is the most connections that one process opens.
 	DatabasePoolSize int32 `env:"DATABASE_POOL_SIZE" envDefault:"16"`
-	// TrustedProxies lists the networks whose X-Forwarded-For header is believed.
+	// TrustedProxies lists the networks whose X-Forwarded-For header is trusted.
 	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
 	// IPRequestsPerMinute is high because a carrier NAT puts many phones behind one address.
 	IPRequestsPerMinute int `env:"IP_REQUESTS_PER_MINUTE" envDefault:"12000"`

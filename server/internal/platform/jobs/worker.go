@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -35,7 +36,7 @@ type worker struct {
 	runCounts *prometheus.CounterVec
 }
 
-// RunWorker relays and runs jobs until ctx ends. It outlasts an outage of Redis.
+// RunWorker relays and runs jobs until ctx ends. It keeps retrying while Redis is unreachable.
 func (registry *Registry) RunWorker(ctx context.Context, redisURL string, logger *slog.Logger, metrics prometheus.Registerer) error {
 	redisOptions, err := asynq.ParseRedisURI(redisURL)
 	if err != nil {
@@ -62,19 +63,21 @@ func (registry *Registry) RunWorker(ctx context.Context, redisURL string, logger
 	if err := server.Start(asynq.HandlerFunc(w.processTask)); err != nil {
 		return fmt.Errorf("start asynq server: %w", err)
 	}
-	go w.repeatStep(ctx, scheduleInterval, w.schedulePeriodicJobs)
-	w.repeatStep(ctx, relayInterval, w.relayDueJobs)
+	var steps sync.WaitGroup
+	steps.Go(func() { w.repeatStep(ctx, "job scheduling", scheduleInterval, w.schedulePeriodicJobs) })
+	steps.Go(func() { w.repeatStep(ctx, "job relay", relayInterval, w.relayDueJobs) })
+	steps.Wait()
 	server.Shutdown()
 	return w.client.Close()
 }
 
 // repeatStep calls step until ctx ends, and logs the first error of each run of errors.
-func (w *worker) repeatStep(ctx context.Context, interval time.Duration, step func(context.Context) error) {
+func (w *worker) repeatStep(ctx context.Context, name string, interval time.Duration, step func(context.Context) error) {
 	var previousErr error
 	for {
 		err := step(ctx)
 		if err != nil && previousErr == nil && ctx.Err() == nil {
-			w.logger.ErrorContext(ctx, "job relay failed and will retry", "error", err)
+			w.logger.ErrorContext(ctx, name+" failed and will retry", "error", err)
 		}
 		previousErr = err
 		select {
