@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import { type Language, normalizeDigits } from '../language';
 
-export const MAX_INTEGER_DIGITS = 15;
-export const MAX_FRACTION_DIGITS = 6;
+const MAX_INTEGER_DIGITS = 15;
+const MAX_FRACTION_DIGITS = 6;
 
 export type AmountError = 'empty' | 'negative' | 'malformed' | 'tooLong';
 export type AmountResult = { amount: Big; error?: never } | { amount?: never; error: AmountError };
@@ -25,6 +25,8 @@ const GROUPED_INTEGER = /^[1-9]\d{0,2}( \d{3})+$|^[1-9]\d?( \d{2})+ \d{3}$/;
 /** Returns the digits of `text` without their group separators, or null if they are misplaced. */
 function readInteger(text: string, groupSeparator: string): string | null {
   if (/^\d*$/.test(text)) return text;
+  // In "1 234,567" the comma may be a decimal mark, so one number has one kind of separator.
+  if (text.includes(' ') && text.includes(groupSeparator)) return null;
   const spacedText = text.replaceAll(groupSeparator, ' ');
   return GROUPED_INTEGER.test(spacedText) ? spacedText.replaceAll(' ', '') : null;
 }
