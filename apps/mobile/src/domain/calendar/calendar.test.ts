@@ -30,7 +30,7 @@ test('shows Raghaib on the Thursday before a Rajab that starts on a Friday', () 
   expect(listEventNames('2016-04-07')).toEqual(['raghaib']);
 });
 
-test('omits the Turkish kandils unless they are asked for', () => {
+test('omits the Turkish kandils without includesKandils', () => {
   expect(listEventNames('2016-04-07', { includesKandils: false })).toEqual([]);
 });
 
@@ -44,6 +44,12 @@ test('lists upcoming events in order, today included', () => {
   const events = listUpcomingEvents('2027-02-07', 3, { hijriSettings, includesKandils: false });
 
   expect(events.map(({ name }) => name)).toEqual(['firstTaraweeh', 'ramadanStart', 'qadr']);
+});
+
+test('continues the upcoming events into the next Hijri year', () => {
+  const events = listUpcomingEvents('2027-05-16', 2, { hijriSettings, includesKandils: false });
+
+  expect(events.map(({ name }) => name)).toEqual(['eidAlAdha', 'newYear']);
 });
 
 test.each([

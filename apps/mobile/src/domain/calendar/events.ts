@@ -1,9 +1,11 @@
-import { convertToHijriDate, type HijriSettings } from '../hijri';
-import { addDays, FRIDAY, getWeekday, type IsoDate } from '../time';
+import { memoize } from '../cache';
+import { convertFromHijriDate, convertToHijriDate, type HijriSettings } from '../hijri';
+import { addDays, countDaysBetween, FRIDAY, getWeekday, type IsoDate } from '../time';
 import { HIJRI_MONTHS } from './hijri-months';
+import { WEEK_LENGTH } from './month-grid';
 
 const { muharram, rabiAlAwwal, rajab, shaban, ramadan, shawwal, dhuAlHijjah } = HIJRI_MONTHS;
-const MAX_HIJRI_YEAR_LENGTH = 355;
+const CACHED_YEAR_COUNT = 8;
 
 interface EventDefinition {
   month: number;
@@ -46,34 +48,46 @@ export interface EventOptions {
   includesKandils: boolean;
 }
 
-export function listEvents(
-  date: IsoDate,
-  { hijriSettings, includesKandils }: EventOptions,
-): CalendarEvent[] {
-  const describeDate = (
-    isoDate: IsoDate,
-  ): { month: number; day: number; isFirstFriday: boolean } => {
-    const { month, day } = convertToHijriDate(isoDate, hijriSettings);
-    return { month, day, isFirstFriday: day <= 7 && getWeekday(isoDate) === FRIDAY };
-  };
-  const daytime = describeDate(date);
-  const evening = describeDate(addDays(date, 1));
-
-  return EVENT_ENTRIES.filter(([, event]) => {
-    const { month, day, isFirstFriday } = event.isNight ? evening : daytime;
-    const isSameDay = event.day === 'firstFriday' ? isFirstFriday : event.day === day;
-    return event.month === month && isSameDay && (includesKandils || !event.isKandilOnly);
-  }).map(([name, { isNight = false }]) => ({ name, date, isNight }));
+function getEventDate(event: EventDefinition, hijriYear: number, settings: HijriSettings): IsoDate {
+  const monthStart = convertFromHijriDate(
+    { year: hijriYear, month: event.month, day: 1 },
+    settings,
+  );
+  const dayOffset =
+    event.day === 'firstFriday'
+      ? (FRIDAY - getWeekday(monthStart) + WEEK_LENGTH) % WEEK_LENGTH
+      : event.day - 1;
+  return addDays(monthStart, event.isNight ? dayOffset - 1 : dayOffset);
 }
 
-/** Returns the first `eventCount` events on or after `startDate`, within one Hijri year. */
+/** Returns the events of `hijriYear` in order of date. */
+const listYearEvents = memoize(
+  (hijriYear: number, { hijriSettings, includesKandils }: EventOptions): CalendarEvent[] =>
+    EVENT_ENTRIES.filter(([, event]) => includesKandils || !event.isKandilOnly)
+      .map(([name, event]) => ({
+        name,
+        date: getEventDate(event, hijriYear, hijriSettings),
+        isNight: event.isNight ?? false,
+      }))
+      .sort((first, second) => countDaysBetween(second.date, first.date)),
+  (hijriYear, { hijriSettings: { calendar, adjustmentDays }, includesKandils }) =>
+    `${hijriYear} ${calendar} ${adjustmentDays} ${includesKandils}`,
+  CACHED_YEAR_COUNT,
+);
+
+export function listEvents(date: IsoDate, options: EventOptions): CalendarEvent[] {
+  const { year } = convertToHijriDate(date, options.hijriSettings);
+  return listYearEvents(year, options).filter((event) => event.date === date);
+}
+
+/** Returns the first `eventCount` events on or after `startDate`, up to the next Hijri year's end. */
 export function listUpcomingEvents(
   startDate: IsoDate,
   eventCount: number,
   options: EventOptions,
 ): CalendarEvent[] {
-  const events: CalendarEvent[] = [];
-  for (let offset = 0; offset < MAX_HIJRI_YEAR_LENGTH && events.length < eventCount; offset++)
-    events.push(...listEvents(addDays(startDate, offset), options));
-  return events.slice(0, eventCount);
+  const { year } = convertToHijriDate(startDate, options.hijriSettings);
+  return [...listYearEvents(year, options), ...listYearEvents(year + 1, options)]
+    .filter((event) => event.date >= startDate)
+    .slice(0, eventCount);
 }

@@ -1,3 +1,4 @@
 export * from './events';
 export * from './fasting-days';
 export * from './month-grid';
+export * from './month-id';

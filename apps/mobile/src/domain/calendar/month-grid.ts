@@ -1,6 +1,6 @@
-import { parseDate, startOfWeek } from '@internationalized/date';
+import { endOfMonth, parseDate, startOfMonth, startOfWeek } from '@internationalized/date';
 import { convertToHijriDate, getHijriMonthLength, type HijriSettings } from '../hijri';
-import { addDays, countDaysBetween, type IsoDate, listDates, listMonthDates } from '../time';
+import { addDays, countDaysBetween, type IsoDate, listDates } from '../time';
 
 export const WEEK_LENGTH = 7;
 export const CALENDAR_SYSTEMS = ['hijri', 'gregorian'] as const;
@@ -17,8 +17,8 @@ export function listRangeDates({ start, end }: DateRange): IsoDate[] {
 }
 
 export function getGregorianMonthRange(date: IsoDate): DateRange {
-  const start = parseDate(date).set({ day: 1 }).toString();
-  return { start, end: addDays(start, listMonthDates(date).length - 1) };
+  const calendarDate = parseDate(date);
+  return { start: startOfMonth(calendarDate).toString(), end: endOfMonth(calendarDate).toString() };
 }
 
 export function getHijriMonthRange(date: IsoDate, settings: HijriSettings): DateRange {

@@ -25,15 +25,15 @@ export function CalendarScreen(): ReactNode {
   const { adjustmentDays } = useValue(hijriSettingsValue);
   const [system, setSystem] = useState<CalendarSystem>('hijri');
   // Null follows today, across midnight.
-  const [chosenDate, setChosenDate] = useState<IsoDate | null>(null);
-  const selectedDate = chosenDate ?? today;
+  const [pickedDate, setPickedDate] = useState<IsoDate | null>(null);
+  const selectedDate = pickedDate ?? today;
 
   return (
     <Screen
       title={t('calendar.title')}
       actions={
         selectedDate !== today && (
-          <Button variant="plain" label={t('common.today')} onPress={() => setChosenDate(null)} />
+          <Button variant="plain" label={t('common.today')} onPress={() => setPickedDate(null)} />
         )
       }
     >
@@ -46,7 +46,7 @@ export function CalendarScreen(): ReactNode {
         value={system}
         onChange={setSystem}
       />
-      <MonthCard system={system} selectedDate={selectedDate} onSelect={setChosenDate} />
+      <MonthCard system={system} selectedDate={selectedDate} onSelect={setPickedDate} />
       <DayCard date={selectedDate} />
       <SectionTitle>{t('calendar.upcoming')}</SectionTitle>
       <UpcomingEvents />

@@ -1,4 +1,4 @@
 export { CalendarScreen } from './calendar-screen';
 export { DayGrid } from './day-grid';
-export { LegendItem } from './legend-item';
+export { Legend } from './legend';
 export { useWeekCountryCode } from './use-week-country-code';

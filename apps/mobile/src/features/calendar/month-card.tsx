@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import {
   type CalendarSystem,
   getGregorianMonthRange,
@@ -9,10 +8,10 @@ import { convertToHijriDate } from '../../domain/hijri';
 import { addDays, type IsoDate } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { useToday } from '../../store';
-import { Card, Icon, Row, SPACING, PeriodHeader } from '../../ui';
+import { Card, Icon, PeriodHeader, SPACING } from '../../ui';
 import { CalendarDay } from './calendar-day';
 import { DayGrid } from './day-grid';
-import { LegendItem } from './legend-item';
+import { Legend } from './legend';
 import { MARKER_NAMES, MARKERS } from './markers';
 import { useEventOptions } from './use-event-options';
 
@@ -48,7 +47,7 @@ export function MonthCard({ system, selectedDate, onSelect }: MonthCardProps): R
   };
 
   return (
-    <Card isPadded={false} style={styles.card}>
+    <Card isPadded={false} style={{ padding: SPACING.xs }}>
       <PeriodHeader
         period="month"
         title={titles[system]}
@@ -69,24 +68,12 @@ export function MonthCard({ system, selectedDate, onSelect }: MonthCardProps): R
           />
         )}
       />
-      <Row aria-hidden style={styles.legend}>
-        {MARKER_NAMES.map((name) => (
-          <LegendItem key={name} label={t(`calendar.legend.${name}`)}>
-            <Icon {...MARKERS[name]} size={12} />
-          </LegendItem>
-        ))}
-      </Row>
+      <Legend
+        items={MARKER_NAMES.map((name) => ({
+          label: t(`calendar.legend.${name}`),
+          marker: <Icon {...MARKERS[name]} size={12} />,
+        }))}
+      />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: SPACING.xs },
-  legend: {
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.md,
-    rowGap: SPACING.xs,
-    padding: SPACING.sm,
-  },
-});

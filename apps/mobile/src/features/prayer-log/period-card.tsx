@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { getGregorianMonthRange, getWeekRange, listRangeDates } from '../../domain/calendar';
 import { countPrayerStates, type PrayerLog } from '../../domain/prayer-log';
 import { addDays, type IsoDate } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { useToday } from '../../store';
-import { Card, Row, SPACING, PeriodHeader } from '../../ui';
-import { DayGrid, LegendItem, useWeekCountryCode } from '../calendar';
+import { Card, PeriodHeader, SPACING } from '../../ui';
+import { DayGrid, Legend, useWeekCountryCode } from '../calendar';
 import { LogDay } from './log-day';
 import { StateDot } from './state-dot';
 
@@ -37,7 +36,7 @@ export function PeriodCard({ log, period, selectedDate, onSelect }: PeriodCardPr
   };
 
   return (
-    <Card isPadded={false} style={styles.card}>
+    <Card isPadded={false} style={{ padding: SPACING.xs }}>
       <PeriodHeader
         period={period}
         title={
@@ -62,26 +61,14 @@ export function PeriodCard({ log, period, selectedDate, onSelect }: PeriodCardPr
           />
         )}
       />
-      <Row style={styles.legend}>
-        {LEGEND_STATES.filter((state) => state === 'prayed' || counts[state] > 0).map((state) => (
-          <LegendItem
-            key={state}
-            label={`${t(`prayerLog.states.${state}`)} ${formatDigits(counts[state])}`}
-          >
-            <StateDot state={state} size={16} />
-          </LegendItem>
-        ))}
-      </Row>
+      <Legend
+        items={LEGEND_STATES.filter((state) => state === 'prayed' || counts[state] > 0).map(
+          (state) => ({
+            label: `${t(`prayerLog.states.${state}`)} ${formatDigits(counts[state])}`,
+            marker: <StateDot state={state} size={16} />,
+          }),
+        )}
+      />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: SPACING.xs },
-  legend: {
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.md,
-    padding: SPACING.sm,
-  },
-});
