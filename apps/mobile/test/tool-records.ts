@@ -2,7 +2,8 @@ import { PRAYERS } from '../src/domain/prayer';
 import { listDates } from '../src/domain/time';
 import { EMPTY_ZAKAT_INPUT } from '../src/domain/zakat';
 import { markPrayer } from '../src/features/prayer-log/prayer-log-actions';
-import { changeCount } from '../src/features/tasbih/tasbih-counter';
+import { changeTasbihCount } from '../src/features/tasbih/tasbih-counter';
+import { zakatRecordsTable } from '../src/store';
 
 export const ZAKAT_RECORD = {
   ...EMPTY_ZAKAT_INPUT,
@@ -17,8 +18,12 @@ export const ZAKAT_RECORD = {
   reminderDate: null,
 };
 
+export function seedZakatRecord(store) {
+  store.setRow(zakatRecordsTable, 'saved', ZAKAT_RECORD);
+}
+
 export function countTaps(store, dhikrId, date, tapCount) {
-  for (let index = 0; index < tapCount; index++) changeCount(store, dhikrId, date, 1);
+  for (let index = 0; index < tapCount; index++) changeTasbihCount(store, dhikrId, date, 1);
 }
 
 /** Marks every prayer of `dayCount` days as prayed, but for Fajr on each fourth day. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getMonthId } from '../calendar';
 import { getDayOfMonth, type IsoDate } from '../time';
 
 const MAX_MONTH_LENGTH = 31;
@@ -14,13 +15,14 @@ export type TasbihMonth = z.infer<typeof tasbihMonthSchema>;
 export interface TasbihDay {
   date: IsoDate;
   total: number;
-  counts: { dhikrId: string; count: number }[];
+  /** The rows of the day's month, one for each dhikr. */
+  monthRows: TasbihMonth[];
 }
 
 export function createTasbihMonth(dhikrId: string, date: IsoDate): TasbihMonth {
   return {
     dhikrId,
-    month: date.slice(0, 7),
+    month: getMonthId(date),
     dailyCounts: new Array<number>(MAX_MONTH_LENGTH).fill(0),
   };
 }
@@ -42,18 +44,34 @@ export function mergeTasbihMonths(localRow: TasbihMonth, importedRow: TasbihMont
   return { ...localRow, dailyCounts };
 }
 
+function groupByMonth(rows: Iterable<TasbihMonth>): Map<string, TasbihMonth[]> {
+  const rowsByMonth = new Map<string, TasbihMonth[]>();
+  for (const row of rows) rowsByMonth.set(row.month, [...(rowsByMonth.get(row.month) ?? []), row]);
+  return rowsByMonth;
+}
+
 /** Returns the days with at least one tap, newest first. */
 export function listTasbihDays(rows: Iterable<TasbihMonth>): TasbihDay[] {
-  const days = new Map<IsoDate, TasbihDay>();
-  for (const { dhikrId, month, dailyCounts } of rows) {
-    dailyCounts.forEach((count, index) => {
-      if (count === 0) return;
-      const date = `${month}-${String(index + 1).padStart(2, '0')}`;
-      const day = days.get(date) ?? { date, total: 0, counts: [] };
-      day.total += count;
-      day.counts.push({ dhikrId, count });
-      days.set(date, day);
-    });
+  const months = [...groupByMonth(rows)].sort(([first], [second]) => (first < second ? 1 : -1));
+  const days: TasbihDay[] = [];
+  for (const [month, monthRows] of months) {
+    for (let day = MAX_MONTH_LENGTH; day >= 1; day--) {
+      const total = monthRows.reduce((sum, row) => sum + (row.dailyCounts[day - 1] ?? 0), 0);
+      if (total > 0)
+        days.push({ date: `${month}-${String(day).padStart(2, '0')}`, total, monthRows });
+    }
   }
-  return [...days.values()].sort((first, second) => (first.date < second.date ? 1 : -1));
+  return days;
+}
+
+/** Returns the count of each dhikr that has a tap on `date`, highest first. */
+export function listDhikrCounts({
+  date,
+  monthRows,
+}: TasbihDay): { dhikrId: string; count: number }[] {
+  const dayIndex = getDayOfMonth(date) - 1;
+  return monthRows
+    .map(({ dhikrId, dailyCounts }) => ({ dhikrId, count: dailyCounts[dayIndex] ?? 0 }))
+    .filter(({ count }) => count > 0)
+    .sort((first, second) => second.count - first.count);
 }

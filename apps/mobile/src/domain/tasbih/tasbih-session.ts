@@ -29,7 +29,7 @@ export function createTasbihSession(dhikrId: string): TasbihSession {
   };
 }
 
-/** A completed round stays on show until the next tap. */
+/** A completed round remains the current `round` until the next tap. */
 function splitRounds(count: number, roundLength: number): { round: number; roundCount: number } {
   const round = Math.max(1, Math.ceil(count / roundLength));
   return { round, roundCount: count - (round - 1) * roundLength };

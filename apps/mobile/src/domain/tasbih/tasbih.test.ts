@@ -2,6 +2,7 @@ import {
   changeDailyCount,
   createTasbihMonth,
   getTasbihProgress,
+  listDhikrCounts,
   listTasbihDays,
   SEQUENCE_ID,
 } from '.';
@@ -56,6 +57,19 @@ test('totals the history by day, newest first', () => {
   expect(days.map(({ date, total }) => [date, total])).toEqual([
     ['2027-01-02', 10],
     ['2026-12-31', 5],
+  ]);
+});
+
+test('lists only the dhikr that have a tap on a day, highest count first', () => {
+  const [day] = listTasbihDays([
+    createMonth('istighfar', '2027-01-01', 9),
+    createMonth('durood', '2027-01-02', 3),
+    createMonth('tahlil', '2027-01-02', 7),
+  ]);
+
+  expect(listDhikrCounts(day)).toEqual([
+    { dhikrId: 'tahlil', count: 7 },
+    { dhikrId: 'durood', count: 3 },
   ]);
 });
 

@@ -10,6 +10,7 @@ import { prayerBacklogTable, useRows, useStore } from '../../store';
 import { Button, Row, Sheet, Text, useRunAction } from '../../ui';
 import { AmountField, createCountSchema, formatAmountInput } from '../amounts';
 import { formatPrayerName } from '../prayer';
+import { saveBacklog } from './prayer-log-actions';
 
 interface BacklogSheetProps {
   isOpen: boolean;
@@ -40,11 +41,8 @@ export function BacklogSheet({ isOpen, onClose, onSaved }: BacklogSheetProps): R
     ) as Record<Prayer, string>,
   });
 
-  function saveBacklog(counts: Record<Prayer, number>): void {
-    store.runTransaction(() => {
-      for (const prayer of PRAYERS)
-        store.setRow(prayerBacklogTable, prayer, { count: counts[prayer] });
-    });
+  function submitCounts(counts: Record<Prayer, number>): void {
+    saveBacklog(store, counts);
     onSaved();
   }
 
@@ -65,7 +63,7 @@ export function BacklogSheet({ isOpen, onClose, onSaved }: BacklogSheetProps): R
           </View>
         ))}
       </Row>
-      <Button label={t('common.save')} onPress={() => runAction(handleSubmit(saveBacklog))} />
+      <Button label={t('common.save')} onPress={() => runAction(handleSubmit(submitCounts))} />
     </Sheet>
   );
 }

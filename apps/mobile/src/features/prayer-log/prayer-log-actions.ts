@@ -1,8 +1,7 @@
-import { listRangeDates } from '../../domain/calendar';
-import type { Prayer } from '../../domain/prayer';
+import { getMonthId, listRangeDates } from '../../domain/calendar';
+import { type Prayer, PRAYERS } from '../../domain/prayer';
 import {
   type DayLog,
-  getMonthId,
   listMissedDates,
   type PrayerLog,
   type PrayerMark,
@@ -22,7 +21,11 @@ export function readPrayerLog(store: AppStore): PrayerLog {
   };
 }
 
-function updateDay(store: AppStore, date: IsoDate, update: (day: DayLog) => DayLog): void {
+function getBacklogCount(store: AppStore, prayer: Prayer): number {
+  return store.getRow(prayerBacklogTable, prayer)?.count ?? 0;
+}
+
+function updateDayLog(store: AppStore, date: IsoDate, update: (day: DayLog) => DayLog): void {
   const month = store.getRow(prayerLogTable, getMonthId(date)) ?? {};
   store.setRow(prayerLogTable, getMonthId(date), {
     ...month,
@@ -31,11 +34,11 @@ function updateDay(store: AppStore, date: IsoDate, update: (day: DayLog) => DayL
 }
 
 export function markPrayer(store: AppStore, date: IsoDate, prayer: Prayer, mark: PrayerMark): void {
-  updateDay(store, date, (day) => ({ ...day, marks: { ...day.marks, [prayer]: mark } }));
+  updateDayLog(store, date, (day) => ({ ...day, marks: { ...day.marks, [prayer]: mark } }));
 }
 
 export function setDayExcused(store: AppStore, date: IsoDate, isExcused: boolean): void {
-  updateDay(store, date, (day) => ({ ...day, isExcused }));
+  updateDayLog(store, date, (day) => ({ ...day, isExcused }));
 }
 
 /** Ends the pause. Its days before `today` stay excused. */
@@ -48,6 +51,16 @@ export function resumeLog(store: AppStore, today: IsoDate): void {
   });
 }
 
+/** Writes only the counts that changed, because a stored zero would override a backup's count. */
+export function saveBacklog(store: AppStore, counts: Record<Prayer, number>): void {
+  store.runTransaction(() => {
+    for (const prayer of PRAYERS) {
+      if (counts[prayer] !== getBacklogCount(store, prayer))
+        store.setRow(prayerBacklogTable, prayer, { count: counts[prayer] });
+    }
+  });
+}
+
 /** Makes up the oldest logged miss, or else one of the backlog. Returns a function that undoes it. */
 export function makeUpPrayer(store: AppStore, prayer: Prayer): () => void {
   const [oldestDate] = listMissedDates(readPrayerLog(store))[prayer];
@@ -55,7 +68,7 @@ export function makeUpPrayer(store: AppStore, prayer: Prayer): () => void {
     markPrayer(store, oldestDate, prayer, 'madeUp');
     return () => markPrayer(store, oldestDate, prayer, 'missed');
   }
-  const count = store.getRow(prayerBacklogTable, prayer)?.count ?? 0;
+  const count = getBacklogCount(store, prayer);
   store.setRow(prayerBacklogTable, prayer, { count: Math.max(0, count - 1) });
   return () => store.setRow(prayerBacklogTable, prayer, { count });
 }

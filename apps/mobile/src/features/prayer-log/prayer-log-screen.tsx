@@ -31,15 +31,15 @@ export function PrayerLogScreen(): ReactNode {
   const owedPrayers = useOwedPrayers();
   const [period, setPeriod] = useState<Period>('week');
   // Null follows today, across midnight.
-  const [chosenDate, setChosenDate] = useState<IsoDate | null>(null);
-  const selectedDate = chosenDate ?? today;
+  const [pickedDate, setPickedDate] = useState<IsoDate | null>(null);
+  const selectedDate = pickedDate ?? today;
 
   return (
     <Screen
       title={t('prayerLog.title')}
       actions={
         selectedDate !== today && (
-          <Button variant="plain" label={t('common.today')} onPress={() => setChosenDate(null)} />
+          <Button variant="plain" label={t('common.today')} onPress={() => setPickedDate(null)} />
         )
       }
     >
@@ -60,7 +60,7 @@ export function PrayerLogScreen(): ReactNode {
         log={log}
         period={period}
         selectedDate={selectedDate}
-        onSelect={(date) => setChosenDate(date === today ? null : date)}
+        onSelect={(date) => setPickedDate(date === today ? null : date)}
       />
       <SectionTitle>
         {selectedDate === today ? t('common.today') : formatDate(selectedDate, 'full')}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { PRESET_IDS, SEQUENCE_ID } from '../../domain/tasbih';
 import { useLocalization } from '../../i18n';
 import { customDhikrTable, selectedDhikrValue, useRows, useStore, useValue } from '../../store';
@@ -14,8 +14,7 @@ function truncateLabel(text: string): string {
     : text;
 }
 
-/** Memoized, so that a tap on the counter does not render the chips again. */
-export const DhikrChips = memo(function DhikrChips(): ReactNode {
+export function DhikrChips(): ReactNode {
   const { t } = useLocalization();
   const store = useStore();
   const selectedId = useValue(selectedDhikrValue);
@@ -23,7 +22,7 @@ export const DhikrChips = memo(function DhikrChips(): ReactNode {
   // The newest comes first, so that a dhikr is in view when it has been added.
   const customIds = [...useRows(customDhikrTable)]
     .filter(([, { isRemoved }]) => !isRemoved)
-    .sort(([, first], [, second]) => second.createdAt.localeCompare(first.createdAt))
+    .sort(([, first], [, second]) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
     .map(([dhikrId]) => dhikrId);
   return (
     <ChipGroup
@@ -36,4 +35,4 @@ export const DhikrChips = memo(function DhikrChips(): ReactNode {
       onChange={(dhikrId) => store.setValue(selectedDhikrValue, dhikrId)}
     />
   );
-});
+}

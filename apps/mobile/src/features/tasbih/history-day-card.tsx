@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { TasbihDay } from '../../domain/tasbih';
+import { listDhikrCounts, type TasbihDay } from '../../domain/tasbih';
 import { useLocalization } from '../../i18n';
 import { Badge, Card, Row, SPACING, Text } from '../../ui';
 import { useDhikrName } from './use-dhikr-name';
@@ -16,7 +16,7 @@ export function HistoryDayCard({ day }: { day: TasbihDay }): ReactNode {
         </Text>
         <Badge label={formatNumber(day.total)} />
       </Row>
-      {day.counts.map(({ dhikrId, count }) => (
+      {listDhikrCounts(day).map(({ dhikrId, count }) => (
         <Row key={dhikrId}>
           <Text variant="label" color="textMuted" numberOfLines={2} style={styles.label}>
             {getDhikrName(dhikrId)}

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { TasbihProgress } from '../../domain/tasbih';
+import { getTasbihProgress } from '../../domain/tasbih';
 import { useLocalization } from '../../i18n';
+import { useServices } from '../../services';
 import { SPACING, Text } from '../../ui';
 import { BeadRing } from './bead-ring';
 import { DhikrHeading } from './dhikr-heading';
+import { useTasbihSession } from './use-tasbih-session';
 
 /** Below this window height the texts shrink, to leave room for the ring. */
 const COMPACT_HEIGHT = 700;
@@ -13,25 +15,28 @@ const MAX_RING_SIZE = 360;
 const MAX_LARGE_COUNT = 999;
 const MAX_DISPLAY_COUNT = 9999;
 
-interface TapAreaProps {
-  progress: TasbihProgress;
-  onTap(): void;
-}
-
 /** Not a `Touchable`: dimming the whole screen ten times a second would flicker. */
-export function TapArea({ progress, onTap }: TapAreaProps): ReactNode {
+export function TapArea(): ReactNode {
   const { t, formatNumber } = useLocalization();
+  const { haptics } = useServices();
+  const { session, changeCount } = useTasbihSession();
   const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
-  const { dhikrId, count, target, round, isTargetReached } = progress;
+  const { dhikrId, count, target, round, isTargetReached } = getTasbihProgress(session);
   const targetText =
     target === null
       ? t('tasbih.noTarget')
       : t('tasbih.progress', { target: formatNumber(target), round });
+
+  function countTap(): void {
+    if (getTasbihProgress(changeCount(1)).isTargetReached) haptics.playSuccess();
+    else haptics.playTap();
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={`${t('tasbih.count')}: ${formatNumber(count)}, ${targetText}`}
-      onPress={onTap}
+      onPress={countTap}
       style={styles.area}
     >
       {({ pressed }) => (

@@ -3,27 +3,24 @@ import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
 import { TargetIcon } from 'phosphor-react-native/src/icons/Target';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { SEQUENCE_ID, type TasbihSession } from '../../domain/tasbih';
+import { SEQUENCE_ID } from '../../domain/tasbih';
 import { useLocalization } from '../../i18n';
 import { useServices } from '../../services';
 import { tasbihSessionsTable, useStore } from '../../store';
 import { Button, Row, Sheet, SPACING, useRunAction } from '../../ui';
 import { TargetForm } from './target-form';
+import { useTasbihSession } from './use-tasbih-session';
 
 /** The window width, at normal text size, from which three buttons have room for their icons. */
 const MIN_ICON_WIDTH = 360;
 
-interface TasbihActionsProps {
-  session: TasbihSession;
-  onUndo(): void;
-}
-
-export function TasbihActions({ session, onUndo }: TasbihActionsProps): ReactNode {
+export function TasbihActions(): ReactNode {
   const { t } = useLocalization();
   const { dialogs } = useServices();
   const { width, fontScale } = useWindowDimensions();
   const store = useStore();
   const runAction = useRunAction();
+  const { session, changeCount } = useTasbihSession();
   const [isTargetOpen, setIsTargetOpen] = useState(false);
 
   async function confirmReset(): Promise<void> {
@@ -47,7 +44,7 @@ export function TasbihActions({ session, onUndo }: TasbihActionsProps): ReactNod
       label: t('tasbih.undo'),
       icon: ArrowUUpLeftIcon,
       isDisabled: session.count === 0,
-      onPress: onUndo,
+      onPress: () => changeCount(-1),
     },
     {
       label: t('tasbih.target'),

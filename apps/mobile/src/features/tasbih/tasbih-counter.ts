@@ -11,7 +11,7 @@ import { type AppStore, tasbihHistoryTable, tasbihSessionsTable } from '../../st
  * Counts a tap (1) or undoes one (-1), in the session and in the history of `date`. It reads the
  * store rather than rendered state, so taps that arrive between two renders all count.
  */
-export function changeCount(
+export function changeTasbihCount(
   store: AppStore,
   dhikrId: string,
   date: IsoDate,
@@ -22,11 +22,11 @@ export function changeCount(
   if (changedSession.count < 0) return session;
 
   const emptyMonth = createTasbihMonth(dhikrId, date);
-  const monthId = `${emptyMonth.month}/${dhikrId}`;
-  const month = store.getRow(tasbihHistoryTable, monthId) ?? emptyMonth;
+  const rowId = `${emptyMonth.month}/${dhikrId}`;
+  const month = store.getRow(tasbihHistoryTable, rowId) ?? emptyMonth;
   store.runTransaction(() => {
     store.setRow(tasbihSessionsTable, dhikrId, changedSession);
-    store.setRow(tasbihHistoryTable, monthId, changeDailyCount(month, date, change));
+    store.setRow(tasbihHistoryTable, rowId, changeDailyCount(month, date, change));
   });
   return changedSession;
 }

@@ -3,39 +3,17 @@ import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/Clock
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { createTasbihSession, getTasbihProgress } from '../../domain/tasbih';
 import { useLocalization } from '../../i18n';
-import { useServices } from '../../services';
-import {
-  selectedDhikrValue,
-  tasbihSessionsTable,
-  useRow,
-  useStore,
-  useToday,
-  useValue,
-} from '../../store';
 import { IconButton, Screen, SPACING } from '../../ui';
 import { CustomDhikrSheet } from './custom-dhikr-sheet';
 import { DhikrChips } from './dhikr-chips';
 import { TapArea } from './tap-area';
 import { TasbihActions } from './tasbih-actions';
-import { changeCount } from './tasbih-counter';
 
+/** Does not read the count, so that a tap renders only `TapArea` and `TasbihActions`. */
 export function TasbihScreen(): ReactNode {
   const { t } = useLocalization();
-  const { haptics } = useServices();
-  const store = useStore();
-  const today = useToday();
-  const dhikrId = useValue(selectedDhikrValue);
-  const session = useRow(tasbihSessionsTable, dhikrId) ?? createTasbihSession(dhikrId);
   const [isCustomOpen, setIsCustomOpen] = useState(false);
-
-  function countTap(): void {
-    const { isTargetReached } = getTasbihProgress(changeCount(store, dhikrId, today, 1));
-    if (isTargetReached) haptics.playSuccess();
-    else haptics.playTap();
-  }
-
   return (
     <Screen
       title={t('tasbih.title')}
@@ -54,14 +32,12 @@ export function TasbihScreen(): ReactNode {
           />
         </>
       }
-      footer={
-        <TasbihActions session={session} onUndo={() => changeCount(store, dhikrId, today, -1)} />
-      }
+      footer={<TasbihActions />}
     >
       <View style={{ paddingHorizontal: SPACING.lg }}>
         <DhikrChips />
       </View>
-      <TapArea progress={getTasbihProgress(session)} onTap={countTap} />
+      <TapArea />
       <CustomDhikrSheet isOpen={isCustomOpen} onClose={() => setIsCustomOpen(false)} />
     </Screen>
   );

@@ -5,7 +5,8 @@ import { defineTable, defineValue } from '../definitions';
 /** By `YYYY-MM`. */
 export const prayerLogTable = defineTable({
   name: 'prayerLog',
-  schema: monthLogSchema,
+  // Compiled, because counting the missed prayers validates every month.
+  schema: z.lazy(() => z.compile(monthLogSchema)),
   mergeRows: mergeMonthLogs,
 });
 

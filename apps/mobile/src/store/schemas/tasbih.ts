@@ -23,7 +23,8 @@ export const tasbihSessionsTable = defineTable({
 /** By `<month>/<dhikr id>`. */
 export const tasbihHistoryTable = defineTable({
   name: 'tasbihHistory',
-  schema: tasbihMonthSchema,
+  // Compiled, because the history validates every month.
+  schema: z.lazy(() => z.compile(tasbihMonthSchema)),
   mergeRows: mergeTasbihMonths,
 });
 
