@@ -1,14 +1,19 @@
 import type { HijriSettings } from '../hijri';
 import type { LocationSetting } from '../location';
-import { calculatePrayerDay, type PrayerSettings } from '../prayer';
-import { addDays, getLocalDate, listDates } from '../time';
+import { calculatePrayerDay, type PrayerDay, type PrayerSettings } from '../prayer';
+import { addDays, addMinutes, getLocalDate, listDates } from '../time';
 import { findRamadanDay, type RamadanDay } from './ramadan-days';
 
+/** How long iftar is announced before the countdown to the next sehri starts. */
+const IFTAR_PHASE_MINUTES = 20;
+
 export interface FastCountdown {
-  boundary: 'sehriEnd' | 'iftar';
-  /** The next start or end of a fast. */
+  phase: 'beforeSehriEnd' | 'beforeIftar' | 'iftar';
+  /** The end of `phase`. */
   validUntil: Date;
-  /** The day of that fast, or null outside Ramadan. It changes at iftar, as the Hijri date does. */
+  /** The times of the current or next fast. */
+  prayerDay: PrayerDay;
+  /** The day of that fast, or null outside Ramadan. */
   ramadanDay: RamadanDay | null;
 }
 
@@ -20,13 +25,15 @@ export function getFastCountdown(
 ): FastCountdown {
   // At high latitudes iftar can fall after midnight, so yesterday's fast may still be running.
   for (const date of listDates(addDays(getLocalDate(now, location.tz), -1), 3)) {
-    const { sehriEnd, iftar } = calculatePrayerDay(date, location, prayerSettings);
-    if (now >= iftar) continue;
+    const prayerDay = calculatePrayerDay(date, location, prayerSettings);
+    const { sehriEnd, iftar } = prayerDay;
+    const iftarPhaseEnd = addMinutes(iftar, IFTAR_PHASE_MINUTES);
+    if (now >= iftarPhaseEnd) continue;
 
-    const ramadanDay = findRamadanDay(date, hijriSettings);
-    return now < sehriEnd
-      ? { boundary: 'sehriEnd', validUntil: sehriEnd, ramadanDay }
-      : { boundary: 'iftar', validUntil: iftar, ramadanDay };
+    const fast = { prayerDay, ramadanDay: findRamadanDay(date, hijriSettings) };
+    if (now < sehriEnd) return { ...fast, phase: 'beforeSehriEnd', validUntil: sehriEnd };
+    if (now < iftar) return { ...fast, phase: 'beforeIftar', validUntil: iftar };
+    return { ...fast, phase: 'iftar', validUntil: iftarPhaseEnd };
   }
   throw new Error(`no iftar follows ${now.toISOString()} in ${location.tz}`);
 }

@@ -66,10 +66,19 @@ describe('getFastCountdown', () => {
     ['2027-02-20T19:00', 'sehriEnd', '2027-02-21', 14],
   ])('at %s counts down to %s on %s', (localTime, boundary, date, day) => {
     expect(getCountdown(`${localTime}+06:00`)).toMatchObject({
-      boundary,
       validUntil: calculatePrayerDay(date, DHAKA, PRAYER_SETTINGS)[boundary],
       ramadanDay: { day },
     });
+  });
+
+  // Iftar is at 17:59.
+  test.each([
+    ['17:58:59', 'beforeIftar'],
+    ['17:59:00', 'iftar'],
+    ['18:18:59', 'iftar'],
+    ['18:19:00', 'beforeSehriEnd'],
+  ])('at %s is in the phase %s', (localTime, expectedPhase) => {
+    expect(getCountdown(`2027-02-20T${localTime}+06:00`).phase).toBe(expectedPhase);
   });
 
   test('has no day before the eve of Ramadan', () => {
@@ -78,7 +87,7 @@ describe('getFastCountdown', () => {
 
   test('keeps counting down to an iftar that falls after midnight', () => {
     expect(getCountdown('2016-06-21T00:01Z', REYKJAVIK)).toMatchObject({
-      boundary: 'iftar',
+      phase: 'beforeIftar',
       ramadanDay: { date: '2016-06-20' },
     });
   });

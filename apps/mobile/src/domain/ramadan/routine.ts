@@ -33,3 +33,15 @@ export function upsertRoutineItem(items: RoutineItem[], item: RoutineItem): Rout
 export function listMissingPresets(items: RoutineItem[]): RoutineItem[] {
   return DEFAULT_ROUTINE.filter((preset) => !items.some(({ id }) => id === preset.id));
 }
+
+/** The ids of the completed items of one Gregorian month, by date. */
+export const routineLogSchema = z.record(z.iso.date(), z.array(z.string()));
+export type RoutineLog = z.infer<typeof routineLogSchema>;
+
+/** Keeps each item that either log has as completed. */
+export function mergeRoutineLogs(localLog: RoutineLog, importedLog: RoutineLog): RoutineLog {
+  const mergedLog = { ...localLog };
+  for (const [date, importedIds] of Object.entries(importedLog))
+    mergedLog[date] = [...new Set([...(localLog[date] ?? []), ...importedIds])];
+  return mergedLog;
+}

@@ -17,6 +17,7 @@ import {
   useBottomInset,
   useTheme,
 } from '../../ui';
+import { FastTimesCard } from './fast-times-card';
 import { FastTracker } from './fast-tracker';
 import { RamadanHero } from './ramadan-hero';
 import { RoutineChecklist } from './routine-checklist';
@@ -24,6 +25,7 @@ import { Timetable } from './timetable';
 import { useFastCountdown } from './use-fast-countdown';
 
 const TABS = ['tracker', 'timetable', 'routine'] as const;
+type Tab = (typeof TABS)[number];
 
 export function RamadanContent({ location }: { location: LocationSetting }): ReactNode {
   const { t } = useLocalization();
@@ -31,12 +33,12 @@ export function RamadanContent({ location }: { location: LocationSetting }): Rea
   const bottomInset = useBottomInset();
   const today = useToday();
   const hijriSettings = useValue(hijriSettingsValue);
-  const { boundary, ramadanDay } = useFastCountdown(location);
+  const { phase, prayerDay, ramadanDay } = useFastCountdown(location);
   const year = getRamadanYear(today, hijriSettings);
-  const [tab, setTab] = useState<(typeof TABS)[number]>(
+  const [tab, setTab] = useState<Tab>(
     findRamadanDay(today, hijriSettings) ? 'tracker' : 'timetable',
   );
-  const skyPeriod = ramadanDay && boundary === 'iftar' ? 'dusk' : 'night';
+  const skyPeriod = ramadanDay && phase !== 'beforeSehriEnd' ? 'dusk' : 'night';
 
   return (
     <View style={{ flex: 1, backgroundColor: colors.background, paddingBottom: bottomInset }}>
@@ -61,11 +63,12 @@ export function RamadanContent({ location }: { location: LocationSetting }): Rea
           <RamadanHero year={year} location={location} />
         </View>
         <View style={styles.content}>
-          <ChipGroup
+          {ramadanDay && <FastTimesCard prayerDay={prayerDay} tz={location.tz} />}
+          <ChipGroup<Tab>
             label={t('ramadan.title')}
             options={TABS.map((value) => ({ value, label: t(`ramadan.tabs.${value}`) }))}
             value={tab}
-            onChange={(value) => setTab(value)}
+            onChange={setTab}
           />
           {tab === 'tracker' && <FastTracker latestYear={year} />}
           {tab === 'timetable' && <Timetable year={year} location={location} />}

@@ -19,17 +19,25 @@ interface RamadanHeroProps {
 /** The text over the sky: the countdown of the fast, or the days left until Ramadan of `year`. */
 export function RamadanHero({ year, location }: RamadanHeroProps): ReactNode {
   const { t, language, formatDate, joinDetails } = useLocalization();
-  const { boundary, validUntil, ramadanDay } = useFastCountdown(location);
+  const { phase, validUntil, ramadanDay } = useFastCountdown(location);
   const startDate = getRamadanStart(year, useValue(hijriSettingsValue));
   const daysLeft = countDaysBetween(useToday(), startDate);
 
   if (ramadanDay) {
     return (
       <View style={styles.hero}>
-        <Text variant="heading" weight="medium" color="onImage">
-          {t(`ramadan.countdownTitles.${boundary}`)}
-        </Text>
-        <Countdown target={validUntil} variant="display" color="onImage" />
+        {phase === 'iftar' ? (
+          <Text variant="title" color="onImage" aria-live="polite" style={styles.besideCrescent}>
+            {t('ramadan.iftarNow')}
+          </Text>
+        ) : (
+          <>
+            <Text variant="heading" weight="medium" color="onImage">
+              {t(`ramadan.countdownTitles.${phase}`)}
+            </Text>
+            <Countdown target={validUntil} variant="display" color="onImage" />
+          </>
+        )}
         <Text variant="label" color="onImage" style={styles.besideCrescent}>
           {ramadanDay.isMoonDependent
             ? t('ramadan.moonDependent')

@@ -21,6 +21,7 @@ test('shows the days left outside Ramadan', async () => {
 test.each([
   ['2027-02-20T04:30:00+06:00', 'Sehri ends in 0:41:00'],
   ['2027-02-20T17:00:00+06:00', 'Iftar in 0:59:00'],
+  ['2027-02-20T18:00:00+06:00', 'It’s time for iftar'],
 ])('at %s Home shows "%s"', async (now, expectedText) => {
   await renderApp('/', { now });
 
@@ -31,6 +32,15 @@ test('Home has no fasting countdown outside Ramadan', async () => {
   await renderApp('/');
 
   expect(screen.queryByText(/^Iftar in/)).toBeNull();
+});
+
+test('shows the times of the current fast', async () => {
+  await renderApp('/ramadan', DAY_12);
+
+  expect(screen.getAllByText(/^5:\d\d$/).map(({ props }) => props.children)).toEqual([
+    '5:11',
+    '5:59',
+  ]);
 });
 
 test('shares 30 days, with day 30 marked as depending on the moon', async () => {

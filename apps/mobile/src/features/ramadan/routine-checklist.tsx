@@ -4,6 +4,7 @@ import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getMonthId } from '../../domain/calendar';
 import { addDays } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { useServices } from '../../services';
@@ -34,7 +35,7 @@ export function RoutineChecklist(): ReactNode {
   const items = useValue(routineItemsValue);
   const [dayOffset, setDayOffset] = useState(0);
   const date = addDays(useToday(), dayOffset);
-  const monthId = date.slice(0, 'YYYY-MM'.length);
+  const monthId = getMonthId(date);
   const monthLog = useRow(routineLogTable, monthId);
   const completedIds = monthLog?.[date] ?? [];
   const completedCount = items.filter(({ id }) => completedIds.includes(id)).length;

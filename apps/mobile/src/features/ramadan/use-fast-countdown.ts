@@ -4,7 +4,7 @@ import { type FastCountdown, getFastCountdown } from '../../domain/ramadan';
 import { useClockValue } from '../../services';
 import { hijriSettingsValue, prayerSettingsValue, useValue } from '../../store';
 
-/** Re-renders at the end of sehri and at iftar. */
+/** Re-renders at the end of each phase. */
 export function useFastCountdown(location: LocationSetting): FastCountdown {
   const prayerSettings = useValue(prayerSettingsValue);
   const hijriSettings = useValue(hijriSettingsValue);

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { ramadanAlertsSchema } from '../../domain/notifications';
-import { DEFAULT_ROUTINE, fastDaySchema, routineItemSchema } from '../../domain/ramadan';
+import {
+  DEFAULT_ROUTINE,
+  fastDaySchema,
+  mergeRoutineLogs,
+  routineItemSchema,
+  routineLogSchema,
+} from '../../domain/ramadan';
 import { defineTable, defineValue } from '../definitions';
 
 /** The row id is that of `getFastDayId`. */
@@ -12,11 +18,11 @@ export const routineItemsValue = defineValue({
   defaultValue: DEFAULT_ROUTINE,
 });
 
-/** One row a month, with the id `YYYY-MM`: the ids of the completed items by date. */
+/** By `YYYY-MM`. */
 export const routineLogTable = defineTable({
   name: 'routineLog',
-  schema: z.record(z.iso.date(), z.array(z.string())),
-  mergeRows: (localRow, importedRow) => ({ ...importedRow, ...localRow }),
+  schema: routineLogSchema,
+  mergeRows: mergeRoutineLogs,
 });
 
 export const ramadanAlertsValue = defineValue({
