@@ -7,6 +7,8 @@ export const BACKUP_KIND = 'islamic-all-one-backup';
 const definitions: (TableDefinition<unknown> | ValueDefinition<unknown>)[] = Object.values(schemas);
 export const ALL_TABLES = definitions.filter((definition) => definition.kind === 'table');
 export const ALL_VALUES = definitions.filter((definition) => definition.kind === 'value');
+export const BACKED_UP_TABLES = ALL_TABLES.filter(({ isBackedUp }) => isBackedUp);
+export const BACKED_UP_VALUES = ALL_VALUES.filter(({ isBackedUp }) => isBackedUp);
 
 /** What a backup of any version has. */
 export const backupHeaderSchema = z.object({

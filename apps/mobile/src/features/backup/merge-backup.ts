@@ -17,6 +17,8 @@ export function mergeBackup(
       else if (table.mergeRows) store.setRow(table, rowId, table.mergeRows(localRow, row));
     }
     for (const { definition, value } of backup.values) {
+      // Null stands for no khatm plan, reading position or location, and must not delete one.
+      if (value === null) continue;
       const isUnset = store.getValue(definition) === definition.defaultValue;
       if (replacesSettings || isUnset) store.setValue(definition, value);
     }
