@@ -30,6 +30,10 @@ export const zakatRecordSchema = zakatInputSchema.extend({
 });
 export type ZakatRecord = z.infer<typeof zakatRecordSchema>;
 
+export function isSameZakatInput(first: ZakatInput, second: ZakatInput): boolean {
+  return zakatInputSchema.keyof().options.every((field) => first[field] === second[field]);
+}
+
 /** Returns the day one Hijri year after `date`. */
 export function getNextZakatDate(date: IsoDate, settings: HijriSettings): IsoDate {
   const hijriDate = convertToHijriDate(date, settings);

@@ -9,7 +9,7 @@ export type ZakatForm = DraftForm<ZakatInput, ZakatInput>;
 export function useZakatForm(): ZakatForm {
   const localization = useLocalization();
   const amountSchema = createAmountSchema(localization);
-  const format = (value: string): string => formatAmountInput(value, localization);
+  const formatInput = (value: string): string => formatAmountInput(value, localization);
   return useDraftForm({
     definition: zakatDraftValue,
     schema: zakatInputSchema.extend({
@@ -23,13 +23,13 @@ export function useZakatForm(): ZakatForm {
     }),
     formatDraft: (draft) => ({
       ...draft,
-      cash: format(draft.cash),
-      investments: format(draft.investments),
-      goldWeight: format(draft.goldWeight),
-      silverWeight: format(draft.silverWeight),
-      goldPrice: format(draft.goldPrice),
-      silverPrice: format(draft.silverPrice),
-      debts: format(draft.debts),
+      cash: formatInput(draft.cash),
+      investments: formatInput(draft.investments),
+      goldWeight: formatInput(draft.goldWeight),
+      silverWeight: formatInput(draft.silverWeight),
+      goldPrice: formatInput(draft.goldPrice),
+      silverPrice: formatInput(draft.silverPrice),
+      debts: formatInput(draft.debts),
     }),
   });
 }

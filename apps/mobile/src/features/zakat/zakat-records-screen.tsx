@@ -1,24 +1,23 @@
+import { LegendList } from '@legendapp/list/react-native';
 import { router } from 'expo-router';
-import { BellRingingIcon } from 'phosphor-react-native/src/icons/BellRinging';
 import { HandCoinsIcon } from 'phosphor-react-native/src/icons/HandCoins';
 import type { ReactNode } from 'react';
-import { convertToHijriDate } from '../../domain/hijri';
+import { StyleSheet } from 'react-native';
+import { countDaysBetween } from '../../domain/time';
 import { useLocalization } from '../../i18n';
-import { hijriSettingsValue, useRows, useValue, zakatRecordsTable } from '../../store';
-import { ListCard, ListRow, Screen, StateView } from '../../ui';
-import { useFormatMoney } from '../amounts';
+import { useRows, zakatRecordsTable } from '../../store';
+import { Screen, SPACING, StateView } from '../../ui';
+import { ZakatRecordCard } from './zakat-record-card';
 
 export function ZakatRecordsScreen(): ReactNode {
-  const { t, formatDate, formatHijriDate } = useLocalization();
-  const formatMoney = useFormatMoney();
-  const hijriSettings = useValue(hijriSettingsValue);
-  const records = [...useRows(zakatRecordsTable)].sort(([, first], [, second]) =>
-    second.date.localeCompare(first.date),
-  );
+  const { t, direction } = useLocalization();
+  const records = [...useRows(zakatRecordsTable)]
+    .map(([recordId, record]) => ({ recordId, record }))
+    .sort((first, second) => countDaysBetween(first.record.date, second.record.date));
 
-  return (
-    <Screen title={t('zakat.records.title')}>
-      {records.length === 0 ? (
+  if (records.length === 0) {
+    return (
+      <Screen title={t('zakat.records.title')}>
         <StateView
           icon={HandCoinsIcon}
           title={t('zakat.records.emptyTitle')}
@@ -28,20 +27,25 @@ export function ZakatRecordsScreen(): ReactNode {
             onPress: () => router.dismissTo('/zakat'),
           }}
         />
-      ) : (
-        <ListCard>
-          {records.map(([recordId, { due, date, reminderDate }]) => (
-            <ListRow
-              key={recordId}
-              icon={reminderDate ? BellRingingIcon : HandCoinsIcon}
-              tone={reminderDate ? 'accent' : 'primary'}
-              title={formatMoney(due)}
-              subtitle={`${formatDate(date, 'long')}\n${formatHijriDate(convertToHijriDate(date, hijriSettings))}`}
-              onPress={() => router.push(`/zakat/records/${recordId}`)}
-            />
-          ))}
-        </ListCard>
-      )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={t('zakat.records.title')} isScrollable={false}>
+      <LegendList
+        testID="zakat-records"
+        data={records}
+        rtl={direction === 'rtl'}
+        recycleItems
+        keyExtractor={({ recordId }) => recordId}
+        renderItem={({ item }) => <ZakatRecordCard {...item} />}
+        contentContainerStyle={styles.list}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingLeft: SPACING.lg, paddingRight: SPACING.lg, paddingVertical: SPACING.xs },
+});

@@ -1,7 +1,12 @@
 import { router } from 'expo-router';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import type { ReactNode } from 'react';
-import { calculateZakat, listMissingPrices, type ZakatInput } from '../../domain/zakat';
+import {
+  calculateZakat,
+  isSameZakatInput,
+  listMissingPrices,
+  type ZakatInput,
+} from '../../domain/zakat';
 import { useLocalization } from '../../i18n';
 import { useServices } from '../../services';
 import { useStore, useToday, zakatRecordsTable } from '../../store';
@@ -24,13 +29,15 @@ export function ZakatScreen(): ReactNode {
 
   function saveRecord(): void {
     if (!draft || !result) return;
-    const recordId = device.createId();
-    store.setRow(zakatRecordsTable, recordId, {
-      ...draft,
-      due: result.due.toFixed(),
-      date: today,
-      reminderDate: null,
-    });
+    const [savedRecordId] =
+      [...store.getRows(zakatRecordsTable)].find(
+        ([, record]) => record.date === today && isSameZakatInput(record, draft),
+      ) ?? [];
+    const recordId = savedRecordId ?? device.createId();
+    if (!savedRecordId) {
+      const due = result.due.toFixed();
+      store.setRow(zakatRecordsTable, recordId, { ...draft, due, date: today, reminderDate: null });
+    }
     router.push(`/zakat/records/${recordId}`);
   }
 
