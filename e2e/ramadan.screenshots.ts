@@ -29,9 +29,17 @@ defineScreenshots('ramadan', [
   { name: 'distant', path, scenario: { now: '2027-04-01T12:00:00+06:00' } },
   { name: 'coming-tracker', path, prepare: selectTab('tracker') },
   { name: 'tracker', path, scenario },
+  { name: 'iftar', path, scenario: { ...scenario, now: '2027-02-21T18:05:00+06:00' } },
   { name: 'day-30', path, scenario: { now: '2027-03-10T04:00:00+06:00' } },
   { name: 'eid', path, scenario: { now: '2027-03-10T20:00:00+06:00' } },
   { name: 'timetable', path, scenario, prepare: selectTab('timetable') },
+  {
+    name: 'timetable-end',
+    path,
+    prepare: ({ page, t }) =>
+      page.getByText(t('ramadan.timetable.sightingNote')).scrollIntoViewIfNeeded(),
+  },
+  { name: 'routine-editor', path: '/ramadan/routine' },
   { name: 'routine', path, scenario, prepare: selectTab('routine') },
   {
     name: 'make-up',

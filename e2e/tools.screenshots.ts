@@ -53,6 +53,7 @@ function createFaraidhScenario(heirs, otherRelatives = []) {
 
 defineScreenshots('tools', [
   { name: 'grid', path: '/tools' },
+  { name: 'grid-end', path: '/tools', prepare: scrollToText('tools.names.janazah') },
   {
     name: 'no-match',
     path: '/tools',
@@ -95,6 +96,8 @@ defineScreenshots('zakat', [
   { name: 'records', path: '/zakat/records', scenario: zakatScenario },
   { name: 'no-records', path: '/zakat/records' },
   { name: 'record', path: '/zakat/records/second', scenario: zakatScenario },
+  { name: 'deleted-record', path: '/zakat/records/deleted' },
+  { name: 'fitra-empty', path: '/zakat/fitra' },
   { name: 'fitra', path: '/zakat/fitra', scenario: zakatScenario },
 ]);
 
@@ -104,6 +107,7 @@ defineScreenshots('faraidh', [
     path: '/faraidh',
     scenario: createFaraidhScenario({ wives: 1, mother: 1, sons: 2 }),
   },
+  { name: 'relatives', path: '/faraidh', prepare: scrollToText('faraidh.relatives.uncles') },
   {
     name: 'shares',
     path: '/faraidh/shares',
@@ -134,6 +138,12 @@ defineScreenshots('calendar', [
     prepare: chooseOption('calendar.systems.gregorian'),
   },
   {
+    name: 'day',
+    path: '/calendar',
+    scenario: { now: '2027-03-06T12:00:00+06:00' },
+    prepare: scrollToText('calendar.upcoming'),
+  },
+  {
     name: 'upcoming',
     path: '/calendar',
     scenario: { location: null },
@@ -150,6 +160,12 @@ defineScreenshots('prayer-log', [
     prepare: chooseOption('prayerLog.periods.month'),
   },
   {
+    name: 'day',
+    path: '/prayer-log',
+    scenario: prayerLogScenario,
+    prepare: scrollToText('prayerLog.pause.hint'),
+  },
+  {
     name: 'paused',
     path: '/prayer-log',
     scenario: { seed: (store) => store.setValue(prayerLogPausedSinceValue, '2027-01-08') },
@@ -159,6 +175,7 @@ defineScreenshots('prayer-log', [
 ]);
 
 defineScreenshots('backup', [
+  { name: 'start', path: '/backup' },
   {
     name: 'restore',
     path: '/backup',

@@ -8,21 +8,21 @@ function calculateShareTexts(heirs) {
   );
 }
 
-function distribute(estate, heirs, otherRelatives = []) {
+function distributeAmong(estate, heirs, otherRelatives = []) {
   return distributeEstate({ estate, heirs: { ...NO_HEIRS, ...heirs }, otherRelatives });
 }
 
-const countArbitrary = (max) => fc.integer({ min: 0, max });
+const createCountArbitrary = (max) => fc.integer({ min: 0, max });
 const heirsArbitrary = fc
   .record({
-    husband: countArbitrary(1),
-    wives: countArbitrary(4),
-    father: countArbitrary(1),
-    mother: countArbitrary(1),
-    sons: countArbitrary(2),
-    daughters: countArbitrary(3),
-    fullBrothers: countArbitrary(2),
-    fullSisters: countArbitrary(3),
+    husband: createCountArbitrary(1),
+    wives: createCountArbitrary(4),
+    father: createCountArbitrary(1),
+    mother: createCountArbitrary(1),
+    sons: createCountArbitrary(2),
+    daughters: createCountArbitrary(3),
+    fullBrothers: createCountArbitrary(2),
+    fullSisters: createCountArbitrary(3),
   })
   .map((heirs) => (heirs.husband > 0 ? { ...heirs, wives: 0 } : heirs))
   .filter(({ husband, wives, ...relatives }) => Object.values(relatives).some(Boolean));
@@ -82,7 +82,7 @@ test('shares sum to 1 whenever a blood relative survives', () => {
 });
 
 test('leaves the remainder of a sole spouse unallocated', () => {
-  expect(distribute('1000', { wives: 2 }).unallocatedAmount.toFixed()).toBe('750');
+  expect(distributeAmong('1000', { wives: 2 }).unallocatedAmount.toFixed()).toBe('750');
 });
 
 test.each([[{ husband: 1, wives: 1 }], [{ wives: 5 }], [{ sons: -1 }], [{ sons: 1.5 }]])(
@@ -98,7 +98,7 @@ test.each([
 ])(
   'gives three sons equal amounts of %s and reports the difference',
   (estate, expectedAmount, expectedDifference) => {
-    const { portions, roundingDifference } = distribute(estate, { sons: 3 });
+    const { portions, roundingDifference } = distributeAmong(estate, { sons: 3 });
 
     expect(portions[0].personAmount.toFixed()).toBe(expectedAmount);
     expect(roundingDifference.toFixed()).toBe(expectedDifference);
@@ -115,7 +115,7 @@ test.each([
   ['nephews', { wives: 1, daughters: 2 }],
   ['uncles', { husband: 1 }],
 ])('reports that %s could change the shares of %j', (relative, heirs) => {
-  expect(distribute('1', heirs, [relative]).otherRelatives).toEqual([
+  expect(distributeAmong('1', heirs, [relative]).otherRelatives).toEqual([
     { relative, kind: 'affectsShares' },
   ]);
 });
@@ -128,13 +128,13 @@ test.each([
   ['nephews', { daughters: 1, fullSisters: 1 }, ['fullSisters']],
   ['uncles', { father: 1, sons: 1 }, ['sons']],
 ])('reports who blocks %s among %j', (relative, heirs, blockedBy) => {
-  expect(distribute('1', heirs, [relative]).otherRelatives).toEqual([
+  expect(distributeAmong('1', heirs, [relative]).otherRelatives).toEqual([
     { relative, kind: 'blocked', blockedBy },
   ]);
 });
 
 test('reports that nothing remains for an uncle after a husband and a sister', () => {
-  expect(distribute('1', { husband: 1, fullSisters: 1 }, ['uncles']).otherRelatives[0].kind).toBe(
-    'noResidue',
-  );
+  expect(
+    distributeAmong('1', { husband: 1, fullSisters: 1 }, ['uncles']).otherRelatives[0].kind,
+  ).toBe('noResidue');
 });

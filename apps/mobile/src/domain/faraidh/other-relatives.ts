@@ -1,7 +1,7 @@
 import type { Inheritance } from './calculate-shares';
 import { countSiblings, hasChildren, type HeirGroup, type Heirs } from './heirs';
 
-/** Relatives whose shares the calculator does not work out. */
+/** Relatives whose shares the calculator does not calculate. */
 export const OTHER_RELATIVES = [
   'grandfather',
   'grandmother',
