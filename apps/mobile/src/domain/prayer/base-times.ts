@@ -3,7 +3,7 @@ import type { LocationSetting } from '../location';
 import { DAY_MS, getUtcMidnightMs, getUtcOffsetMs, type IsoDate, MINUTE_MS } from '../time';
 import { METHOD_DEFINITIONS, type Rounding, TIME_NAMES, type TimeName } from './methods';
 import type { HighLatitudeRule, PrayerSettings } from './prayer-settings';
-import { calculateSolarDay, HIGH_LATITUDE_DEGREES, mapTimes } from './solar-day';
+import { getSolarDayCalculator, HIGH_LATITUDE_DEGREES } from './solar-day';
 
 /** Isha and Fajr stay this far from the middle of the night, which leaves time for Tahajjud. */
 const MIDNIGHT_GAP_MS = 10 * MINUTE_MS;
@@ -54,10 +54,11 @@ export function calculateBaseTimes(
   // adhan treats -180 as the start of the day east of the date line.
   const lon = location.lon === -180 ? 180 : location.lon;
   const epochDay = getSolarEpochDay(date, lon, location.tz);
-  const query = { lat: location.lat, lon, method: settings.method, asr: settings.asr };
-  const { times, isPolar } = calculateSolarDay({ ...query, epochDay });
-  const previousSunset = calculateSolarDay({ ...query, epochDay: epochDay - 1 }).times.maghrib;
-  const nextSunrise = calculateSolarDay({ ...query, epochDay: epochDay + 1 }).times.sunrise;
+  const { method, asr } = settings;
+  const calculateSolarDay = getSolarDayCalculator({ lat: location.lat, lon, method, asr });
+  const { times, isPolar } = calculateSolarDay(epochDay);
+  const previousSunset = calculateSolarDay(epochDay - 1).times.maghrib;
+  const nextSunrise = calculateSolarDay(epochDay + 1).times.sunrise;
 
   // At lower latitudes true twilight always ends, and no rule may replace it.
   const isHighLatitude = Math.abs(location.lat) >= HIGH_LATITUDE_DEGREES;
@@ -75,17 +76,22 @@ export function calculateBaseTimes(
     ),
   );
 
-  const limitedTimes = {
-    ...times,
-    fajr: times.sunrise - dawn.durationMs,
-    isha: times.maghrib + dusk.durationMs,
-  };
-  const isEstimated = { ...mapTimes(() => false), fajr: dawn.isEstimated, isha: dusk.isEstimated };
+  const applyMarginAndRounding = (name: TimeName, epochMs: number): number =>
+    roundToMinute(epochMs + (marginMinutes[name] ?? 0) * MINUTE_MS, rounding[name]);
+  const estimatedTwilightTimes: TimeName[] = [];
+  if (dawn.isEstimated) estimatedTwilightTimes.push('fajr');
+  if (dusk.isEstimated) estimatedTwilightTimes.push('isha');
+
   return {
-    times: mapTimes((name) =>
-      roundToMinute(limitedTimes[name] + (marginMinutes[name] ?? 0) * MINUTE_MS, rounding[name]),
-    ),
-    estimatedTimes: TIME_NAMES.filter((name) => isPolar || isEstimated[name]),
+    times: {
+      fajr: applyMarginAndRounding('fajr', times.sunrise - dawn.durationMs),
+      sunrise: applyMarginAndRounding('sunrise', times.sunrise),
+      dhuhr: applyMarginAndRounding('dhuhr', times.dhuhr),
+      asr: applyMarginAndRounding('asr', times.asr),
+      maghrib: applyMarginAndRounding('maghrib', times.maghrib),
+      isha: applyMarginAndRounding('isha', times.maghrib + dusk.durationMs),
+    },
+    estimatedTimes: isPolar ? [...TIME_NAMES] : estimatedTwilightTimes,
     previousSolarMidnight: roundToMinute((previousSunset + times.sunrise) / 2),
     nextSolarMidnight: roundToMinute((times.maghrib + nextSunrise) / 2),
   };

@@ -23,8 +23,8 @@ export type InferenceResult =
   | { kind: 'congregationTimes' }
   | { kind: 'outOfRange'; prayers: Prayer[] };
 
-/** Timetables omit AM and PM, so the difference is taken on a 12-hour dial: -360 to 359. */
-function subtractOnDial(time: ClockTime, reference: ClockTime): number {
+/** Timetables omit AM and PM, so the difference is in minutes from -360 to 359. */
+function subtractModulo12Hours(time: ClockTime, reference: ClockTime): number {
   const minutes = (time.hour - reference.hour) * 60 + time.minute - reference.minute;
   return minutes - Math.round(minutes / HALF_DAY_MINUTES) * HALF_DAY_MINUTES;
 }
@@ -38,7 +38,7 @@ function fitOffsets(
   const day = calculatePrayerDay(date, location, { ...settings, offsets: NO_OFFSETS });
   const offsets = { ...NO_OFFSETS };
   for (const prayer of PRAYERS)
-    offsets[prayer] = subtractOnDial(times[prayer], getClockTime(day[prayer], location.tz));
+    offsets[prayer] = subtractModulo12Hours(times[prayer], getClockTime(day[prayer], location.tz));
   return { ...settings, offsets };
 }
 

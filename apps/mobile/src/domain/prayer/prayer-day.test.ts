@@ -59,6 +59,12 @@ test.each([
   expect(Math.max(...errors)).toBeLessThanOrEqual(1);
 });
 
+test('Asr in Istanbul is on the minute that Diyanet published', () => {
+  const { asr } = calculateDay('2026-02-16', ISTANBUL);
+
+  expect(getClockTime(asr, ISTANBUL.tz)).toEqual({ hour: 16, minute: 17 });
+});
+
 describe('the fast', () => {
   test('in Dhaka is no shorter than the Islamic Foundation prints', () => {
     const { sehriEnd, iftar } = calculateDay('2026-02-19', DHAKA);
@@ -66,6 +72,37 @@ describe('the fast', () => {
     expect([0, -1, -2]).toContain(getErrorMinutes(sehriEnd, '05:12', DHAKA.tz));
     expect([0, 1, 2]).toContain(getErrorMinutes(iftar, '17:58', DHAKA.tz));
   });
+
+  // On these days the astronomical time rounds to the other side of the published one.
+  test.each([
+    ['Istanbul', '2026-02-20', '18:51', ISTANBUL],
+    ['Makkah', '2026-01-19', '18:03', MAKKAH],
+  ])('in %s on %s does not end before the published %s', (_, date, maghrib, location) => {
+    const { iftar } = calculateDay(date, location);
+
+    expect([0, 1]).toContain(getErrorMinutes(iftar, maghrib, location.tz));
+  });
+
+  test.each([
+    ['Makkah', '2026-01-30', '05:40', MAKKAH],
+    ['Cairo', '2026-01-01', '05:18', CAIRO],
+  ])('in %s on %s does not start after the published %s', (_, date, fajr, location) => {
+    const { sehriEnd } = calculateDay(date, location);
+
+    expect([0, -1]).toContain(getErrorMinutes(sehriEnd, fajr, location.tz));
+  });
+
+  test.each([
+    [0, 1],
+    [3, 3],
+  ])(
+    'with Umm al-Qura and a stored precaution of %d ends %d min after Maghrib',
+    (iftarPrecautionMinutes, expectedMinutes) => {
+      const { iftar, maghrib } = calculateDay('2027-02-20', MAKKAH, { iftarPrecautionMinutes });
+
+      expect(iftar - maghrib).toBe(expectedMinutes * MINUTE_MS);
+    },
+  );
 
   test('is not shortened by offsets', () => {
     const { sehriEnd, iftar } = calculateDay('2027-02-20', ISTANBUL);
@@ -121,7 +158,7 @@ test('a high-latitude rule does not move Fajr in Istanbul', () => {
   expect(day.fajr).toEqual(calculateDay('2027-06-21', ISTANBUL).fajr);
 });
 
-describe('for any place, day and settings', () => {
+describe('for any location, day and settings', () => {
   const latitudes = fc.oneof(
     fc.integer({ min: -9000, max: 9000 }),
     fc.integer({ min: 6000, max: 7200 }),

@@ -1,7 +1,7 @@
 import type { LocationSetting } from '../location';
 import { type IsoDate, MINUTE_MS } from '../time';
 import { calculateBaseTimes } from './base-times';
-import type { TimeName } from './methods';
+import { getMinPrecautionMinutes, type TimeName } from './methods';
 import type { Prayer, PrayerSettings } from './prayer-settings';
 
 export interface PrayerDay extends Record<TimeName, Date> {
@@ -19,7 +19,7 @@ function clampBetween(epochMs: number, afterMs: number, beforeMs: number): numbe
   return Math.min(Math.max(epochMs, afterMs + MINUTE_MS), beforeMs - MINUTE_MS);
 }
 
-/** Returns the times of `date` in `location.tz`: whole minutes, in order, for any place and day. */
+/** Returns the times of `date` in `location.tz`: whole minutes, in order, for any input. */
 export function calculatePrayerDay(
   date: IsoDate,
   location: LocationSetting,
@@ -37,9 +37,12 @@ export function calculatePrayerDay(
   const isha = clampBetween(applyOffset('isha'), sunset + MINUTE_MS, base.nextSolarMidnight);
   const maghrib = clampBetween(applyOffset('maghrib'), asr, isha);
 
+  const minPrecautionMinutes = getMinPrecautionMinutes(settings.method);
+  const sehriPrecautionMinutes = Math.max(settings.sehriPrecautionMinutes, minPrecautionMinutes);
+  const iftarPrecautionMinutes = Math.max(settings.iftarPrecautionMinutes, minPrecautionMinutes);
   // An offset may lengthen the fast but never shorten it.
-  const sehriEnd = Math.min(fajr, base.times.fajr) - settings.sehriPrecautionMinutes * MINUTE_MS;
-  const iftar = Math.max(maghrib, sunset) + settings.iftarPrecautionMinutes * MINUTE_MS;
+  const sehriEnd = Math.min(fajr, base.times.fajr) - sehriPrecautionMinutes * MINUTE_MS;
+  const iftar = Math.max(maghrib, sunset) + iftarPrecautionMinutes * MINUTE_MS;
 
   return {
     date,

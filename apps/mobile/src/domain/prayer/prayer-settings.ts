@@ -67,11 +67,13 @@ export function createDefaultPrayerSettings(countryCode: string): PrayerSettings
   };
 }
 
-/** Whether `a` and `b` have the same method, Asr and offsets. */
+/** Whether `a` and `b` have the same method, Asr, offsets and precautions for the fast. */
 export function haveSameCalculation(a: PrayerSettings, b: PrayerSettings): boolean {
   return (
     a.method === b.method &&
     a.asr === b.asr &&
+    a.sehriPrecautionMinutes === b.sehriPrecautionMinutes &&
+    a.iftarPrecautionMinutes === b.iftarPrecautionMinutes &&
     PRAYERS.every((prayer) => a.offsets[prayer] === b.offsets[prayer])
   );
 }

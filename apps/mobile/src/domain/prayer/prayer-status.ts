@@ -27,6 +27,8 @@ export interface PrayerOccurrence {
 
 export interface PrayerStatus {
   today: PrayerDay;
+  /** The day whose sehri is of interest: today until Maghrib, then tomorrow. */
+  sehriDay: PrayerDay;
   next: PrayerOccurrence;
   /** The prayer whose time is running, or null between sunrise and Dhuhr. */
   current: (PrayerOccurrence & { end: Date }) | null;
@@ -68,7 +70,8 @@ export function getPrayerStatus(
   const previous = occurrences[nextIndex - 1];
   const previousDay = days.find(({ date }) => date === previous?.date);
   const today = days.find(({ date }) => date === todayDate);
-  if (!next || !previous || !previousDay || !today) {
+  const sehriDay = days.find(({ date, maghrib }) => date >= todayDate && maghrib > now);
+  if (!next || !previous || !previousDay || !today || !sehriDay) {
     throw new Error(`no prayer times surround ${now.toISOString()} in ${location.tz}`);
   }
 
@@ -81,6 +84,7 @@ export function getPrayerStatus(
   ];
   return {
     today,
+    sehriDay,
     next,
     current: now < end ? { ...previous, end } : null,
     activeWindow: windows.find((window) => isWithinWindow(now, window)) ?? null,

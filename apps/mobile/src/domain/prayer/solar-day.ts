@@ -12,63 +12,93 @@ const POLAR_REFERENCE_LATITUDE = 65;
 const MIN_DAYLIGHT_MS = 3 * HOUR_MS;
 const MAX_DAYLIGHT_MS = 23 * HOUR_MS;
 const MIN_ASR_GAP_MS = 15 * MINUTE_MS;
-const CACHE_SIZE = 256;
+const CACHED_DAY_COUNT = 128;
+/** `inferPrayerSettings` tries 12 combinations of method and Asr. */
+const CACHED_QUERY_COUNT = 16;
 
 export interface SolarQuery {
-  /** Days since 1970-01-01, in the mean solar time of `lon`. */
-  epochDay: number;
   lat: number;
   lon: number;
   method: Method;
   asr: AsrMethod;
 }
 
+/** Unrounded epoch milliseconds, without the method's margins. NaN if an event does not occur. */
+type SolarTimes = Record<TimeName, number>;
+
 export interface SolarDay {
-  /** Unrounded epoch milliseconds, without the method's margins. */
-  times: Record<TimeName, number>;
+  times: SolarTimes;
   /** Whether the times are those of the polar reference latitude. */
   isPolar: boolean;
 }
 
-function getQueryKey({ epochDay, lat, lon, method, asr }: SolarQuery): string {
-  return `${epochDay} ${lat} ${lon} ${method} ${asr}`;
+/** `epochDay` is the days since 1970-01-01, in the mean solar time of the longitude. */
+type DayCalculator<Result> = (epochDay: number) => Result;
+
+/** Each day is also read as the neighbour of two others. */
+function memoizeByDay<Result>(calculate: DayCalculator<Result>): DayCalculator<Result> {
+  return memoize(calculate, String, CACHED_DAY_COUNT);
 }
 
-const calculateAdhanTimes = memoize(
-  ({ epochDay, lat, lon, method, asr }: SolarQuery): Record<TimeName, number> => {
-    const { fajrAngle, isha } = METHOD_DEFINITIONS[method];
-    const parameters = new CalculationParameters(
-      'Other',
-      fajrAngle,
-      'angle' in isha ? isha.angle : 0,
-    );
-    parameters.madhab = asr === 'hanafi' ? Madhab.Hanafi : Madhab.Shafi;
-    parameters.rounding = Rounding.None;
-    // adhan limits twilight to a portion of the night. A whole night leaves it to `limitTwilight`.
-    parameters.nightPortions = () => ({ fajr: 1, isha: 1 });
+function createAdhanCalculator({ lat, lon, method, asr }: SolarQuery): DayCalculator<SolarTimes> {
+  const { fajrAngle, isha } = METHOD_DEFINITIONS[method];
+  const coordinates = new Coordinates(lat, lon);
+  const parameters = new CalculationParameters(
+    'Other',
+    fajrAngle,
+    'angle' in isha ? isha.angle : 0,
+  );
+  parameters.madhab = asr === 'hanafi' ? Madhab.Hanafi : Madhab.Shafi;
+  parameters.rounding = Rounding.None;
+  // adhan limits twilight to a portion of the night. A whole night leaves it to `limitTwilight`.
+  parameters.nightPortions = () => ({ fajr: 1, isha: 1 });
 
+  return memoizeByDay((epochDay) => {
     // adhan reads the year, month and day in the phone's time zone.
-    const phoneLocalDate = new Date(1970, 0, 1 + epochDay, 12);
-    const times = new PrayerTimes(new Coordinates(lat, lon), phoneLocalDate, parameters);
-    return mapTimes((name) => times[name].getTime());
-  },
-  getQueryKey,
-  CACHE_SIZE,
-);
+    const times = new PrayerTimes(coordinates, new Date(1970, 0, 1 + epochDay, 12), parameters);
+    return {
+      fajr: times.fajr.getTime(),
+      sunrise: times.sunrise.getTime(),
+      dhuhr: times.dhuhr.getTime(),
+      asr: times.asr.getTime(),
+      maghrib: times.maghrib.getTime(),
+      isha: times.isha.getTime(),
+    };
+  });
+}
 
-export function mapTimes<Value>(getValue: (name: TimeName) => Value): Record<TimeName, Value> {
+/** Moves each time towards the previous day's by the fraction of the UT day that has passed. */
+function applyMidnightSunPosition(
+  times: SolarTimes,
+  previousTimes: SolarTimes,
+  epochDay: number,
+): SolarTimes {
+  const shiftTime = (epochMs: number, reference: TimeName): number => {
+    const dailyChangeMs = times[reference] - previousTimes[reference] - DAY_MS;
+    // NaN or a jump: the event did not occur on one of the two days.
+    if (!(Math.abs(dailyChangeMs) < HOUR_MS)) return epochMs;
+    return epochMs - (epochMs / DAY_MS - epochDay) * dailyChangeMs;
+  };
   return {
-    fajr: getValue('fajr'),
-    sunrise: getValue('sunrise'),
-    dhuhr: getValue('dhuhr'),
-    asr: getValue('asr'),
-    maghrib: getValue('maghrib'),
-    isha: getValue('isha'),
+    fajr: shiftTime(times.fajr, 'fajr'),
+    sunrise: shiftTime(times.sunrise, 'sunrise'),
+    dhuhr: shiftTime(times.dhuhr, 'dhuhr'),
+    // adhan takes Asr's altitude at 00:00 UT already, so Asr moves like a fixed altitude.
+    asr: shiftTime(times.asr, 'maghrib'),
+    maghrib: shiftTime(times.maghrib, 'maghrib'),
+    isha: shiftTime(times.isha, 'isha'),
   };
 }
 
+function createMethodCalculator(query: SolarQuery): DayCalculator<SolarTimes> {
+  const calculateTimes = createAdhanCalculator(query);
+  if (!METHOD_DEFINITIONS[query.method].usesMidnightSunPosition) return calculateTimes;
+  return (epochDay) =>
+    applyMidnightSunPosition(calculateTimes(epochDay), calculateTimes(epochDay - 1), epochDay);
+}
+
 /** False where the sun does not rise or set, or leaves no room for the prayers. NaN is false. */
-function hasUsableDaylight(times: Record<TimeName, number>): boolean {
+function hasUsableDaylight(times: SolarTimes): boolean {
   const daylightMs = times.maghrib - times.sunrise;
   return (
     daylightMs >= MIN_DAYLIGHT_MS &&
@@ -78,31 +108,22 @@ function hasUsableDaylight(times: Record<TimeName, number>): boolean {
   );
 }
 
-/** Moves each time towards the previous day's by the fraction of the UT day that has passed. */
-function applyMidnightSunPosition(query: SolarQuery): Record<TimeName, number> {
-  const times = calculateAdhanTimes(query);
-  const previousTimes = calculateAdhanTimes({ ...query, epochDay: query.epochDay - 1 });
-  return mapTimes((name) => {
-    const dailyChangeMs = times[name] - previousTimes[name] - DAY_MS;
-    // NaN or a jump: the event did not occur on one of the two days.
-    if (!(Math.abs(dailyChangeMs) < HOUR_MS)) return times[name];
-    const dayFraction = times[name] / DAY_MS - query.epochDay;
-    return times[name] - dayFraction * dailyChangeMs;
+function createSolarDayCalculator(query: SolarQuery): DayCalculator<SolarDay> {
+  const calculateLocalTimes = createMethodCalculator(query);
+  const calculatePolarTimes = createMethodCalculator({
+    ...query,
+    lat: Math.sign(query.lat) * POLAR_REFERENCE_LATITUDE,
+  });
+  return memoizeByDay((epochDay) => {
+    const times = calculateLocalTimes(epochDay);
+    return hasUsableDaylight(times)
+      ? { times, isPolar: false }
+      : { times: calculatePolarTimes(epochDay), isPolar: true };
   });
 }
 
-// Each day is also the neighbour of two others.
-export const calculateSolarDay = memoize(
-  (query: SolarQuery): SolarDay => {
-    const calculateTimes = METHOD_DEFINITIONS[query.method].usesMidnightSunPosition
-      ? applyMidnightSunPosition
-      : calculateAdhanTimes;
-    const times = calculateTimes(query);
-    if (hasUsableDaylight(times)) return { times, isPolar: false };
-
-    const lat = Math.sign(query.lat) * POLAR_REFERENCE_LATITUDE;
-    return { times: calculateTimes({ ...query, lat }), isPolar: true };
-  },
-  getQueryKey,
-  CACHE_SIZE,
+export const getSolarDayCalculator = memoize(
+  createSolarDayCalculator,
+  ({ lat, lon, method, asr }) => `${lat} ${lon} ${method} ${asr}`,
+  CACHED_QUERY_COUNT,
 );

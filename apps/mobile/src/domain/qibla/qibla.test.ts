@@ -54,7 +54,7 @@ test('gives a tilted phone the heading of a flat one', () => {
   );
 });
 
-test.each([0, 180])('smooths across %d° without swinging round', (degrees) => {
+test.each([0, 180])('smooths across %d° by the shortest turn', (degrees) => {
   const { turnDegrees } = readCompass([createSample(degrees - 2), createSample(degrees + 2)], {
     bearingDegrees: degrees,
   });
@@ -71,7 +71,7 @@ test.each([
   ).toBeCloseTo(expectedDegrees, 0);
 });
 
-test('stays aligned through a small wobble', () => {
+test('stays aligned at a deviation of 5°', () => {
   expect(readCompass([createSample(90), ...Array(30).fill(createSample(95))]).isAligned).toBe(true);
 });
 

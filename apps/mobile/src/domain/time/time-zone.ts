@@ -19,19 +19,31 @@ export interface ClockTime {
   minute: number;
 }
 
-// Intl calls cross into Java on Android, so the offset is cached for each UTC day.
-const getOffsetAtUtcMidnight = memoize(
-  (epochDay: number, tz: string): number => fromAbsolute(epochDay * DAY_MS, tz).offset,
-  (epochDay, tz) => `${epochDay} ${tz}`,
+/** No zone changes its offset and changes it back within a week. */
+const WEEK_MS = 7 * DAY_MS;
+
+// Intl calls cross into Java on Android, so the offsets at the start of each week and day are cached.
+const getCachedOffsetMs = memoize(
+  (epochMs: number, tz: string): number => fromAbsolute(epochMs, tz).offset,
+  (epochMs, tz) => `${epochMs / DAY_MS} ${tz}`,
   512,
 );
 
+/** Returns the offset of the period of `periodMs` around `epochMs`, or null if it changes in it. */
+function getConstantOffsetMs(epochMs: number, periodMs: number, tz: string): number | null {
+  const startMs = Math.floor(epochMs / periodMs) * periodMs;
+  const offsetMs = getCachedOffsetMs(startMs, tz);
+  return offsetMs === getCachedOffsetMs(startMs + periodMs, tz) ? offsetMs : null;
+}
+
 /** Returns the milliseconds by which `tz` (an IANA name) is ahead of UTC at `instant`. */
 export function getUtcOffsetMs(instant: Date, tz: string): number {
-  const epochDay = Math.floor(instant.getTime() / DAY_MS);
-  const offsetMs = getOffsetAtUtcMidnight(epochDay, tz);
-  const hasTransition = offsetMs !== getOffsetAtUtcMidnight(epochDay + 1, tz);
-  return hasTransition ? fromAbsolute(instant.getTime(), tz).offset : offsetMs;
+  const epochMs = instant.getTime();
+  return (
+    getConstantOffsetMs(epochMs, WEEK_MS, tz) ??
+    getConstantOffsetMs(epochMs, DAY_MS, tz) ??
+    fromAbsolute(epochMs, tz).offset
+  );
 }
 
 export function getLocalDate(instant: Date, tz: string): IsoDate {
@@ -55,7 +67,7 @@ export function getStartOfDay(date: IsoDate, tz: string): Date {
 /** Whether this phone knows `tz` as an IANA time zone name. */
 export function isTimeZone(tz: string): boolean {
   try {
-    getOffsetAtUtcMidnight(0, tz);
+    getCachedOffsetMs(0, tz);
     return true;
   } catch {
     return false;

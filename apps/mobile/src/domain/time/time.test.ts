@@ -21,6 +21,13 @@ test.each([
   expect(getClockTime(new Date(instant), 'Europe/London')).toEqual(expectedTime);
 });
 
+test.each([
+  ['2027-03-27T12:00:00Z', 12],
+  ['2027-03-29T12:00:00Z', 13],
+])('in the week that summer time starts, %s in London is %d:00', (instant, expectedHour) => {
+  expect(getClockTime(new Date(instant), 'Europe/London').hour).toBe(expectedHour);
+});
+
 test('a time that summer time skips moves forward', () => {
   expect(convertToInstant('2027-03-28', { hour: 1, minute: 30 }, 'Europe/London')).toEqual(
     new Date('2027-03-28T01:30:00Z'),

@@ -4,6 +4,8 @@ import {
   ASR_METHODS,
   calculatePrayerDay,
   createDefaultPrayerSettings,
+  HIGH_LATITUDE_DEGREES,
+  HIGH_LATITUDE_RULES,
   METHOD_DEFINITIONS,
   type Method,
   METHODS,
@@ -14,7 +16,7 @@ import { Card, ListCard, OptionList, SectionTitle, SelectRow, SPACING } from '..
 import { PrayerStrip } from './prayer-strip';
 import { TimesNotes } from './times-notes';
 
-/** The method and the Asr choice, under a preview of today's times. */
+/** The method, the high-latitude rule where it applies and the Asr choice, under a preview of today's times. */
 export function CalculationFields({ location }: { location: LocationSetting }): ReactNode {
   const { t, formatNumber, joinDetails } = useLocalization();
   const store = useStore();
@@ -49,6 +51,20 @@ export function CalculationFields({ location }: { location: LocationSetting }): 
           value={settings.method}
           onChange={(method) => store.updateValue(prayerSettingsValue, { method })}
         />
+        {Math.abs(location.lat) >= HIGH_LATITUDE_DEGREES && (
+          <SelectRow
+            title={t('prayer.highLatitude.rule')}
+            options={HIGH_LATITUDE_RULES.map((value) => ({
+              value,
+              label: t(`prayer.highLatitude.${value}.name`),
+              description: t(`prayer.highLatitude.${value}.description`),
+            }))}
+            value={settings.highLatitudeRule}
+            onChange={(highLatitudeRule) =>
+              store.updateValue(prayerSettingsValue, { highLatitudeRule })
+            }
+          />
+        )}
       </ListCard>
       <SectionTitle>{t('prayer.calculation.asr')}</SectionTitle>
       <OptionList

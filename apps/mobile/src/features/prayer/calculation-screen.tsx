@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
 import type { ReactNode } from 'react';
 import {
-  HIGH_LATITUDE_RULES,
+  getMinPrecautionMinutes,
   MAX_PRECAUTION_MINUTES,
   MAX_SUNRISE_FORBIDDEN_MINUTES,
   MIN_SUNRISE_FORBIDDEN_MINUTES,
@@ -10,7 +10,7 @@ import {
 } from '../../domain/prayer';
 import { useLocalization } from '../../i18n';
 import { prayerSettingsValue, useStore, useValue } from '../../store';
-import { Button, ListCard, Screen, SectionTitle, SelectRow, StepperRow, Text } from '../../ui';
+import { Button, ListCard, Screen, SectionTitle, StepperRow, Text } from '../../ui';
 import { WithLocation } from '../location';
 import { CalculationFields } from './calculation-fields';
 import { OffsetRow } from './offset-row';
@@ -22,6 +22,7 @@ export function CalculationScreen(): ReactNode {
   const store = useStore();
   const settings = useValue(prayerSettingsValue);
   const title = t('prayer.calculation.title');
+  const minPrecautionMinutes = getMinPrecautionMinutes(settings.method);
 
   return (
     <WithLocation title={title}>
@@ -51,9 +52,9 @@ export function CalculationScreen(): ReactNode {
               <StepperRow
                 key={field}
                 title={t(`prayer.calculation.${field}`)}
-                min={0}
+                min={minPrecautionMinutes}
                 max={MAX_PRECAUTION_MINUTES}
-                value={settings[field]}
+                value={Math.max(settings[field], minPrecautionMinutes)}
                 onChange={(minutes) => store.updateValue(prayerSettingsValue, { [field]: minutes })}
               />
             ))}
@@ -68,25 +69,6 @@ export function CalculationScreen(): ReactNode {
               }
             />
           </ListCard>
-
-          <SectionTitle>{t('prayer.highLatitude.title')}</SectionTitle>
-          <ListCard>
-            <SelectRow
-              title={t('prayer.highLatitude.rule')}
-              options={HIGH_LATITUDE_RULES.map((value) => ({
-                value,
-                label: t(`prayer.highLatitude.${value}.name`),
-                description: t(`prayer.highLatitude.${value}.description`),
-              }))}
-              value={settings.highLatitudeRule}
-              onChange={(highLatitudeRule) =>
-                store.updateValue(prayerSettingsValue, { highLatitudeRule })
-              }
-            />
-          </ListCard>
-          <Text variant="label" color="textMuted">
-            {t('prayer.highLatitude.note')}
-          </Text>
         </Screen>
       )}
     </WithLocation>

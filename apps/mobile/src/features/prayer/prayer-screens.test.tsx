@@ -1,4 +1,4 @@
-import { ISTANBUL } from '../../../test/locations';
+import { DHAKA, ISTANBUL, MAKKAH, OSLO } from '../../../test/locations';
 import { advanceTime, fireEvent, pressControl, renderApp, screen } from '../../../test/render-app';
 import { prayerSettingsValue } from '../../store';
 
@@ -33,6 +33,27 @@ describe('Prayer times', () => {
     await renderApp('/prayer-times?date=2027-02-31');
 
     expect(screen.getByText(/^10 January 2027/)).toBeOnTheScreen();
+  });
+});
+
+describe('Calculation', () => {
+  test.each([
+    ['Oslo', true, OSLO],
+    ['Dhaka', false, DHAKA],
+  ])('in %s offers a high-latitude rule: %s', async (_, isOffered, location) => {
+    await renderApp('/settings/calculation', { location });
+
+    expect(screen.queryByRole('button', { name: /^Rule for short nights/ }) !== null).toBe(
+      isOffered,
+    );
+  });
+
+  test('raises the iftar precaution from the minimum of the method', async () => {
+    const app = await renderApp('/settings/calculation', { location: MAKKAH });
+
+    await pressControl('Increase Iftar after Maghrib');
+
+    expect((await app.reopenStore()).getValue(prayerSettingsValue).iftarPrecautionMinutes).toBe(2);
   });
 
   test('tells the user when a change cannot be saved', async () => {
