@@ -12,6 +12,8 @@ export interface NotificationRequest extends PendingNotification {
   channel: NotificationChannel;
   /** The in-app path that a tap opens. */
   route: string;
+  /** From this instant, Android drops the notification instead of showing it late. */
+  expiryTime: Date | null;
 }
 
 export interface NotificationScheduler {

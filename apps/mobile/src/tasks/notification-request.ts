@@ -1,4 +1,8 @@
-import { NOTIFICATION_ROUTES, type PlannedNotification } from '../domain/notifications';
+import {
+  getExpiryTime,
+  NOTIFICATION_ROUTES,
+  type PlannedNotification,
+} from '../domain/notifications';
 import { getPrayerName } from '../domain/prayer';
 import { MINUTE_MS } from '../domain/time';
 import type { Localization } from '../i18n';
@@ -48,13 +52,19 @@ function formatContent(
   }
 }
 
-/** Adds the text and the route to `notification`. Times in the text are written in `tz`. */
+/** Adds the text, the route and the expiry to `notification`. Times in the text are written in `tz`. */
 export function createNotificationRequest(
   notification: PlannedNotification,
   localization: Localization,
   tz: string,
 ): NotificationRequest {
   const { id, time, channel, subject } = notification;
-  const route = NOTIFICATION_ROUTES[subject.kind];
-  return { id, time, channel, route, ...formatContent(notification, localization, tz) };
+  return {
+    id,
+    time,
+    channel,
+    route: NOTIFICATION_ROUTES[subject.kind],
+    expiryTime: getExpiryTime(notification),
+    ...formatContent(notification, localization, tz),
+  };
 }

@@ -95,6 +95,12 @@ test('on Android, a silent alert leaves it to its channel to vibrate without a s
   expect(channel).toMatchObject({ sound: null, enableVibrate: true });
 });
 
+test('a request carries the expiry that the Android receiver reads', async () => {
+  const { request } = await scheduleFajr({ platform: 'android' });
+
+  expect(request.content.data.expiryMs).toBe(Date.parse('2027-01-10T06:23:00+06:00'));
+});
+
 test('on iOS, a silent alert has no sound', async () => {
   const { request } = await scheduleFajr({ platform: 'ios', alertType: 'silent' });
 

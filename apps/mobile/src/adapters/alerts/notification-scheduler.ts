@@ -59,7 +59,7 @@ export function createNotificationScheduler(
         time: new Date(String(content.data?.time)),
       }));
     },
-    async schedule({ id, time, title, body, channel, route }) {
+    async schedule({ id, time, title, body, channel, route, expiryTime }) {
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: {
@@ -68,7 +68,12 @@ export function createNotificationScheduler(
           // Android takes the sound from the channel. There, false would also stop the vibration.
           sound: platform === 'android' || channels[channel].sound.ios,
           interruptionLevel: 'timeSensitive',
-          data: { route, time: time.toISOString() },
+          // modules/alert-expiry reads `expiryMs`.
+          data: {
+            route,
+            time: time.toISOString(),
+            ...(expiryTime && { expiryMs: expiryTime.getTime() }),
+          },
         },
         trigger:
           platform === 'ios'

@@ -1,4 +1,5 @@
 export * from './alert-settings';
+export * from './notification-expiry';
 export * from './notification-route';
 export * from './notification-schedule';
 export * from './planned-notification';

@@ -1,9 +1,6 @@
-import { HOUR_MS } from '../time';
+import { MAX_DELIVERY_DELAY_MS } from './notification-expiry';
 
 export const TEST_NOTIFICATION_ID = 'test';
-
-/** Without the exact-alarm permission, Android delivers an alarm up to an hour late. */
-const MAX_DELIVERY_DELAY_MS = HOUR_MS;
 
 /**
  * Returns the ids of the `pending` notifications to cancel: those that `schedule` lacks, except
