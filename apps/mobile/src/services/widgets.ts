@@ -10,7 +10,6 @@ export interface WidgetContent {
   title: string;
   time: string;
   subtitle: string;
-  nextPrayerMs: number;
   prayers: WidgetPrayer[];
   isRightToLeft: boolean;
 }

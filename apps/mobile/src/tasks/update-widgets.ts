@@ -36,7 +36,6 @@ export function buildWidgetTimeline({
     title: t('widgets.openApp'),
     time: '',
     subtitle: '',
-    nextPrayerMs: 0,
     prayers: [],
     isRightToLeft,
   };
@@ -64,7 +63,6 @@ export function buildWidgetTimeline({
       title: getName(next),
       time: formatTime(next.time, tz),
       subtitle: joinDetails(getLocationLabel(location, language), formatHijriDate(hijriDate)),
-      nextPrayerMs: next.time.getTime(),
       // After Isha the row moves on to the day of the next Fajr.
       prayers: occurrences
         .filter(({ date }) => date === next.date)

@@ -48,7 +48,7 @@ export function AlertDiagnosticsScreen(): ReactNode {
       return state ? { name, state, onFix: () => openSetting(name) } : [];
     }),
   ];
-  const sendTest = async (): Promise<void> => {
+  const scheduleTestAlert = async (): Promise<void> => {
     await sendTestAlert(services, localization);
     services.toaster.showSuccess(t('alerts.diagnostics.testSent'));
   };
@@ -56,36 +56,38 @@ export function AlertDiagnosticsScreen(): ReactNode {
   return (
     <Screen
       title={t('alerts.diagnostics.title')}
+      isScrollable={false}
       footer={
         isPermitted && (
           <Button
             icon={BellRingingIcon}
             label={t('alerts.diagnostics.sendTest')}
-            onPress={() => runAction(sendTest)}
+            onPress={() => runAction(scheduleTestAlert)}
           />
         )
       }
     >
-      {upcomingAlerts ? (
-        <DiagnosticSummary
-          states={checks.map(({ state }) => state)}
-          lastAlertTime={upcomingAlerts.at(-1)?.time}
-        />
-      ) : (
-        <Skeleton height={96} radius={RADIUS.card} />
-      )}
-      {!services.notificationScheduler.hasAzanSound && (
-        <Banner message={t('alerts.diagnostics.systemSound')} />
-      )}
-      <ListCard>
-        {checks.map((check) => (
-          <DiagnosticRow key={check.name} {...check} />
-        ))}
-      </ListCard>
-      <Text variant="label" color="textMuted" style={{ paddingHorizontal: SPACING.xs }}>
-        {t(`alerts.diagnostics.platformHints.${services.device.platform}`)}
-      </Text>
-      {upcomingAlerts && upcomingAlerts.length > 0 && <UpcomingAlertList alerts={upcomingAlerts} />}
+      <UpcomingAlertList alerts={upcomingAlerts ?? []}>
+        {upcomingAlerts ? (
+          <DiagnosticSummary
+            states={checks.map(({ state }) => state)}
+            lastAlertTime={upcomingAlerts.at(-1)?.time}
+          />
+        ) : (
+          <Skeleton height={96} radius={RADIUS.card} />
+        )}
+        {!services.notificationScheduler.hasAzanSound && (
+          <Banner message={t('alerts.diagnostics.systemSound')} />
+        )}
+        <ListCard>
+          {checks.map((check) => (
+            <DiagnosticRow key={check.name} {...check} />
+          ))}
+        </ListCard>
+        <Text variant="label" color="textMuted" style={{ paddingHorizontal: SPACING.xs }}>
+          {t(`alerts.diagnostics.platformHints.${services.device.platform}`)}
+        </Text>
+      </UpcomingAlertList>
     </Screen>
   );
 }

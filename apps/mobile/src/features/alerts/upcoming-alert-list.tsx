@@ -1,42 +1,52 @@
-import { type ReactNode, useState } from 'react';
-import { getLocalDate } from '../../domain/time';
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../i18n';
-import { useServices } from '../../services';
 import type { PendingNotification } from '../../services/alerts';
-import { Button, ListCard, ListRow, SectionTitle, Text } from '../../ui';
+import { Card, SectionTitle, SPACING } from '../../ui';
+import { UpcomingAlertRow } from './upcoming-alert-row';
 
-const COLLAPSED_ROW_COUNT = 5;
+const ESTIMATED_ROW_HEIGHT = 78;
 
-/** Shows each alert at the time that the phone's clock will read. */
-export function UpcomingAlertList({ alerts }: { alerts: PendingNotification[] }): ReactNode {
-  const { t, formatDate, formatTime } = useLocalization();
-  const tz = useServices().device.getTimeZone();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleAlerts = isExpanded ? alerts : alerts.slice(0, COLLAPSED_ROW_COUNT);
+interface UpcomingAlertListProps {
+  alerts: PendingNotification[];
+  /** Scrolls with the list, above its title. */
+  children: ReactNode;
+}
+
+export function UpcomingAlertList({ alerts, children }: UpcomingAlertListProps): ReactNode {
+  const { t, direction } = useLocalization();
   return (
-    <>
-      <SectionTitle>{t('alerts.diagnostics.upcoming')}</SectionTitle>
-      <ListCard>
-        {visibleAlerts.map(({ id, title, time }) => (
-          <ListRow
-            key={id}
-            title={title}
-            subtitle={formatDate(getLocalDate(time, tz), 'short')}
-            trailing={
-              <Text variant="label" weight="semibold" isTabular>
-                {formatTime(time, tz)}
-              </Text>
-            }
-          />
-        ))}
-      </ListCard>
-      {visibleAlerts.length < alerts.length && (
-        <Button
-          variant="plain"
-          label={t('alerts.diagnostics.showAll', { total: alerts.length })}
-          onPress={() => setIsExpanded(true)}
-        />
+    <LegendList
+      testID="upcoming-alerts"
+      data={alerts}
+      rtl={direction === 'rtl'}
+      recycleItems
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          <Card isPadded={false}>
+            <UpcomingAlertRow alert={item} />
+          </Card>
+        </View>
       )}
-    </>
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {children}
+          {alerts.length > 0 && <SectionTitle>{t('alerts.diagnostics.upcoming')}</SectionTitle>}
+        </View>
+      }
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  header: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+  item: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+});

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { addDays, getDayOfMonth, getWeekday, type IsoDate, listDates } from '../../domain/time';
 import { useLocalization } from '../../i18n';
-import { RADIUS, Row, SPACING, Text, Touchable, useTheme } from '../../ui';
+import { MIN_TOUCH_SIZE, RADIUS, Row, SPACING, Text, Touchable, useTheme } from '../../ui';
 
-const DAYS_ON_EACH_SIDE = 3;
+/** The narrowest window in which seven touch targets fit. */
+const FULL_WEEK_WIDTH = 7 * MIN_TOUCH_SIZE + 2 * SPACING.md;
 
 interface DateStripProps {
   date: IsoDate;
@@ -12,13 +13,14 @@ interface DateStripProps {
   onChange(date: IsoDate): void;
 }
 
-/** The week around `date`. */
+/** The seven days around `date`, or five on a narrow phone. */
 export function DateStrip({ date, today, onChange }: DateStripProps): ReactNode {
   const { t, formatDate, formatDigits, formatWeekday } = useLocalization();
   const { colors } = useTheme();
+  const daysOnEachSide = useWindowDimensions().width >= FULL_WEEK_WIDTH ? 3 : 2;
   return (
     <Row gap={0} role="radiogroup" aria-label={t('prayer.chooseDate')} style={styles.strip}>
-      {listDates(addDays(date, -DAYS_ON_EACH_SIDE), 2 * DAYS_ON_EACH_SIDE + 1).map((stripDate) => {
+      {listDates(addDays(date, -daysOnEachSide), 2 * daysOnEachSide + 1).map((stripDate) => {
         const isSelected = stripDate === date;
         return (
           <Touchable

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 import type { LocationSetting } from '../../domain/location';
 import { calculatePrayerDay } from '../../domain/prayer';
 import { FRIDAY, getDayOfMonth, getWeekday, type IsoDate, listMonthDates } from '../../domain/time';
@@ -10,6 +10,9 @@ import { getEstimateMark } from './estimate-mark';
 import { TimesNotes } from './times-notes';
 
 const COLUMNS = ['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
+const ROW_HEIGHT = 38;
+/** The rows that stay in view above today's when the table opens. */
+const CONTEXT_ROW_COUNT = 6;
 /** Seven columns share the width of the screen. */
 const CELL_PROPS = {
   variant: 'caption',
@@ -33,6 +36,12 @@ export function MonthTable({ date, today, location }: MonthTableProps): ReactNod
   const days = listMonthDates(date).map((monthDate) =>
     calculatePrayerDay(monthDate, location, settings),
   );
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollToRow = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    scrollViewRef.current?.scrollTo({
+      y: Math.max(0, layout.y - CONTEXT_ROW_COUNT * ROW_HEIGHT),
+      animated: false,
+    });
 
   return (
     <>
@@ -50,7 +59,7 @@ export function MonthTable({ date, today, location }: MonthTableProps): ReactNod
         ))}
       </Row>
       <Divider />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
         <TimesNotes days={days} location={location} />
         <View>
           {days.map((day) => {
@@ -65,6 +74,7 @@ export function MonthTable({ date, today, location }: MonthTableProps): ReactNod
                 gap={0}
                 accessible
                 role="row"
+                onLayout={day.date === today ? scrollToRow : undefined}
                 aria-label={[formatDate(day.date, 'full'), ...spokenTimes].join(', ')}
                 style={[
                   styles.row,
@@ -106,7 +116,7 @@ export function MonthTable({ date, today, location }: MonthTableProps): ReactNod
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm, padding: SPACING.sm },
   header: { marginHorizontal: SPACING.sm },
-  row: { minHeight: 38, borderRadius: RADIUS.small },
+  row: { minHeight: ROW_HEIGHT, borderRadius: RADIUS.small },
   dateCell: { flex: 1.35, paddingStart: SPACING.sm },
   cell: { flex: 1 },
   headerCell: { fontSize: 11 },

@@ -26,8 +26,8 @@ export function PrayerStrip({ day, tz, next }: PrayerStripProps): ReactNode {
     <Row gap={0}>
       {listPrayerOccurrences(day).map(({ prayer, date, time }) => {
         const isNext = next?.prayer === prayer && next.date === date;
-        const restingColor = next && time < next.time ? 'textMuted' : 'text';
-        const color = isNext ? 'onPrimary' : restingColor;
+        const unselectedColor = next && time < next.time ? 'textMuted' : 'text';
+        const color = isNext ? 'onPrimary' : unselectedColor;
         return (
           <View key={prayer} style={[styles.prayer, isNext && { backgroundColor: colors.primary }]}>
             <Text

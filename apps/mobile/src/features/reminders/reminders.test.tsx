@@ -1,5 +1,5 @@
 import { createReminder } from '../../../test/alert-fixtures';
-import { fireEvent, pressControl, renderApp, screen } from '../../../test/render-app';
+import { fireEvent, layOutList, pressControl, renderApp, screen } from '../../../test/render-app';
 import { remindersTable } from '../../store';
 
 const WITH_REMINDER = { seed: (store) => store.setRow(remindersTable, 'id', createReminder()) };
@@ -22,6 +22,7 @@ test('creates a custom reminder 45 minutes before Fajr', async () => {
   for (let pressCount = 0; pressCount < 3; pressCount++) await pressControl('Increase Minutes');
 
   await pressControl('Save');
+  await layOutList('reminders');
 
   expect(
     screen.getByRole('button', { name: 'Tahajjud, 45 min before Fajr, Every day' }),
@@ -67,6 +68,7 @@ test('refuses a reminder without a weekday', async () => {
 
 test('cancels the notifications of a reminder that is turned off', async () => {
   const app = await renderApp('/reminders', WITH_REMINDER);
+  await layOutList('reminders');
   expect(await listPendingReminders(app)).toHaveLength(7);
 
   await pressControl(/^Durood/, 'switch');

@@ -1,10 +1,13 @@
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ALL_WEEKDAYS } from '../../domain/reminders';
 import { useLocalization } from '../../i18n';
-import { Icon, RADIUS, Row, SPACING, Text, Touchable, useTheme } from '../../ui';
+import { Icon, MIN_TOUCH_SIZE, RADIUS, Row, SPACING, Text, Touchable, useTheme } from '../../ui';
+
+/** The narrowest window in which seven touch targets fit on one line. */
+const SINGLE_LINE_WIDTH = ALL_WEEKDAYS.length * MIN_TOUCH_SIZE + 2 * SPACING.md;
 
 interface WeekdayFieldProps {
   value: number[];
@@ -14,6 +17,7 @@ interface WeekdayFieldProps {
 export function WeekdayField({ value, onChange }: WeekdayFieldProps): ReactNode {
   const { t, formatWeekday } = useLocalization();
   const { colors } = useTheme();
+  const isSingleLine = useWindowDimensions().width >= SINGLE_LINE_WIDTH;
   const toggleDay = (toggledDay: number): void =>
     onChange(
       ALL_WEEKDAYS.filter((day) =>
@@ -22,7 +26,7 @@ export function WeekdayField({ value, onChange }: WeekdayFieldProps): ReactNode 
     );
   return (
     <View style={styles.field}>
-      <Row gap={0}>
+      <Row gap={0} style={styles.days}>
         {ALL_WEEKDAYS.map((day) => {
           const isSelected = value.includes(day);
           const color = isSelected ? 'onPrimary' : 'textMuted';
@@ -33,7 +37,7 @@ export function WeekdayField({ value, onChange }: WeekdayFieldProps): ReactNode 
               aria-checked={isSelected}
               label={formatWeekday(day)}
               onPress={() => toggleDay(day)}
-              style={styles.target}
+              style={[styles.target, isSingleLine ? { flex: 1 } : { width: '25%' }]}
             >
               <View
                 style={[
@@ -70,7 +74,8 @@ export function WeekdayField({ value, onChange }: WeekdayFieldProps): ReactNode 
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
-  target: { flex: 1, paddingHorizontal: 2 },
+  days: { flexWrap: 'wrap', marginHorizontal: -SPACING.xs },
+  target: { padding: 3 },
   day: {
     minHeight: 52,
     alignItems: 'center',

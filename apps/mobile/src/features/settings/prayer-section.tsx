@@ -17,7 +17,7 @@ import { ListCard, ListRow, SectionTitle } from '../../ui';
 import { AlertDiagnosticsRow } from '../alerts';
 
 export function PrayerSection(): ReactNode {
-  const { t, language, formatHijriDate } = useLocalization();
+  const { t, language, formatHijriDate, joinDetails } = useLocalization();
   const location = useValue(locationValue);
   const { method, asr } = useValue(prayerSettingsValue);
   const hijriDate = convertToHijriDate(useToday(), useValue(hijriSettingsValue));
@@ -30,7 +30,10 @@ export function PrayerSection(): ReactNode {
           title={t('location.title')}
           subtitle={
             location
-              ? `${getLocationLabel(location, language)} · ${t(`location.sources.${location.source}`)}`
+              ? joinDetails(
+                  getLocationLabel(location, language),
+                  t(`location.sources.${location.source}`),
+                )
               : t('prayer.locationNeeded.action')
           }
           onPress={() => router.push('/settings/location')}
@@ -38,7 +41,7 @@ export function PrayerSection(): ReactNode {
         <ListRow
           icon={SlidersHorizontalIcon}
           title={t('prayer.calculation.title')}
-          subtitle={`${t(`prayer.methods.${method}`)} · ${t(`prayer.asrMethods.${asr}`)}`}
+          subtitle={joinDetails(t(`prayer.methods.${method}`), t(`prayer.asrMethods.${asr}`))}
           onPress={() => router.push('/settings/calculation')}
         />
         <ListRow
