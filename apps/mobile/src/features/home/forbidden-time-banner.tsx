@@ -16,6 +16,7 @@ export function ForbiddenTimeBanner({
   const message = t('home.forbiddenUntil', { time: formatTime(window.end, tz) });
   return (
     <Banner
+      tone="danger"
       icon={ProhibitIcon}
       message={window.name === 'sunset' ? `${message} ${t('prayer.asrStillDue')}` : message}
     />

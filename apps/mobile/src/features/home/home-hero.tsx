@@ -25,6 +25,10 @@ import { FastCountdownLine } from '../ramadan';
 
 /** How far the first card reaches up into the hero. */
 export const CARD_OVERLAP = 36;
+/** The width that the sun and the moon take at the end of the sky. */
+const CELESTIAL_BODY_WIDTH = 100;
+const MAX_HEADER_FONT_SCALE = 1.4;
+const NO_BREAK_SPACE = '\u00a0';
 
 interface HomeHeroProps {
   location: LocationSetting;
@@ -38,7 +42,7 @@ export function HomeHero({ location, status }: HomeHeroProps): ReactNode {
   const cityLabel = getLocationLabel(location, language);
   const dates = joinDetails(
     formatHijriDate(convertToHijriDate(today.date, hijriSettings)),
-    formatDate(today.date, 'short'),
+    formatDate(today.date, 'short').replaceAll(' ', NO_BREAK_SPACE),
   );
 
   return (
@@ -52,11 +56,17 @@ export function HomeHero({ location, status }: HomeHeroProps): ReactNode {
         >
           <Row gap={6}>
             <Icon icon={MapPinIcon} size={18} color="onImage" weight="fill" />
-            <Text weight="semibold" color="onImage" numberOfLines={1} style={styles.city}>
+            <Text
+              weight="semibold"
+              color="onImage"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              style={styles.city}
+            >
               {cityLabel}
             </Text>
           </Row>
-          <Text variant="label" color="onImage">
+          <Text variant="label" color="onImage" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {dates}
           </Text>
         </Touchable>
@@ -79,15 +89,17 @@ export function HomeHero({ location, status }: HomeHeroProps): ReactNode {
           {t(`home.countdownTitles.${getPrayerName(next.prayer, next.date)}`)}
         </Text>
         <Countdown target={next.time} variant="display" color="onImage" />
-        <Text variant="label" color="onImage">
-          {current
-            ? t('home.currentPrayer', {
-                prayer: formatPrayerName(getPrayerName(current.prayer, current.date), t),
-                time: formatTime(current.end, location.tz),
-              })
-            : t('home.startsAt', { time: formatTime(next.time, location.tz) })}
-        </Text>
-        <FastCountdownLine location={location} />
+        <View style={styles.captions}>
+          <Text variant="label" color="onImage">
+            {current
+              ? t('home.currentPrayer', {
+                  prayer: formatPrayerName(getPrayerName(current.prayer, current.date), t),
+                  time: formatTime(current.end, location.tz),
+                })
+              : t('home.startsAt', { time: formatTime(next.time, location.tz) })}
+          </Text>
+          <FastCountdownLine location={location} />
+        </View>
       </View>
     </View>
   );
@@ -99,4 +111,5 @@ const styles = StyleSheet.create({
   location: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   city: { flexShrink: 1 },
   countdown: { marginTop: SPACING.xl, paddingEnd: SPACING.lg },
+  captions: { marginEnd: CELESTIAL_BODY_WIDTH - SPACING.lg },
 });

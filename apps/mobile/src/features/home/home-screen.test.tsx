@@ -50,6 +50,13 @@ test('recalculates on return to the foreground', async () => {
   expect(screen.getByText('Fajr in')).toBeOnTheScreen();
 });
 
+test('shows tomorrow’s end of sehri after Maghrib', async () => {
+  // The Islamic Foundation printed 05:12 for 19 February and 05:11 for 20 February.
+  await renderApp('/', { now: '2026-02-19T21:00:00+06:00' });
+
+  expect(screen.getByRole('button', { name: /Next sehri 5:11 AM/ })).toBeOnTheScreen();
+});
+
 test('names Jumu‘ah on a Friday', async () => {
   await renderApp('/', { now: '2027-01-15T10:00:00+06:00' });
 
@@ -90,6 +97,17 @@ test.each([
 
   expect((await app.reopenStore()).getValue(prayerSettingsValue).method).toBe(expectedMethod);
   expect(screen.queryByText('Now in Istanbul')).toBeNull();
+});
+
+test('asks after a move that changes only the precautions for the fast', async () => {
+  const kolkata = { ...DHAKA, cityLabel: 'Kolkata', countryCode: 'IN', lat: 22.57, lon: 88.36 };
+
+  await renderApp('/', {
+    location: kolkata,
+    seed: (store) => store.setValue(locationValue, DHAKA),
+  });
+
+  expect(screen.getByText('Now in Dhaka')).toBeOnTheScreen();
 });
 
 test('a store that cannot be read opens on a retry', async () => {

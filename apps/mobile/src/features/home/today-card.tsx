@@ -7,19 +7,30 @@ import { useLocalization } from '../../i18n';
 import { Card, Divider, Row, SPACING, Text, Touchable } from '../../ui';
 import { PrayerStrip } from '../prayer';
 
-const SOLAR_TIMES = ['sehriEnd', 'sunrise', 'sunset', 'iftar'] as const;
+const SOLAR_TIMES = ['sunrise', 'sunset', 'iftar'] as const;
 
 interface TodayCardProps {
   location: LocationSetting;
   status: PrayerStatus;
 }
 
-export function TodayCard({ location, status: { today, next } }: TodayCardProps): ReactNode {
+export function TodayCard({ location, status }: TodayCardProps): ReactNode {
   const { t, formatTime } = useLocalization();
-  const spokenTimes = [...PRAYERS, ...SOLAR_TIMES].map((name) => {
-    const label = t(`prayer.names.${name === 'dhuhr' ? getPrayerName(name, today.date) : name}`);
-    return `${label} ${formatTime(today[name], location.tz)}`;
-  });
+  const { today, sehriDay, next } = status;
+  const prayerTimes = PRAYERS.map((prayer) => ({
+    label: t(`prayer.names.${getPrayerName(prayer, today.date)}`),
+    time: today[prayer],
+  }));
+  const solarTimes = [
+    {
+      label: t(sehriDay.date === today.date ? 'prayer.names.sehriEnd' : 'home.nextSehri'),
+      time: sehriDay.sehriEnd,
+    },
+    ...SOLAR_TIMES.map((name) => ({ label: t(`prayer.names.${name}`), time: today[name] })),
+  ];
+  const spokenTimes = [...prayerTimes, ...solarTimes].map(
+    ({ label, time }) => `${label} ${formatTime(time, location.tz)}`,
+  );
 
   return (
     <Card isPadded={false}>
@@ -31,10 +42,10 @@ export function TodayCard({ location, status: { today, next } }: TodayCardProps)
         <PrayerStrip day={today} tz={location.tz} next={next} />
         <Divider inset={SPACING.sm} />
         <Row gap={0} style={styles.solarTimes}>
-          {SOLAR_TIMES.map((name) => (
-            <View key={name} style={styles.solarTime}>
+          {solarTimes.map(({ label, time }) => (
+            <View key={label} style={styles.solarTime}>
               <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.3}>
-                {t(`prayer.names.${name}`)}
+                {label}
               </Text>
               <Text
                 variant="label"
@@ -43,7 +54,7 @@ export function TodayCard({ location, status: { today, next } }: TodayCardProps)
                 isTabular
                 maxFontSizeMultiplier={1.3}
               >
-                {formatTime(today[name], location.tz, { omitDayPeriod: true })}
+                {formatTime(time, location.tz, { omitDayPeriod: true })}
               </Text>
             </View>
           ))}
