@@ -44,6 +44,8 @@ export async function createPhone(scenario = {}) {
   const options = {
     timeZone: (location ?? DHAKA).tz,
     languageCodes: [language],
+    // A phone's clock format follows its locale, and only the Turkish one has 24 hours.
+    uses24HourClock: language === 'tr',
     ...scenario.options,
   };
   const environment = createMemoryEnvironment();

@@ -6,6 +6,7 @@ const PERSIAN_ZERO_CODE_POINT = 0x6f0;
 /** Replaces the ASCII digits of `text` with the digits of `language`. */
 export function localizeDigits(text: string, language: Language): string {
   const zeroCodePoint = ZERO_CODE_POINTS[language];
+  if (zeroCodePoint === ZERO_CODE_POINTS.en) return text;
   return text.replace(/[0-9]/g, (digit) => String.fromCharCode(zeroCodePoint + Number(digit)));
 }
 

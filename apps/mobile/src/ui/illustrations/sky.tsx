@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { SkyPeriod } from '../../domain/prayer';
+import { useLocalization } from '../../i18n';
 import { useTheme } from '../theme/theme-context';
 import { SKY_GRADIENTS } from '../theme/tokens';
 import { Gradient } from './gradient';
@@ -32,6 +33,7 @@ interface SkyProps {
 /** Fills its parent with the sky of `period`, its sun or moon, and the skyline. */
 export function Sky({ period, horizonHeight = 0 }: SkyProps): ReactNode {
   const { colors } = useTheme();
+  const { direction } = useLocalization();
   // The skyline is translucent, so the sun stays above the dome.
   const sunY = period === 'day' ? 58 : 66;
   // On a narrow phone the sun and moon move aside for a long countdown.
@@ -39,7 +41,13 @@ export function Sky({ period, horizonHeight = 0 }: SkyProps): ReactNode {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.sky]}>
       <Gradient colors={SKY_GRADIENTS[period]} offsets={GRADIENT_OFFSETS} />
-      <View style={[styles.celestialBody, { end, bottom: horizonHeight }]}>
+      <View
+        style={[
+          styles.celestialBody,
+          { end, bottom: horizonHeight },
+          direction === 'rtl' && styles.mirrored,
+        ]}
+      >
         <Svg width={SIZE} height={SIZE}>
           {period === 'day' || period === 'dusk' ? (
             <>
@@ -66,6 +74,7 @@ export function Sky({ period, horizonHeight = 0 }: SkyProps): ReactNode {
 const styles = StyleSheet.create({
   sky: { overflow: 'hidden' },
   celestialBody: { position: 'absolute' },
+  mirrored: { transform: [{ scaleX: -1 }] },
   ground: {
     position: 'absolute',
     start: 0,
