@@ -45,6 +45,7 @@ export function ChipGroup<Value extends string | number>({
                 <Text
                   variant="label"
                   weight="medium"
+                  align="center"
                   language={option.language}
                   color={isSelected ? 'onPrimary' : 'textMuted'}
                 >
@@ -62,6 +63,6 @@ export function ChipGroup<Value extends string | number>({
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   group: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   chip: { paddingHorizontal: 14, paddingVertical: 6, borderRadius: RADIUS.pill, borderWidth: 1 },
 });
