@@ -7,13 +7,13 @@ import (
 )
 
 const (
-	// samePlaceKm merges the same mosque from two sources, and its building with a node inside it.
-	samePlaceKm = 0.02
+	// duplicateDistanceKm merges the same mosque from two sources, and its building with a node inside it.
+	duplicateDistanceKm = 0.02
 	// bundledErrorKm is how far a bundled position may be from the mapped one.
 	bundledErrorKm = 0.2
 	// renamedBundledKm is how near a row with an unrelated name must be to count as a bundled mosque.
 	renamedBundledKm = 0.05
-	// gridCellsPerDegree makes a cell wider than samePlaceKm up to 88 degrees of latitude.
+	// gridCellsPerDegree makes a cell wider than duplicateDistanceKm up to 88 degrees of latitude.
 	gridCellsPerDegree = 100
 )
 
@@ -54,7 +54,7 @@ func mergeRecords(storedRows []queries.ListMosquesRow, records []record) changeS
 	storedCount := len(index.entries)
 
 	for _, row := range records {
-		known := index.findSamePlace(row.position)
+		known := index.findDuplicate(row.position)
 		if known == nil {
 			index.addEntry(&entry{record: row})
 		} else if known.name == "" && row.name != "" {
@@ -116,14 +116,14 @@ func (index *positionIndex) addEntry(mosque *entry) {
 	index.entries = append(index.entries, mosque)
 }
 
-// findSamePlace returns the oldest entry within samePlaceKm, not the nearest, so that a row matches the same one in every import.
-func (index *positionIndex) findSamePlace(target position) *entry {
+// findDuplicate returns the oldest entry within duplicateDistanceKm, not the nearest, so that a row matches the same one in every import.
+func (index *positionIndex) findDuplicate(target position) *entry {
 	oldestIndex := len(index.entries)
 	center := getGridCell(target)
 	for row := center.row - 1; row <= center.row+1; row++ {
 		for column := center.column - 1; column <= center.column+1; column++ {
 			for _, entryIndex := range index.indexesByCell[gridCell{row, column}] {
-				if calculateDistanceKm(target, index.entries[entryIndex].position) <= samePlaceKm {
+				if calculateDistanceKm(target, index.entries[entryIndex].position) <= duplicateDistanceKm {
 					oldestIndex = min(oldestIndex, entryIndex)
 				}
 			}
