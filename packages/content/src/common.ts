@@ -2,13 +2,16 @@ import { z } from 'zod';
 
 const MAX_ID_LENGTH = 80;
 const SURAH_COUNT = 114;
+// A phone lays out each text and each run of ayahs as one view, so both are bounded.
+const MAX_TEXT_LENGTH = 30_000;
+export const MAX_QUOTED_AYAH_COUNT = 120;
 
 export const contentIdSchema = z
   .string()
   .max(MAX_ID_LENGTH)
   .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'id must be lowercase words joined by hyphens');
 
-export const textSchema = z.string().regex(/\S/, 'text must not be blank');
+export const textSchema = z.string().max(MAX_TEXT_LENGTH).regex(/\S/, 'text must not be blank');
 
 export const localizedTextSchema = z.object({
   en: textSchema,
@@ -44,7 +47,11 @@ export const quranReferenceSchema = z
     /** The 1-based word of `ayah` at which the quotation starts. */
     startWord: z.int().positive().optional(),
   })
-  .refine(({ ayah, endAyah = ayah }) => endAyah >= ayah, 'endAyah must not be less than ayah');
+  .refine(({ ayah, endAyah = ayah }) => endAyah >= ayah, 'endAyah must not be less than ayah')
+  .refine(({ ayah, endAyah = ayah }) => endAyah - ayah < MAX_QUOTED_AYAH_COUNT, {
+    path: ['endAyah'],
+    error: `a reference must span at most ${MAX_QUOTED_AYAH_COUNT} ayahs`,
+  });
 export type QuranReference = z.infer<typeof quranReferenceSchema>;
 
 export const pronunciationSchema = z.object({ latin: textSchema, bangla: textSchema });

@@ -16,7 +16,7 @@ export const HADITH_TOPICS = [
 ] as const;
 export type HadithTopic = (typeof HADITH_TOPICS)[number];
 
-const webUrlSchema = z.url({ protocol: /^https$/ });
+const webUrlSchema = z.url().regex(/^https:\/\/[\w.-]+(\/\S*)?$/, 'url must be an https address');
 
 /** The publisher of an imported hadith. Each language has a version and a page of its own. */
 const creditSchema = z.object({

@@ -69,7 +69,7 @@ func (service *Service) RegisterAdminRoutes(api huma.API, requireOperator httpap
 	}, newChangeHandler(service.DiscardDraft), requireOperator)
 	httpapi.Register(api, huma.Operation{
 		OperationID: "adminPublishContent", Method: http.MethodPost, Path: "/admin/content/{kind}/{id}/publish", Summary: "Publish a draft",
-		Description: "409 codes: version_conflict, no_draft.",
+		Description: "A 400 names each invalid field of the draft. 409 codes: version_conflict, no_draft.",
 	}, newChangeHandler(service.Publish), requireOperator)
 	httpapi.Register(api, huma.Operation{
 		OperationID: "adminWithdrawContent", Method: http.MethodPost, Path: "/admin/content/{kind}/{id}/withdraw", Summary: "Withdraw an item from the app",

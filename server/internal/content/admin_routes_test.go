@@ -13,7 +13,8 @@ import (
 )
 
 func putDraft(operator *apptest.Client, id string, version int32) apptest.Response {
-	return operator.Put("/admin/content/dua/"+id+"/draft", apptest.JSON{"version": version, "document": apptest.JSON{"id": id}})
+	document := buildDocument(content.Key{Kind: content.KindDua, ID: id}, id)
+	return operator.Put("/admin/content/dua/"+id+"/draft", apptest.JSON{"version": version, "document": document})
 }
 
 func listItemIDs(operator *apptest.Client, query string) (ids []string, nextCursor string) {
@@ -32,7 +33,7 @@ func TestOperatorRoutesTakeADraftThroughPublicationAndWithdrawal(t *testing.T) {
 	published := apptest.Decode[content.Item](operator.Post("/admin/content/dua/rain/publish", apptest.JSON{"version": draft.Version}), http.StatusOK)
 	operator.Post("/admin/content/dua/rain/withdraw", apptest.JSON{"version": published.Version}).RequireStatus(http.StatusOK)
 
-	assert.JSONEq(t, `{"id": "rain"}`, string(published.Published))
+	assert.JSONEq(t, string(draft.Draft), string(published.Published))
 	assert.True(t, apptest.Decode[content.Item](operator.Get("/admin/content/dua/rain"), http.StatusOK).IsWithdrawn)
 }
 

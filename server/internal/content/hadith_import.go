@@ -14,6 +14,8 @@ import (
 
 const (
 	hadeethEncPublisher = "HadeethEnc.com"
+	// importedIDPrefix is how the app recognizes the hadith that a user can remove from the phone.
+	importedIDPrefix = "hadeethenc-"
 	// The workbooks have no topics.
 	importedTopic = "general"
 )
@@ -44,7 +46,7 @@ type ImportResult struct {
 	// UnchangedCount includes those that an operator has corrected or withdrawn.
 	UnchangedCount    int
 	UntranslatedCount int
-	// SkippedRows describes each hadith that has a blank cell.
+	// SkippedRows describes each hadith that has a blank or invalid cell.
 	SkippedRows []string
 }
 
@@ -56,28 +58,24 @@ func (service *Service) ImportHadith(ctx context.Context, workbooks []Workbook) 
 	if err != nil {
 		return ImportResult{}, err
 	}
-	documents, result := set.buildDocuments()
-	if len(documents) == 0 {
+	changes, result := set.buildChanges()
+	if len(changes) == 0 {
 		return result, errors.New("no hadith is complete in all four workbooks")
 	}
 	err = service.runLocked(ctx, func(tx *queries.Queries, latestRevision *int64) error {
-		for _, document := range documents {
-			encodedDocument, err := json.Marshal(document)
-			if err != nil {
-				return err
-			}
+		for _, change := range changes {
 			rowCount, err := tx.ImportHadith(ctx, queries.ImportHadithParams{
-				ID: document.ID, Published: encodedDocument, Revision: new(*latestRevision + 1), UpdatedAt: service.now(),
+				ID: change.ID, Published: change.Document, Revision: new(*latestRevision + 1), UpdatedAt: service.now(),
 			})
 			if err != nil {
-				return fmt.Errorf("import %s: %w", document.ID, err)
+				return fmt.Errorf("import %s: %w", change.ID, err)
 			}
 			*latestRevision += rowCount
 			result.PublishedCount += int(rowCount)
 		}
 		return nil
 	})
-	result.UnchangedCount = len(documents) - result.PublishedCount
+	result.UnchangedCount = len(changes) - result.PublishedCount
 	return result, err
 }
 
@@ -94,28 +92,44 @@ func newWorkbookSet(workbooks []Workbook) (workbookSet, error) {
 	return set, nil
 }
 
-func (set workbookSet) buildDocuments() ([]hadithDocument, ImportResult) {
-	var documents []hadithDocument
+func (set workbookSet) buildChanges() ([]Change, ImportResult) {
+	var changes []Change
 	var result ImportResult
 	for _, id := range slices.Sorted(maps.Keys(set[language.Arabic].rowsByID)) {
 		if slices.ContainsFunc(language.All, func(code language.Code) bool { return set[code].rowsByID[id] == nil }) {
 			result.UntranslatedCount++
 			continue
 		}
-		if err := set.validateRows(id); err != nil {
-			result.SkippedRows = append(result.SkippedRows, err.Error())
+		change, err := set.buildChange(id)
+		if err != nil {
+			result.SkippedRows = append(result.SkippedRows, fmt.Sprintf("id %d: %v", id, err))
 			continue
 		}
-		documents = append(documents, set.buildDocument(id))
+		changes = append(changes, change)
 	}
-	return documents, result
+	return changes, result
+}
+
+func (set workbookSet) buildChange(id int) (Change, error) {
+	if err := set.validateRows(id); err != nil {
+		return Change{}, err
+	}
+	document := set.buildDocument(id)
+	encodedDocument, err := json.Marshal(document)
+	if err != nil {
+		return Change{}, err
+	}
+	if err := validateDocument(KindHadith, encodedDocument); err != nil {
+		return Change{}, err
+	}
+	return Change{Key: Key{Kind: KindHadith, ID: document.ID}, Document: encodedDocument}, nil
 }
 
 func (set workbookSet) validateRows(id int) error {
 	for _, code := range language.All {
 		for _, column := range []string{"title", "hadith_text", getMeaningColumn(code), "grade", "takhrij"} {
 			if isBlank(set[code].rowsByID[id][column]) {
-				return fmt.Errorf("id %d: %s is blank in the %s workbook", id, column, code)
+				return fmt.Errorf("%s is blank in the %s workbook", column, code)
 			}
 		}
 	}
@@ -134,7 +148,7 @@ func getMeaningColumn(code language.Code) string {
 func (set workbookSet) buildDocument(id int) hadithDocument {
 	getCell := func(code language.Code, column string) string { return set[code].rowsByID[id][column] }
 	document := hadithDocument{
-		ID:      fmt.Sprintf("hadeethenc-%d", id),
+		ID:      fmt.Sprint(importedIDPrefix, id),
 		Topic:   importedTopic,
 		Arabic:  getCell(language.Arabic, "hadith_text"),
 		Meaning: collectTexts(func(code language.Code) string { return getCell(code, getMeaningColumn(code)) }),

@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"os"
 	"path/filepath"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -91,6 +92,16 @@ func TestImportCountsUntranslatedAndIncompleteHadith(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, "Skipped id 7: hadith_text is blank in the tr workbook.\n"+
 		"Published 1 hadith; 0 unchanged, 1 skipped, 1 not in all four languages.\n", output)
+}
+
+func TestImportSkipsAHadithThatTheAppWouldRefuse(t *testing.T) {
+	sheets := buildSheets()
+	sheets["en"][firstHadithRow][2] = strings.Repeat("a", 30_001)
+
+	output, err := importSheets(t, apptest.NewServer(t), sheets)
+
+	require.ErrorContains(t, err, "no hadith is complete")
+	assert.Contains(t, output, "Skipped id 7: document.meaning.en: maxLength")
 }
 
 func TestRepeatedImportPublishesNothing(t *testing.T) {

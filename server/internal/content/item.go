@@ -79,9 +79,8 @@ func (key Key) validate() error {
 	return nil
 }
 
-// validateDocument checks only the id. The other fields are checked against the schemas in
-// packages/content, which the app applies to every document that it receives.
-func validateDocument(document json.RawMessage, expectedID string) error {
+// validateDraft checks only the id, because a draft may be incomplete.
+func validateDraft(document json.RawMessage, expectedID string) error {
 	var fields map[string]any
 	if err := json.Unmarshal(document, &fields); err != nil || fields["id"] != expectedID {
 		return httpapi.NewBadRequestError(fmt.Sprintf("document must be a JSON object whose id is %q", expectedID))

@@ -17,7 +17,7 @@ import (
 // SaveDraft stores document, which may be incomplete, without changing what apps see.
 // Here and below, expectedVersion is Item.Version, or 0 for a new or an unchanged bundled item.
 func (service *Service) SaveDraft(ctx context.Context, key Key, expectedVersion int32, document json.RawMessage) (Item, error) {
-	if err := validateDocument(document, key.ID); err != nil {
+	if err := validateDraft(document, key.ID); err != nil {
 		return Item{}, err
 	}
 	return service.changeItem(ctx, key, expectedVersion, func(row *queries.ContentItem, _ *int64) error {
@@ -34,11 +34,14 @@ func (service *Service) DiscardDraft(ctx context.Context, key Key, expectedVersi
 	})
 }
 
-// Publish makes the draft the document that apps show.
+// Publish makes the draft the document that apps show, unless it breaks a rule of its kind.
 func (service *Service) Publish(ctx context.Context, key Key, expectedVersion int32) (Item, error) {
 	return service.changeItem(ctx, key, expectedVersion, func(row *queries.ContentItem, latestRevision *int64) error {
 		if row.Draft == nil {
 			return httpapi.NewError(http.StatusConflict, "no_draft", fmt.Sprintf("%s %q has no draft to publish", key.Kind, key.ID))
+		}
+		if err := validateDocument(key.Kind, row.Draft); err != nil {
+			return httpapi.NewBadRequestError(fmt.Sprintf("%s %q cannot be published: %v", key.Kind, key.ID, err))
 		}
 		row.Published, row.Draft = row.Draft, nil
 		assignRevision(row, latestRevision)

@@ -1,9 +1,6 @@
 package content_test
 
 import (
-	"encoding/json"
-	"fmt"
-	"net/http"
 	"testing"
 	"time"
 
@@ -14,32 +11,6 @@ import (
 	"islamicallone/server/internal/content"
 	"islamicallone/server/internal/platform/httpapi"
 )
-
-var duaKey = content.Key{Kind: content.KindDua, ID: "after-azan"}
-
-func buildDocument(key content.Key, title string) json.RawMessage {
-	return fmt.Appendf(nil, `{"id":%q,"title":%q}`, key.ID, title)
-}
-
-func publishItem(t *testing.T, service *content.Service, key content.Key, version int32, title string) content.Item {
-	t.Helper()
-	draft, err := service.SaveDraft(t.Context(), key, version, buildDocument(key, title))
-	require.NoError(t, err)
-	item, err := service.Publish(t.Context(), key, draft.Version)
-	require.NoError(t, err)
-	return item
-}
-
-func listChanges(server *apptest.Server, after int64) content.ChangePage {
-	return apptest.Decode[content.ChangePage](server.NewGuest().Get(fmt.Sprintf("/content/changes?after=%d", after)), http.StatusOK)
-}
-
-func requireErrorCode(t *testing.T, err error, expectedCode string) {
-	t.Helper()
-	var apiError *httpapi.Error
-	require.ErrorAs(t, err, &apiError)
-	assert.Equal(t, expectedCode, apiError.Code)
-}
 
 func TestDraftDoesNotChangeThePublishedDocument(t *testing.T) {
 	server := apptest.NewServer(t)
@@ -59,20 +30,6 @@ func TestUnpublishedDraftIsNotListedAsAChange(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Empty(t, listChanges(server, 0).Changes)
-}
-
-func TestChangesHoldOnlyWhatFollowsTheRevision(t *testing.T) {
-	server := apptest.NewServer(t)
-	service := server.NewContentService()
-	item := publishItem(t, service, duaKey, 0, "first")
-	publishItem(t, service, content.Key{Kind: content.KindDua, ID: "iftar"}, 0, "other")
-	revision := listChanges(server, 0).Revision
-
-	publishItem(t, service, duaKey, item.Version, "corrected")
-
-	changes := listChanges(server, revision).Changes
-	require.Len(t, changes, 1)
-	assert.JSONEq(t, string(buildDocument(duaKey, "corrected")), string(changes[0].Document))
 }
 
 func TestWithdrawalOfABundledItemIsAChangeWithoutADocument(t *testing.T) {
@@ -153,35 +110,14 @@ func TestListItemsSearchesWithinOneKind(t *testing.T) {
 	assert.Equal(t, duaKey, page.Items[0].Key)
 }
 
-func TestChangesComeInPagesOfOneHundred(t *testing.T) {
-	server := apptest.NewServer(t)
-	for index := range 101 {
-		_, err := server.NewContentService().Withdraw(t.Context(), content.Key{Kind: content.KindDua, ID: fmt.Sprint("dua-", index)}, 0)
-		require.NoError(t, err)
-	}
+func TestListItemsDoesNotMatchFieldNames(t *testing.T) {
+	service := apptest.NewServer(t).NewContentService()
+	publishItem(t, service, duaKey, 0, "Mercy")
 
-	firstPage := listChanges(server, 0)
-	secondPage := listChanges(server, firstPage.Revision)
+	page, err := service.ListItems(t.Context(), content.ItemFilter{Kind: content.KindDua, Search: "repeatCount"}, httpapi.PageQuery{Limit: 10})
 
-	assert.True(t, firstPage.HasMore)
-	assert.False(t, secondPage.HasMore)
-	assert.Equal(t, []content.Change{{Key: content.Key{Kind: content.KindDua, ID: "dua-100"}}}, secondPage.Changes)
-}
-
-func TestRevisionNewerThanTheDatabaseRestartsTheSync(t *testing.T) {
-	server := apptest.NewServer(t)
-	publishItem(t, server.NewContentService(), duaKey, 0, "first")
-
-	page := listChanges(server, 500)
-
-	assert.True(t, page.IsRestart)
-	assert.Len(t, page.Changes, 1)
-}
-
-func TestChangesAreCompressed(t *testing.T) {
-	response := apptest.NewServer(t).NewGuest().WithHeader("Accept-Encoding", "gzip").Get("/content/changes")
-
-	assert.Equal(t, "gzip", response.Header.Get("Content-Encoding"))
+	require.NoError(t, err)
+	assert.Empty(t, page.Items)
 }
 
 func TestWriterWaitsForAnUncommittedRevision(t *testing.T) {

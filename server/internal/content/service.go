@@ -77,6 +77,15 @@ func (service *Service) ListItems(ctx context.Context, filter ItemFilter, query 
 	return httpapi.NewPage(query, items, func(item Item) itemSortKey { return itemSortKey{UpdatedAt: item.UpdatedAt, ID: item.ID} })
 }
 
+// ListClipURLs returns the address of each clip that is published or in a draft.
+func (service *Service) ListClipURLs(ctx context.Context) ([]string, error) {
+	urls, err := service.queries.ListClipURLs(ctx)
+	if err != nil {
+		return nil, fmt.Errorf("list clip URLs: %w", err)
+	}
+	return urls, nil
+}
+
 // runLocked runs write in a transaction that excludes every other writer. write increments
 // latestRevision for each change that apps must receive.
 func (service *Service) runLocked(ctx context.Context, write func(tx *queries.Queries, latestRevision *int64) error) error {
@@ -86,6 +95,8 @@ func (service *Service) runLocked(ctx context.Context, write func(tx *queries.Qu
 		if err != nil {
 			return fmt.Errorf("lock content revision: %w", err)
 		}
+		// Starting from the clock, a restored database never repeats a revision that the restore discarded.
+		latestRevision = max(latestRevision, service.now().UnixMicro())
 		if err := write(txQueries, &latestRevision); err != nil {
 			return err
 		}

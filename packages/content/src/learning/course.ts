@@ -6,6 +6,8 @@ import { stepRecitationIdSchema } from './step-recitation';
 
 const MIN_OPTION_COUNT = 2;
 const MAX_OPTION_COUNT = 5;
+/** Bounds each list of a lesson, because its screen mounts them whole. */
+const MAX_LIST_LENGTH = 50;
 
 const quizQuestionSchema = z
   .object({
@@ -26,7 +28,7 @@ const lessonSectionSchema = z.object({
   text: localizedTextSchema,
   illustration: illustrationIdSchema.optional(),
   /** Arabic letters or words to read aloud, one a tile. */
-  examples: z.array(textSchema).optional(),
+  examples: z.array(textSchema).max(MAX_LIST_LENGTH).optional(),
   quran: quranReferenceSchema.optional(),
   recitationId: stepRecitationIdSchema.optional(),
 });
@@ -35,8 +37,8 @@ export type LessonSection = z.infer<typeof lessonSectionSchema>;
 const lessonSchema = z.object({
   id: contentIdSchema,
   title: localizedTextSchema,
-  sections: z.array(lessonSectionSchema).min(1),
-  basis: z.array(basisSchema).optional(),
+  sections: z.array(lessonSectionSchema).min(1).max(MAX_LIST_LENGTH),
+  basis: z.array(basisSchema).max(MAX_LIST_LENGTH).optional(),
   quiz: z.array(quizQuestionSchema).min(1),
 });
 export type Lesson = z.infer<typeof lessonSchema>;

@@ -1,5 +1,5 @@
--- name: GetLatestRevision :one
-SELECT revision FROM content_revision;
+-- name: IsKnownRevision :one
+SELECT EXISTS (SELECT FROM content_revision_history WHERE revision = $1);
 
 -- name: LockLatestRevision :one
 SELECT revision FROM content_revision FOR UPDATE;
@@ -11,8 +11,14 @@ UPDATE content_revision SET revision = $1;
 SELECT kind, id, published, revision::bigint AS revision
 FROM content_items
 WHERE revision > sqlc.arg(after_revision)::bigint
+  AND NOT (is_imported AND sqlc.arg(exclude_imported)::boolean)
 ORDER BY revision
 LIMIT sqlc.arg(row_limit);
+
+-- name: SummarizeImports :one
+SELECT count(*) AS hadith_count, coalesce(sum(byte_count), 0)::bigint AS byte_count
+FROM content_items
+WHERE is_imported AND revision > sqlc.arg(after_revision)::bigint;
 
 -- name: GetItem :one
 SELECT * FROM content_items WHERE kind = $1 AND id = $2;
@@ -22,10 +28,14 @@ SELECT * FROM content_items
 WHERE kind = sqlc.arg(kind)
   AND (is_imported AND draft IS NULL) = sqlc.arg(is_imported)::boolean
   AND (updated_at, id) < (sqlc.arg(before_time)::timestamptz, sqlc.arg(before_id)::text)
-  AND (sqlc.arg(search)::text = ''
-    OR strpos(lower(concat(id, ' ', coalesce(draft, published))), lower(sqlc.arg(search))) > 0)
+  AND (sqlc.arg(search)::text = '' OR strpos(search_text, lower(sqlc.arg(search))) > 0)
 ORDER BY updated_at DESC, id DESC
 LIMIT sqlc.arg(row_limit);
+
+-- name: ListClipURLs :many
+SELECT (document ->> 'url')::text
+FROM content_items, unnest(ARRAY[draft, published]) AS document
+WHERE kind = 'clip' AND document ->> 'url' IS NOT NULL;
 
 -- name: SaveItem :one
 INSERT INTO content_items (kind, id, draft, published, revision, is_imported, updated_at)
