@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import type { BuildSettings } from './environment';
+import { FONT_PLUGIN_OPTIONS } from './fonts';
 import { PERMISSION_TEXTS } from './permission-texts';
 
 export const BRAND_COLOR = '#0B6B55';
@@ -21,7 +22,7 @@ export function listPlugins({ azanSounds }: BuildSettings): NonNullable<ExpoConf
       },
     ],
     'expo-router',
-    'expo-font',
+    ['expo-font', FONT_PLUGIN_OPTIONS],
     'expo-sqlite',
     'expo-image',
     'expo-video',

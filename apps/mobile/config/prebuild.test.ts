@@ -12,6 +12,8 @@ import {
 import path from 'node:path';
 import plist from '@expo/plist';
 import { listAssetPaths, RELEASE_ASSETS } from '../scripts/release-assets';
+import { LANGUAGES } from '../src/domain/language';
+import { getFontStyle, SCRIPTURE_FONT_FAMILY } from '../src/ui/theme/typography';
 
 const APP_DIRECTORY = path.dirname(__dirname);
 const PREBUILD_TIMEOUT_MS = 300_000;
@@ -213,5 +215,30 @@ describe('the iOS project', () => {
     expect(readOutput('ios/IslamicAllOne/EmbraceInitializer.swift')).toContain(
       'captureServices: []',
     );
+  });
+});
+
+describe('each font family that the app uses', () => {
+  const textFamilies = LANGUAGES.flatMap((language) =>
+    ['regular', 'medium', 'semibold'].map(
+      (weight) => getFontStyle(language, 'body', weight).fontFamily,
+    ),
+  );
+  const families = [...new Set([...textFamilies, SCRIPTURE_FONT_FAMILY])].sort();
+
+  test('is registered on Android', () => {
+    const calls = readOutput(
+      'android/app/src/main/java/app/islamicallone/MainApplication.kt',
+    ).matchAll(/addCustomFont\(this, "(.+?)"/g);
+
+    expect([...calls].map(([, family]) => family).sort()).toEqual(families);
+  });
+
+  test('has a file on iOS', () => {
+    const fileFamilies = readPlist('Info.plist').UIAppFonts.map((fileName) =>
+      fileName.replace(/_\d+(\w+)\.ttf$/, '-$1'),
+    );
+
+    expect(fileFamilies.sort()).toEqual(families);
   });
 });

@@ -25,7 +25,7 @@ textarea {
 
 .toast,
 dialog {
-  font-family: Inter-regular, NotoSansBengali-regular, NotoSansArabic-regular, sans-serif;
+  font-family: Inter-Regular, NotoSansBengali-Regular, NotoSansArabic-Regular, sans-serif;
   font-size: 14px;
 }
 

@@ -1,8 +1,6 @@
-import { useFonts } from 'expo-font';
 import { type ReactNode, useEffect } from 'react';
 import { type Services, ServicesContext } from '../../services';
 import { StoreContext } from '../../store';
-import { FONT_SOURCES } from '../../ui';
 import { SessionEffects } from '../account';
 import { ApiProvider } from '../api';
 import { AppearanceProvider } from './appearance-provider';
@@ -15,17 +13,14 @@ interface AppProvidersProps {
   children: ReactNode;
 }
 
-/** Renders `children` once the fonts and the store have loaded. The splash screen covers the wait. */
+/** Renders `children` once the store has loaded. The splash screen covers the wait. */
 export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
-  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const { result, retry } = useOpenedStore(services);
-  // Without its fonts the app still works, in the system's.
-  const isReady = result !== null && (areFontsLoaded || fontError !== null);
+  const isReady = result !== null;
 
   useEffect(() => {
-    if (fontError) services.errorReporter.reportError(fontError);
     if (isReady) services.device.hideSplashScreen();
-  }, [services, isReady, fontError]);
+  }, [services, isReady]);
 
   if (!isReady) return null;
   return (
