@@ -23,9 +23,6 @@ const SweepJob = "account:sweep"
 
 const eraseJob = jobs.Kind[uuid.UUID]("account:erase")
 
-// HideUserData withdraws a feature's data from view, inside the transaction of the deletion request.
-type HideUserData func(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error
-
 // DeleteUserData erases a feature's data. It is idempotent, and may return auth.ErrErasureDeferred.
 type DeleteUserData func(ctx context.Context, request auth.DeletionRequest) error
 
@@ -35,18 +32,12 @@ type Service struct {
 	queries     *queries.Queries
 	auth        *auth.Service
 	now         func() time.Time
-	hideHooks   []HideUserData
 	deleteHooks []DeleteUserData
 }
 
 // NewService returns a Service that knows of no feature's data yet.
 func NewService(pool *pgxpool.Pool, authService *auth.Service, now func() time.Time) *Service {
 	return &Service{pool: pool, queries: queries.New(pool), auth: authService, now: now}
-}
-
-// OnDeletionRequest adds a feature's step to the deletion request.
-func (service *Service) OnDeletionRequest(hook HideUserData) {
-	service.hideHooks = append(service.hideHooks, hook)
 }
 
 // OnErasure adds a feature's step to the erasure. The user's row is deleted once every step has succeeded.
@@ -60,7 +51,7 @@ func (service *Service) RegisterJobs(registry *jobs.Registry) {
 	registry.HandlePeriodic(SweepJob, time.Hour, service.eraseDeletedUsers)
 }
 
-// requestDeletion ends the user's sessions, hides their content and enqueues the erasure.
+// requestDeletion ends the user's sessions and enqueues the erasure. The features hide the content of a marked user.
 func (service *Service) requestDeletion(ctx context.Context, userID uuid.UUID) error {
 	return pgx.BeginFunc(ctx, service.pool, func(tx pgx.Tx) error {
 		txQueries := queries.New(tx)
@@ -73,11 +64,6 @@ func (service *Service) requestDeletion(ctx context.Context, userID uuid.UUID) e
 		}
 		if err := txQueries.DeleteSessions(ctx, userID); err != nil {
 			return fmt.Errorf("delete sessions: %w", err)
-		}
-		for _, hideUserData := range service.hideHooks {
-			if err := hideUserData(ctx, tx, userID); err != nil {
-				return fmt.Errorf("hide user data: %w", err)
-			}
 		}
 		return eraseJob.Enqueue(ctx, tx, userID)
 	})

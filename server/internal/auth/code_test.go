@@ -172,7 +172,7 @@ func TestAddressGetsFiveCodesAnHour(t *testing.T) {
 	requestCode(server, email).RequireStatus(http.StatusNoContent)
 }
 
-func TestLimitOfOneAddressSparesOthersOnSameIP(t *testing.T) {
+func TestLimitOfOneAddressDoesNotApplyToOthersOnSameIP(t *testing.T) {
 	server := apptest.NewServer(t)
 	for range 10 {
 		requestCode(server, email)

@@ -21,7 +21,7 @@ import (
 var testMessage = push.Message{Title: "title", Body: "body", Route: "/", CollapseID: "1"}
 
 type errorCase struct {
-	response     cannedResponse
+	response     stubResponse
 	expectedText string
 	isRejection  bool
 }
@@ -51,8 +51,8 @@ func TestFCMErrorRejectsTokenOnlyIfTokenIsAtFault(t *testing.T) {
 		{newFCMError(429, "RESOURCE_EXHAUSTED", "QUOTA_EXCEEDED", "Quota exceeded"), "QUOTA_EXCEEDED", false},
 		{newFCMError(500, "INTERNAL", "INTERNAL", "Internal error encountered."), "INTERNAL", false},
 		{fcmUnavailable, "UNAVAILABLE", false},
-		{cannedResponse{404, `{"error":{"code":404,"status":"NOT_FOUND"}}`}, "NOT_FOUND", false},
-		{cannedResponse{502, "<html>Bad Gateway</html>"}, "status 502", false},
+		{stubResponse{404, `{"error":{"code":404,"status":"NOT_FOUND"}}`}, "NOT_FOUND", false},
+		{stubResponse{502, "<html>Bad Gateway</html>"}, "status 502", false},
 	})
 }
 
@@ -61,7 +61,7 @@ func TestAPNsErrorRejectsTokenOnlyIfTokenIsAtFault(t *testing.T) {
 	servers := startProviders(t, time.Now)
 
 	assertErrors(t, servers.apns, createChannels(t, servers)[push.ProviderAPNs], []errorCase{
-		{cannedResponse{410, `{"reason":"Unregistered","timestamp":1799625600000}`}, "Unregistered", true},
+		{stubResponse{410, `{"reason":"Unregistered","timestamp":1799625600000}`}, "Unregistered", true},
 		{newAPNsError(410, "ExpiredToken"), "ExpiredToken", true},
 		{newAPNsError(400, "BadDeviceToken"), "BadDeviceToken", true},
 		{newAPNsError(400, "DeviceTokenNotForTopic"), "DeviceTokenNotForTopic", false},

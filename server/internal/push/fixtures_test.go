@@ -25,7 +25,7 @@ const (
 
 var (
 	fcmUnavailable = newFCMError(http.StatusServiceUnavailable, "UNAVAILABLE", "UNAVAILABLE", "The service is currently unavailable.")
-	fcmAccepted    = cannedResponse{http.StatusOK, `{"name":"projects/test-project/messages/2"}`}
+	fcmAccepted    = stubResponse{http.StatusOK, `{"name":"projects/test-project/messages/2"}`}
 )
 
 // fixture is the whole server, with its real push clients aimed at loopback providers.
@@ -54,13 +54,13 @@ func newFixture(t *testing.T) *fixture {
 	return f
 }
 
-func newFCMError(httpStatus int, status, errorCode, message string) cannedResponse {
-	return cannedResponse{httpStatus, fmt.Sprintf(`{"error":{"code":%d,"status":%q,"message":%q,"details":[
+func newFCMError(httpStatus int, status, errorCode, message string) stubResponse {
+	return stubResponse{httpStatus, fmt.Sprintf(`{"error":{"code":%d,"status":%q,"message":%q,"details":[
 		{"@type":"type.googleapis.com/google.firebase.fcm.v1.FcmError","errorCode":%q}]}}`, httpStatus, status, message, errorCode)}
 }
 
-func newAPNsError(status int, reason string) cannedResponse {
-	return cannedResponse{status, fmt.Sprintf(`{"reason":%q}`, reason)}
+func newAPNsError(status int, reason string) stubResponse {
+	return stubResponse{status, fmt.Sprintf(`{"reason":%q}`, reason)}
 }
 
 func registerDevice(client *apptest.Client, provider push.Provider, token string) {

@@ -40,7 +40,7 @@ type recordedRequest struct {
 	Body   string
 }
 
-type cannedResponse struct {
+type stubResponse struct {
 	status int
 	body   string
 }
@@ -51,11 +51,11 @@ type providerServer struct {
 	mux      *http.ServeMux
 	mutex    sync.Mutex
 	requests []recordedRequest
-	response cannedResponse
+	response stubResponse
 }
 
 func startProviderServer(t *testing.T, successBody string) *providerServer {
-	server := &providerServer{mux: http.NewServeMux(), response: cannedResponse{http.StatusOK, successBody}}
+	server := &providerServer{mux: http.NewServeMux(), response: stubResponse{http.StatusOK, successBody}}
 	server.Server = httptest.NewUnstartedServer(server.mux)
 	server.EnableHTTP2 = true
 	server.StartTLS()
@@ -63,7 +63,7 @@ func startProviderServer(t *testing.T, successBody string) *providerServer {
 	return server
 }
 
-func (server *providerServer) setResponse(response cannedResponse) {
+func (server *providerServer) setResponse(response stubResponse) {
 	server.mutex.Lock()
 	defer server.mutex.Unlock()
 	server.response = response
@@ -78,7 +78,7 @@ func (server *providerServer) listRequests() []recordedRequest {
 func (server *providerServer) recordMessage(w http.ResponseWriter, r *http.Request) {
 	body, err := io.ReadAll(http.MaxBytesReader(w, r.Body, maxPayloadBytes))
 	if err != nil {
-		writeResponse(w, cannedResponse{http.StatusRequestEntityTooLarge, `{"reason":"PayloadTooLarge"}`})
+		writeResponse(w, stubResponse{http.StatusRequestEntityTooLarge, `{"reason":"PayloadTooLarge"}`})
 		return
 	}
 	server.mutex.Lock()
@@ -87,7 +87,7 @@ func (server *providerServer) recordMessage(w http.ResponseWriter, r *http.Reque
 	writeResponse(w, server.response)
 }
 
-func writeResponse(w http.ResponseWriter, response cannedResponse) {
+func writeResponse(w http.ResponseWriter, response stubResponse) {
 	w.Header().Set("Content-Type", "application/json")
 	w.WriteHeader(response.status)
 	_, _ = io.WriteString(w, response.body)
@@ -101,16 +101,16 @@ func startFCMServer(t *testing.T, key *rsa.PublicKey) *providerServer {
 		_, err := jwt.ParseWithClaims(r.FormValue("assertion"), claims, func(*jwt.Token) (any, error) { return key, nil },
 			jwt.WithValidMethods([]string{"RS256"}), jwt.WithIssuer(testClientEmail), jwt.WithAudience(server.URL+"/token"), jwt.WithExpirationRequired())
 		if err != nil {
-			writeResponse(w, cannedResponse{http.StatusBadRequest, `{"error":"invalid_grant","error_description":"Invalid JWT Signature."}`})
+			writeResponse(w, stubResponse{http.StatusBadRequest, `{"error":"invalid_grant","error_description":"Invalid JWT Signature."}`})
 			return
 		}
 		assert.Equal(t, "urn:ietf:params:oauth:grant-type:jwt-bearer", r.FormValue("grant_type"))
 		assert.Equal(t, "https://www.googleapis.com/auth/firebase.messaging", claims["scope"])
-		writeResponse(w, cannedResponse{http.StatusOK, `{"access_token":"` + testAccessToken + `","token_type":"Bearer","expires_in":3599}`})
+		writeResponse(w, stubResponse{http.StatusOK, `{"access_token":"` + testAccessToken + `","token_type":"Bearer","expires_in":3599}`})
 	})
 	server.mux.HandleFunc("POST /v1/projects/test-project/messages:send", func(w http.ResponseWriter, r *http.Request) {
 		if r.Header.Get("Authorization") != "Bearer "+testAccessToken {
-			writeResponse(w, cannedResponse{http.StatusUnauthorized, `{"error":{"code":401,"status":"UNAUTHENTICATED"}}`})
+			writeResponse(w, stubResponse{http.StatusUnauthorized, `{"error":{"code":401,"status":"UNAUTHENTICATED"}}`})
 			return
 		}
 		server.recordMessage(w, r)
@@ -127,9 +127,9 @@ func startAPNsServer(t *testing.T, key *ecdsa.PublicKey, now func() time.Time) *
 			func(*jwt.Token) (any, error) { return key, nil }, jwt.WithValidMethods([]string{"ES256"}), jwt.WithIssuer(testTeamID))
 		switch {
 		case err != nil || token.Header["kid"] != testKeyID || claims.IssuedAt == nil:
-			writeResponse(w, cannedResponse{http.StatusForbidden, `{"reason":"InvalidProviderToken"}`})
+			writeResponse(w, stubResponse{http.StatusForbidden, `{"reason":"InvalidProviderToken"}`})
 		case now().Sub(claims.IssuedAt.Time) > time.Hour:
-			writeResponse(w, cannedResponse{http.StatusForbidden, `{"reason":"ExpiredProviderToken"}`})
+			writeResponse(w, stubResponse{http.StatusForbidden, `{"reason":"ExpiredProviderToken"}`})
 		default:
 			server.recordMessage(w, r)
 		}

@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"islamicallone/server/internal/platform/httpapi"
 	"islamicallone/server/internal/shop/queries"
@@ -36,11 +35,7 @@ func (service *Service) searchOrders(ctx context.Context, filter OrderFilter, be
 		filter.CreatedBefore = httpapi.MaxTimeKey.Time
 	}
 	var rows []queries.Order
-	err := pgx.BeginFunc(ctx, service.pool, func(tx pgx.Tx) (err error) {
-		txQueries := queries.New(tx)
-		if err := txQueries.ForceCustomPlans(ctx); err != nil {
-			return err
-		}
+	err := service.runWithCustomPlans(ctx, func(txQueries *queries.Queries) (err error) {
 		rows, err = txQueries.SearchOrders(ctx, queries.SearchOrdersParams{
 			BeforeNumber:  beforeNumber,
 			Status:        string(filter.Status),

@@ -49,15 +49,15 @@ func TestOrderKeepsTheProductAsItWasSold(t *testing.T) {
 
 func TestOutdatedCartIsRefusedWholeWithItsItemsFlagged(t *testing.T) {
 	f := newFixture(t)
-	valid, scarce, archived, repriced := f.createProduct(nil), f.createProduct(apptest.JSON{"stock": 1}), f.createProduct(nil), f.createProduct(nil)
+	valid, lowStock, archived, repriced := f.createProduct(nil), f.createProduct(apptest.JSON{"stock": 1}), f.createProduct(nil), f.createProduct(nil)
 	f.operator.Post("/admin/products/"+archived.ID.String()+"/archive", nil).RequireStatus(http.StatusOK)
 	f.editProduct(repriced, apptest.JSON{"price": "90"}).RequireStatus(http.StatusOK)
 
-	response := postOrder(f.shopper, newOrderRequest(2, valid, scarce, archived, repriced))
+	response := postOrder(f.shopper, newOrderRequest(2, valid, lowStock, archived, repriced))
 
 	response.RequireError(http.StatusConflict, "cart_outdated")
 	assert.Equal(t, []shop.ItemProblem{
-		{ProductID: scarce.ID, Problem: "insufficient_stock"},
+		{ProductID: lowStock.ID, Problem: "insufficient_stock"},
 		{ProductID: archived.ID, Problem: "unavailable"},
 		{ProductID: repriced.ID, Problem: "price_changed"},
 	}, apptest.Decode[struct{ Details []shop.ItemProblem }](response, http.StatusConflict).Details)

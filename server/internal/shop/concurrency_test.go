@@ -83,7 +83,7 @@ func TestConcurrentCancellationsReturnTheStockOnce(t *testing.T) {
 	assert.EqualValues(t, 10, f.getProduct(product).Stock)
 }
 
-func TestCancellationRacingAConfirmationHasOneWinner(t *testing.T) {
+func TestOnlyOneOfConcurrentCancellationAndConfirmationSucceeds(t *testing.T) {
 	f := newFixture(t)
 	product := f.createProduct(apptest.JSON{"stock": 30})
 

@@ -50,6 +50,7 @@ type ImportPreview struct {
 	CreateCount     int         `json:"createCount"`
 	UpdateCount     int         `json:"updateCount"`
 	InvalidRowCount int         `json:"invalidRowCount"`
+	IgnoredColumns  []string    `json:"ignoredColumns" doc:"Headers of the file that the import does not read."`
 	PreviewToken    string      `json:"previewToken" doc:"Stops matching after an edit to a listed product, or a sale of one whose stock the file sets."`
 }
 
@@ -93,7 +94,7 @@ func planImport(ctx context.Context, txQueries *queries.Queries, file []byte) (I
 		return ImportPreview{}, err
 	}
 
-	var plan ImportPreview
+	plan := ImportPreview{IgnoredColumns: records[0].IgnoredColumns()}
 	fingerprint := fmt.Appendf(nil, "%x", sha256.Sum256(file))
 	lineBySKU := map[string]int{}
 	for _, record := range records {

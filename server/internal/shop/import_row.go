@@ -66,7 +66,7 @@ func parseImportRow(record csvfile.Row, existing *AdminProduct) ImportRow {
 	row.product.SKU = record.Get("sku")
 	row.product.Translations = map[language.Code]ProductText{}
 	if existing != nil {
-		row.startFrom(*existing)
+		row.copyExistingProduct(*existing)
 	}
 
 	if record.Err != nil {
@@ -85,7 +85,7 @@ func (row *ImportRow) addError(column, message string) {
 	row.Errors = append(row.Errors, ImportError{Column: column, Message: message})
 }
 
-func (row *ImportRow) startFrom(existing AdminProduct) {
+func (row *ImportRow) copyExistingProduct(existing AdminProduct) {
 	row.Action, row.productID = "update", &existing.ID
 	row.PreviousPrice, row.PreviousStock = existing.Price, &existing.Stock
 	row.product = NewProduct{Stock: existing.Stock, ProductFields: ProductFields{

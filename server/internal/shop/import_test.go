@@ -47,6 +47,14 @@ func TestPreviewChangesNothing(t *testing.T) {
 	assert.Zero(t, f.CountRows("products"))
 }
 
+func TestPreviewNamesTheColumnsThatItIgnores(t *testing.T) {
+	f := newFixture(t)
+
+	preview := f.previewImport("sku,name,category,price,Stok\na,Oud,attar,10,5\n")
+
+	assert.Equal(t, []string{"Stok"}, preview.IgnoredColumns)
+}
+
 func TestImportKeepsTheValuesOfEmptyCells(t *testing.T) {
 	f := newFixture(t)
 	product := f.createProduct(apptest.JSON{

@@ -32,13 +32,13 @@ func TestMyOrdersArePagedNewestFirst(t *testing.T) {
 func TestNoUserCanReadOrChangeAnothersOrder(t *testing.T) {
 	f := newFixture(t)
 	order := f.createOrder(f.createProduct(nil), "placed")
-	guest, stranger := f.NewGuest(), f.SignInMember()
+	guest, otherMember := f.NewGuest(), f.SignInMember()
 	path := "/orders/" + order.ID.String()
 
 	for _, testCase := range []struct {
-		method, path   string
-		body           any
-		strangerStatus int
+		method, path      string
+		body              any
+		otherMemberStatus int
 	}{
 		{http.MethodGet, path, nil, http.StatusNotFound},
 		{http.MethodPost, path + "/cancel", nil, http.StatusNotFound},
@@ -49,10 +49,10 @@ func TestNoUserCanReadOrChangeAnothersOrder(t *testing.T) {
 		{http.MethodPut, "/admin" + path + "/tracking", apptest.JSON{"trackingNumber": "1"}, http.StatusForbidden},
 	} {
 		assert.Equal(t, http.StatusUnauthorized, guest.Send(testCase.method, testCase.path, testCase.body).Status, testCase.path)
-		assert.Equal(t, testCase.strangerStatus, stranger.Send(testCase.method, testCase.path, testCase.body).Status, testCase.path)
+		assert.Equal(t, testCase.otherMemberStatus, otherMember.Send(testCase.method, testCase.path, testCase.body).Status, testCase.path)
 	}
 
-	assert.Empty(t, listOrders(stranger, "/orders/mine").Items)
+	assert.Empty(t, listOrders(otherMember, "/orders/mine").Items)
 	assert.Equal(t, order, apptest.Decode[shop.Order](f.shopper.Get(path), http.StatusOK))
 }
 

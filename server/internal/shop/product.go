@@ -143,14 +143,21 @@ func (service *Service) listProducts(ctx context.Context, filter productFilter) 
 	if filter.isLowStock {
 		stockLimit = lowStockThreshold
 	}
-	rows, err := service.queries.ListProducts(ctx, queries.ListProductsParams{
+	searchPatterns := createWordPatterns(filter.Search)
+	params := queries.ListProductsParams{
 		BeforeNumber:   beforeNumber,
 		IsArchived:     filter.isArchived,
 		MaxStock:       stockLimit,
 		Category:       string(filter.Category),
 		Ids:            append([]uuid.UUID{}, filter.ids...), // pgx sends a nil slice as NULL.
-		SearchPatterns: createWordPatterns(filter.Search),
+		SearchPatterns: searchPatterns,
+		IndexedPattern: findLongestPattern(searchPatterns),
 		RowLimit:       filter.RowLimit(),
+	}
+	var rows []queries.Product
+	err = service.runWithCustomPlans(ctx, func(txQueries *queries.Queries) (err error) {
+		rows, err = txQueries.ListProducts(ctx, params)
+		return err
 	})
 	if err != nil {
 		return httpapi.Page[AdminProduct]{}, fmt.Errorf("list products: %w", err)

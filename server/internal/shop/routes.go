@@ -57,8 +57,8 @@ func (service *Service) RegisterRoutes(api huma.API) {
 	}, service.handleCancelOrder, service.auth.RequireSession())
 }
 
-// respond turns the result of a service method into that of a handler.
-func respond[Body any](body Body, err error) (*httpapi.Response[Body], error) {
+// createResponse turns the result of a service method into that of a handler.
+func createResponse[Body any](body Body, err error) (*httpapi.Response[Body], error) {
 	if err != nil {
 		return nil, err
 	}
@@ -66,7 +66,7 @@ func respond[Body any](body Body, err error) (*httpapi.Response[Body], error) {
 }
 
 func (service *Service) handleGetSettings(ctx context.Context, _ *struct{}) (*httpapi.Response[Settings], error) {
-	return respond(service.loadSettings(ctx))
+	return createResponse(service.loadSettings(ctx))
 }
 
 func (service *Service) handleListProducts(ctx context.Context, input *listProductsInput) (*httpapi.Response[httpapi.Page[Product]], error) {
@@ -86,21 +86,21 @@ func (service *Service) handleGetProduct(ctx context.Context, input *IDParameter
 	if product.IsArchived {
 		return nil, errProductNotFound
 	}
-	return respond(product.Product, err)
+	return createResponse(product.Product, err)
 }
 
 func (service *Service) handlePlaceOrder(ctx context.Context, input *placeOrderInput) (*httpapi.Response[Order], error) {
-	return respond(service.PlaceOrder(ctx, auth.GetUser(ctx).ID, input.IdempotencyKey, input.Body))
+	return createResponse(service.PlaceOrder(ctx, auth.GetUser(ctx).ID, input.IdempotencyKey, input.Body))
 }
 
 func (service *Service) handleListOrders(ctx context.Context, input *httpapi.PageQuery) (*httpapi.Response[httpapi.Page[Order]], error) {
-	return respond(service.listOwnOrders(ctx, auth.GetUser(ctx).ID, *input))
+	return createResponse(service.listOwnOrders(ctx, auth.GetUser(ctx).ID, *input))
 }
 
 func (service *Service) handleGetOrder(ctx context.Context, input *IDParameter) (*httpapi.Response[Order], error) {
-	return respond(service.loadOwnOrder(ctx, auth.GetUser(ctx).ID, input.ID))
+	return createResponse(service.loadOwnOrder(ctx, auth.GetUser(ctx).ID, input.ID))
 }
 
 func (service *Service) handleCancelOrder(ctx context.Context, input *IDParameter) (*httpapi.Response[Order], error) {
-	return respond(service.cancelOwnOrder(ctx, auth.GetUser(ctx).ID, input.ID))
+	return createResponse(service.cancelOwnOrder(ctx, auth.GetUser(ctx).ID, input.ID))
 }

@@ -1,12 +1,15 @@
 package shop
 
 import (
+	"context"
 	"regexp"
 	"strings"
 
+	"github.com/jackc/pgx/v5"
 	"golang.org/x/text/unicode/norm"
 
 	"islamicallone/server/internal/platform/language"
+	"islamicallone/server/internal/shop/queries"
 )
 
 var (
@@ -37,6 +40,17 @@ func createWordPatterns(query string) []string {
 	return patterns
 }
 
+// findLongestPattern returns the pattern that is likely to match the fewest rows, or "" if there is none.
+func findLongestPattern(patterns []string) string {
+	var longest string
+	for _, pattern := range patterns {
+		if len(pattern) > len(longest) {
+			longest = pattern
+		}
+	}
+	return longest
+}
+
 // createOrderPattern returns the LIKE pattern for orders.search_text, or "" for a blank query.
 func createOrderPattern(query string) string {
 	text := normalizeSearchText(query)
@@ -51,4 +65,15 @@ func createOrderPattern(query string) string {
 	default:
 		return "%" + likeEscaper.Replace(text) + "%"
 	}
+}
+
+// runWithCustomPlans has PostgreSQL plan each query of runQueries for its arguments.
+func (service *Service) runWithCustomPlans(ctx context.Context, runQueries func(*queries.Queries) error) error {
+	return pgx.BeginFunc(ctx, service.pool, func(tx pgx.Tx) error {
+		txQueries := queries.New(tx)
+		if err := txQueries.ForceCustomPlans(ctx); err != nil {
+			return err
+		}
+		return runQueries(txQueries)
+	})
 }

@@ -1,3 +1,4 @@
+-- LIKE ALL cannot use the trigram index, so indexed_pattern repeats one of search_patterns.
 -- name: ListProducts :many
 SELECT * FROM products
 WHERE number < @before_number
@@ -5,6 +6,7 @@ WHERE number < @before_number
     AND stock <= @max_stock
     AND (@category::text = '' OR category = @category)
     AND (cardinality(@ids::uuid[]) = 0 OR id = ANY(@ids))
+    AND (@indexed_pattern::text = '' OR search_text LIKE @indexed_pattern)
     AND search_text LIKE ALL(@search_patterns::text[])
 ORDER BY number DESC
 LIMIT @row_limit;
