@@ -42,6 +42,21 @@ test('signing out revokes the session on the server', async ({ page }) => {
   await expect.poll(() => member.call('GET', '/me').catch(String)).toContain('401');
 });
 
+test('an offline sign-out revokes the session at the next start', async ({ page }) => {
+  const member = await createMember();
+  const reconnectApi = await disconnectApi(page);
+  await openApp(page, '/account', { seed: member.seed });
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText('Sign in to continue')).toBeVisible();
+  await page.goto('about:blank');
+
+  await reconnectApi();
+  await page.goto('/');
+
+  await expect.poll(() => member.call('GET', '/me').catch(String)).toContain('401');
+});
+
 test('a revoked session signs the app out', async ({ page }) => {
   const member = await createMember();
   await callApi('POST', '/auth/sign-out', { token: member.token });

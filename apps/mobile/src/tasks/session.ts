@@ -2,6 +2,7 @@ import { readData } from '@islamic-all-one/api-client';
 import type { Profile } from '../domain/account';
 import type { Language } from '../domain/language';
 import {
+  codeRequestValue,
   pendingCheckoutValue,
   postDraftValue,
   profileValue,
@@ -9,6 +10,7 @@ import {
   type TableDefinition,
   type ValueDefinition,
 } from '../store';
+import { enqueueRevocation } from './session-revocation';
 import type { TaskContext } from './task-context';
 
 /** The stored data that belongs to the account. It is reset when the session ends. */
@@ -19,13 +21,24 @@ const ACCOUNT_DATA: (TableDefinition<unknown> | ValueDefinition<unknown>)[] = [
   recipientValue,
 ];
 
+export async function requestCode(
+  { services, store }: TaskContext,
+  { email, language }: { email: string; language: Language },
+): Promise<void> {
+  await services.authClient.requestCode(email, language);
+  store.setValue(codeRequestValue, { email, sentAt: services.clock.getNow().toISOString() });
+}
+
 export async function signIn(
   { services, store }: TaskContext,
   { email, code, language }: { email: string; code: string; language: Language },
 ): Promise<Profile> {
   const { token, user } = await services.authClient.verifyCode(email, code, language);
   await services.sessionTokenStore.setToken(token);
-  store.setValue(profileValue, user);
+  store.runTransaction(() => {
+    store.setValue(profileValue, user);
+    store.reset(codeRequestValue);
+  });
   return user;
 }
 
@@ -36,12 +49,14 @@ export async function clearSession({ services, store }: TaskContext): Promise<vo
   await Promise.all([tokenDeletion, services.mediaStore.deleteFilesExcept([])]);
 }
 
-/** Also works offline. The token, which is then gone from the phone, expires on the server. */
+/** Works offline: it queues the token, and `revokeQueuedSessions` ends its session on the server. */
 export async function signOut(context: TaskContext): Promise<void> {
-  const { authClient, errorReporter, sessionTokenStore } = context.services;
-  const token = await sessionTokenStore.getToken();
-  await clearSession(context);
-  if (token) authClient.revokeToken(token).catch((error) => errorReporter.reportError(error));
+  try {
+    const token = await context.services.sessionTokenStore.getToken();
+    if (token) await enqueueRevocation(context.services, token);
+  } finally {
+    await clearSession(context);
+  }
 }
 
 export async function deleteAccount(context: TaskContext): Promise<void> {
@@ -53,7 +68,7 @@ export async function deleteAccount(context: TaskContext): Promise<void> {
 export async function clearIncompleteSession(context: TaskContext): Promise<void> {
   const hasToken = (await context.services.sessionTokenStore.getToken()) !== null;
   const hasProfile = context.store.getValue(profileValue) !== null;
-  if (hasToken !== hasProfile) await clearSession(context);
+  if (hasToken !== hasProfile) await signOut(context);
 }
 
 /** Stores a profile from the server, unless its user has signed out since the request. */

@@ -1,4 +1,4 @@
-import { displayNameSchema, emailSchema, extractSignInCode } from '.';
+import { countSecondsUntilResend, displayNameSchema, emailSchema, extractSignInCode } from '.';
 
 test.each([
   ['012', '012'],
@@ -22,4 +22,15 @@ test.each([
   ['অ'.repeat(51), false],
 ])('validates the display name "%s" as %s', (name, expectedResult) => {
   expect(displayNameSchema.safeParse(name).success).toBe(expectedResult);
+});
+
+test.each([
+  ['2027-01-10T08:00:00Z', 60],
+  ['2027-01-10T08:00:59Z', 1],
+  ['2027-01-10T08:05:00Z', 0],
+  ['2027-01-09T08:00:00Z', 0],
+])('at %s, a new code is offered in %i s', (now, expectedSeconds) => {
+  const request = { email: 'member@example.com', sentAt: '2027-01-10T08:00:00.400Z' };
+
+  expect(countSecondsUntilResend(request, new Date(now))).toBe(expectedSeconds);
 });

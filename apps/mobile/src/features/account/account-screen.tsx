@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
+import { DoorOpenIcon } from 'phosphor-react-native/src/icons/DoorOpen';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
@@ -64,7 +64,7 @@ export function AccountScreen({ avatar, children }: AccountScreenProps): ReactNo
       </ListCard>
       <ListCard>
         <ListRow
-          icon={SignOutIcon}
+          icon={DoorOpenIcon}
           title={t('account.signOut.action')}
           trailing={null}
           onPress={() => runAction(confirmSignOut)}

@@ -1,6 +1,6 @@
 import { advanceTime, fireEvent, pressControl, renderApp, screen } from '../../../test/render-app';
 import { createSessionSeed, TEST_SESSION } from '../../../test/session';
-import { profileValue } from '../../store';
+import { codeRequestValue, profileValue } from '../../store';
 
 const { token, user } = TEST_SESSION;
 const respondEmpty = () => new Response(null, { status: 204 });
@@ -22,7 +22,7 @@ async function renderWithServer(path, { routes, ...scenario } = {}) {
   async function fetch(request) {
     const route = `${request.method} ${new URL(request.url).pathname}`;
     const body = JSON.parse((await request.text()) || 'null');
-    requests.push({ route, body });
+    requests.push({ route, body, authorization: request.headers.get('Authorization') });
     return ({ ...DEFAULT_ROUTES, ...routes }[route] ?? failRequest)(body);
   }
   const app = await renderApp(path, { fetch, ...scenario });
@@ -30,6 +30,10 @@ async function renderWithServer(path, { routes, ...scenario } = {}) {
   return {
     ...app,
     getBodies: (route) => requests.filter((sent) => sent.route === route).map(({ body }) => body),
+    getSignOutHeaders: () =>
+      requests
+        .filter((sent) => sent.route === 'POST /auth/sign-out')
+        .map((sent) => sent.authorization),
     readSession: async () => ({
       token: app.environment.storage.getItem('secure.sessionToken'),
       user: (await app.reopenStore()).getValue(profileValue),
@@ -39,6 +43,14 @@ async function renderWithServer(path, { routes, ...scenario } = {}) {
 
 const renderSignedIn = (path, scenario) =>
   renderWithServer(path, { seed: createSessionSeed(), ...scenario });
+
+/** Opens sign-in at `now` on a phone that requested a code at 08:00. */
+const renderAfterCodeRequest = (now) =>
+  renderWithServer('/sign-in', {
+    now: new Date(now),
+    seed: (store) =>
+      store.setValue(codeRequestValue, { email: user.email, sentAt: '2027-01-10T08:00:00Z' }),
+  });
 
 async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -105,6 +117,36 @@ test('offers a new code after a minute', async () => {
   expect(app.getBodies('POST /auth/request-code')).toHaveLength(2);
 });
 
+test('stores the address that the code was sent to', async () => {
+  const app = await renderWithServer('/sign-in');
+
+  await requestCode();
+
+  expect((await app.reopenStore()).getValue(codeRequestValue).email).toBe(user.email);
+});
+
+test('asks for the code again after a restart', async () => {
+  const app = await renderAfterCodeRequest('2027-01-10T08:09:00Z');
+
+  await typeText('Six-digit code', '012345');
+
+  expect(await app.readSession()).toEqual({ token, user });
+});
+
+test('keeps only the address once the code has expired', async () => {
+  await renderAfterCodeRequest('2027-01-10T08:10:00Z');
+
+  expect(screen.getByLabelText('Email address')).toHaveDisplayValue(user.email);
+});
+
+test('forgets the code request at sign-in', async () => {
+  const app = await renderAfterCodeRequest('2027-01-10T08:01:00Z');
+
+  await typeText('Six-digit code', '012345');
+
+  expect((await app.reopenStore()).getValue(codeRequestValue)).toBeNull();
+});
+
 test('signs out on a 401', async () => {
   const app = await renderSignedIn('/account', {
     routes: { 'GET /me': () => respondError(401, 'unauthorized') },
@@ -126,6 +168,26 @@ test('signs out while offline', async () => {
   await pressControl('Sign out');
 
   expect(await app.readSession()).toEqual(GUEST);
+});
+
+test('finishes an offline sign-out when the connection returns', async () => {
+  const routes = {
+    'POST /auth/sign-out': jest.fn(respondEmpty).mockImplementationOnce(failRequest),
+  };
+  const app = await renderSignedIn('/account', { routes });
+  await pressControl('Sign out');
+
+  await advanceTime(60_000);
+
+  expect(app.getSignOutHeaders()).toEqual([`Bearer ${token}`, `Bearer ${token}`]);
+});
+
+test('revokes a token that iOS kept after a reinstall', async () => {
+  const app = await renderWithServer('/account', {
+    seed: (_, { storage }) => storage.setItem('secure.sessionToken', token),
+  });
+
+  expect(app.getSignOutHeaders()).toEqual([`Bearer ${token}`]);
 });
 
 test('starts as a guest when a restored backup has a profile but no token', async () => {

@@ -1,6 +1,6 @@
 import { hasErrorCode } from '@islamic-all-one/api-client';
 import { useMutation } from '@tanstack/react-query';
-import { PasswordIcon } from 'phosphor-react-native/src/icons/Password';
+import { EnvelopeSimpleOpenIcon } from 'phosphor-react-native/src/icons/EnvelopeSimpleOpen';
 import { type ReactNode, useState } from 'react';
 import { type Profile, SIGN_IN_CODE_LENGTH } from '../../domain/account';
 import { useLocalization } from '../../i18n';
@@ -63,9 +63,10 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
       }
     >
       <StepIntro
-        icon={PasswordIcon}
+        icon={EnvelopeSimpleOpenIcon}
         title={t('account.code.title')}
-        message={t('account.code.message', { email })}
+        message={t('account.code.message')}
+        email={email}
       />
       <CodeField code={code} isInvalid={isCodeRefused(verification.error)} onChange={changeCode} />
       {verification.error && (

@@ -6,6 +6,8 @@ import { z } from 'zod';
 import { emailSchema } from '../../domain/account';
 import { useLocalization } from '../../i18n';
 import { useServices } from '../../services';
+import { useStore } from '../../store';
+import { requestCode } from '../../tasks/session';
 import { Button, Screen, TextField } from '../../ui';
 import { useRunRequest } from '../api';
 import { StepIntro } from './step-intro';
@@ -19,7 +21,8 @@ interface EmailStepProps {
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNode {
   const { t, language } = useLocalization();
-  const { authClient } = useServices();
+  const services = useServices();
+  const store = useStore();
   const runRequest = useRunRequest();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
@@ -31,7 +34,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
     if (formState.isSubmitting) return;
     runRequest(
       handleSubmit(async ({ email }) => {
-        await authClient.requestCode(email, language);
+        await requestCode({ services, store }, { email, language });
         onCodeSent(email);
       }),
     );

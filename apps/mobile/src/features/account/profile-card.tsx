@@ -14,7 +14,7 @@ export function ProfileCard({ user, avatar }: { user: Profile; avatar: ReactNode
           <Text variant="heading" color="onImage">
             {user.displayName || t('account.unnamed')}
           </Text>
-          <Text variant="label" color="gold" numberOfLines={1} ellipsizeMode="middle">
+          <Text variant="label" color="gold">
             {user.email}
           </Text>
         </View>

@@ -1,29 +1,30 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
+import { countSecondsUntilResend } from '../../domain/account';
 import { SECOND_MS } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { useNow, useServices } from '../../services';
+import { codeRequestValue, useStore, useValue } from '../../store';
+import { requestCode } from '../../tasks/session';
 import { Button, MIN_TOUCH_SIZE, Row, Text } from '../../ui';
 import { useShowError } from '../api';
 
-const RESEND_DELAY_SECONDS = 60;
-
 export function ResendButton({ email, onSent }: { email: string; onSent(): void }): ReactNode {
   const { t, language } = useLocalization();
-  const { authClient, toaster } = useServices();
+  const services = useServices();
+  const store = useStore();
   const now = useNow(SECOND_MS);
-  const [sentAt, setSentAt] = useState(now);
+  const request = useValue(codeRequestValue);
   const resending = useMutation({
-    mutationFn: () => authClient.requestCode(email, language),
+    mutationFn: () => requestCode({ services, store }, { email, language }),
     onError: useShowError(),
     onSuccess() {
-      setSentAt(now);
-      toaster.showSuccess(t('account.code.resent'));
+      services.toaster.showSuccess(t('account.code.resent'));
       onSent();
     },
   });
 
-  const seconds = RESEND_DELAY_SECONDS - (now.getTime() - sentAt.getTime()) / SECOND_MS;
+  const seconds = request ? countSecondsUntilResend(request, now) : 0;
   if (seconds > 0) {
     return (
       <Row style={{ minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' }}>

@@ -5,6 +5,7 @@ import { useServices } from '../../services';
 import { useStore } from '../../store';
 import { clearIncompleteSession, clearSession, syncProfile } from '../../tasks/session';
 import { useSession } from './use-session';
+import { useSessionRevocation } from './use-session-revocation';
 
 /** Keeps the stored session, the profile and the query cache in step with the server. */
 export function SessionEffects(): ReactNode {
@@ -15,6 +16,7 @@ export function SessionEffects(): ReactNode {
   const userId = useSession()?.id;
   const previousUserIdRef = useRef(userId);
 
+  const revokeSessions = useSessionRevocation();
   useQuery({
     queryKey: ['profile', userId, language],
     queryFn: () => syncProfile({ services, store }, language),
@@ -23,8 +25,10 @@ export function SessionEffects(): ReactNode {
   });
 
   useEffect(() => {
-    clearIncompleteSession({ services, store }).catch(services.errorReporter.reportError);
-  }, [services, store]);
+    clearIncompleteSession({ services, store })
+      .catch(services.errorReporter.reportError)
+      .finally(revokeSessions);
+  }, [services, store, revokeSessions]);
 
   useEffect(
     () =>
@@ -39,9 +43,10 @@ export function SessionEffects(): ReactNode {
     const previousUserId = previousUserIdRef.current;
     previousUserIdRef.current = userId;
     if (previousUserId === userId) return;
+    if (previousUserId) revokeSessions();
     // What a guest loaded may stay on screen while it reloads. What an account loaded may not.
     void (previousUserId ? queryClient.resetQueries() : queryClient.invalidateQueries());
-  }, [queryClient, userId]);
+  }, [queryClient, userId, revokeSessions]);
 
   return null;
 }

@@ -1,7 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useLocalization } from '../../i18n';
-import { useServices } from '../../services';
+import { useShowError } from './use-show-error';
 
 interface PagedListProps {
   rtl: boolean;
@@ -12,16 +12,16 @@ interface PagedListProps {
 
 /** Returns the LegendList props that refresh `query` on a pull and load its next page. */
 export function usePagedList(query: UseInfiniteQueryResult<unknown>): PagedListProps {
-  const { t, direction } = useLocalization();
-  const { toaster } = useServices();
+  const { direction } = useLocalization();
+  const showError = useShowError();
   // Background refetches show no spinner.
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const refreshList = async (): Promise<void> => {
     setIsRefreshing(true);
-    const { isError } = await query.refetch();
+    const { error } = await query.refetch();
     setIsRefreshing(false);
-    if (isError) toaster.showError(t('common.actionFailed'));
+    if (error) showError(error);
   };
 
   return {

@@ -1,4 +1,4 @@
-import { hasErrorCode } from '@islamic-all-one/api-client';
+import { hasErrorCode, OFFLINE_CODE, TIMEOUT_CODE } from '@islamic-all-one/api-client';
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { parseNotificationRoute } from '../../domain/notifications';
@@ -25,7 +25,8 @@ export function usePushEffects(): void {
 
   const syncToken = useCallback(() => {
     syncPushToken({ services, store }).catch((error: unknown) => {
-      if (!hasErrorCode(error, 'offline', 'timeout')) services.errorReporter.reportError(error);
+      if (!hasErrorCode(error, OFFLINE_CODE, TIMEOUT_CODE))
+        services.errorReporter.reportError(error);
     });
   }, [services, store]);
 
