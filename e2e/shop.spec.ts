@@ -1,10 +1,13 @@
+import { createLocalization } from '../apps/mobile/src/i18n';
 import { recipientValue } from '../apps/mobile/src/store';
 import {
   API_URL,
+  callApi,
   completeSignIn,
   createMember,
   createOperator,
   disconnectApi,
+  loseNextResponse,
 } from './support/api';
 import { expect, openApp, test } from './support/app';
 import { createProduct, fillCart, placeOrder, RECIPIENT } from './support/shop';
@@ -91,15 +94,7 @@ test('a shortfall refuses the order and flags the item until it is corrected', a
 test('an order whose response was lost is finished after a restart, once', async ({ page }) => {
   const [member, product] = [await createMember(), await createProduct(operator)];
   await openCheckout(page, member, product);
-  await page.route(
-    `${API_URL}/orders`,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
-  await getButton(page, /^Place order/).click();
+  await loseNextResponse(page, `${API_URL}/orders`, () => getButton(page, /^Place order/).click());
   await expect(page.getByText('We didn’t hear back about your order')).toBeVisible();
 
   await page.goto(`/products/${product.id}`);
@@ -134,3 +129,36 @@ test('scrolling loads the rest of the catalogue', async ({ page }) => {
     await expect(page.getByText('Travel prayer mat')).toBeVisible({ timeout: 1000 });
   }).toPass();
 });
+
+/** Drags a finger along the height `y`, which is in CSS pixels like `fromX` and `toX`. */
+async function swipeHorizontally(page, { y, fromX, toX }) {
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const stepCount = 10;
+  await sendTouch('touchStart', [{ x: fromX, y }]);
+  for (let step = 1; step <= stepCount; step++)
+    await sendTouch('touchMove', [{ x: fromX + ((toX - fromX) * step) / stepCount, y }]);
+  await sendTouch('touchEnd', []);
+}
+
+for (const { language, fromX, toX } of [
+  { language: 'en', fromX: 340, toX: 50 },
+  { language: 'ar', fromX: 50, toX: 340 },
+]) {
+  test(`in ${language}, a swipe against the reading direction shows the next picture`, async ({
+    page,
+  }) => {
+    const { t } = createLocalization(language, false);
+    const [product] = (await callApi('GET', '/products?search=attar-oud')).items;
+    await openApp(page, `/products/${product.id}`, { language });
+    const secondThumbnail = page.getByRole('radio', {
+      name: t('shop.product.image', { position: 2, total: 2 }),
+    });
+    await expect(secondThumbnail).not.toBeChecked();
+
+    await swipeHorizontally(page, { y: 220, fromX, toX });
+
+    await expect(secondThumbnail).toBeChecked();
+  });
+}

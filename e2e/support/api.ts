@@ -73,3 +73,18 @@ export async function disconnectApi(page) {
   await page.route(`${API_URL}/**`, abortRequest);
   return () => page.unroute(`${API_URL}/**`, abortRequest);
 }
+
+/** Runs `action`, whose request to `url` reaches the server but gets no response. */
+export async function loseNextResponse(page, url, action) {
+  const failure = page.waitForEvent('requestfailed', (request) => request.method() === 'POST');
+  await page.route(
+    url,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await action();
+  await failure;
+}

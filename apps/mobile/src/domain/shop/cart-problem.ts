@@ -1,11 +1,18 @@
 import Big from 'big.js';
-import type { CartItem } from './cart';
+import { type CartItem, getQuantityLimit, MAX_QUANTITY } from './cart';
 import type { Product } from './product';
 
 export interface CartProblem {
   kind: 'unavailable' | 'soldOut' | 'shortfall' | 'priceChanged';
   /** The change to the item that resolves the problem. */
   resolution: Partial<CartItem>;
+}
+
+/** An item of the cart, with what the shop's current product says about it. */
+export interface CartLine {
+  item: CartItem;
+  problem: CartProblem | null;
+  quantityLimit: number;
 }
 
 /** Compares `item` with `product` as it is now, which is null if the shop withdrew it. */
@@ -17,4 +24,13 @@ export function findCartProblem(item: CartItem, product: Product | null): CartPr
   if (currency !== item.currency || !new Big(price).eq(item.unitPrice))
     return { kind: 'priceChanged', resolution: { unitPrice: price, currency } };
   return null;
+}
+
+/** `product` is undefined until it has loaded. The server then checks the item with the order. */
+export function createCartLine(item: CartItem, product: Product | null | undefined): CartLine {
+  return {
+    item,
+    problem: product === undefined ? null : findCartProblem(item, product),
+    quantityLimit: product ? getQuantityLimit(product) : MAX_QUANTITY,
+  };
 }

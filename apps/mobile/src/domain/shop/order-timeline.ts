@@ -14,3 +14,8 @@ export function createTimeline(history: readonly TimelineStep[]): TimelineStep[]
   const futureStatuses = DELIVERY_STATUSES.filter((status) => !pastStatuses.includes(status));
   return [...history, ...futureStatuses.map((status) => ({ status }))];
 }
+
+/** The status of an open order can still change. */
+export function isOrderOpen({ status }: { status: OrderStatus }): boolean {
+  return status !== 'delivered' && status !== 'cancelled';
+}

@@ -9,6 +9,13 @@ const PHONE_SEPARATORS = /[\s\-\u2010-\u2015.()\u061c\u200e\u200f\u202a-\u202e\u
 /** E.164 allows at most 15 digits. */
 const PHONE_NUMBER = /^\+?\d{7,15}$/;
 
+/** The checkout form as it was typed, valid or not. */
+export const recipientDraftSchema = z.object({
+  name: z.string(),
+  phone: z.string(),
+  address: z.string(),
+});
+
 /** Parses the checkout form. Its output is what the server accepts. */
 export const recipientSchema = z.object({
   name: z.string().trim().min(1).max(MAX_RECIPIENT_NAME_LENGTH),

@@ -8,12 +8,14 @@ import { Icon, MOTION_DURATION_MS, useTheme } from '../../ui';
 interface ProductImageProps {
   /** A path on the API server. */
   path: string | undefined;
-  isFullSize?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A square. Its icon shows while the image loads, and if there is none. */
-export function ProductImage({ path, isFullSize = false, style }: ProductImageProps): ReactNode {
+/**
+ * A square. Its icon shows while the image loads, and if there is none. The 960 px thumbnail fills
+ * a phone's width, so every screen shares one cached file.
+ */
+export function ProductImage({ path, style }: ProductImageProps): ReactNode {
   const { colors } = useTheme();
   const { apiUrl } = useServices();
   return (
@@ -21,7 +23,7 @@ export function ProductImage({ path, isFullSize = false, style }: ProductImagePr
       <Icon icon={ShoppingBagIcon} size={28} color="primary" weight="duotone" />
       {path ? (
         <Image
-          source={{ uri: apiUrl + (isFullSize ? path : `${path}/thumbnail`) }}
+          source={{ uri: `${apiUrl}${path}/thumbnail` }}
           recyclingKey={path}
           transition={MOTION_DURATION_MS}
           style={StyleSheet.absoluteFill}

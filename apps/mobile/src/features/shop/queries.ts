@@ -3,13 +3,14 @@ import {
   type InfiniteData,
   keepPreviousData,
   type QueryClient,
+  type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { type Category, MAX_CART_ITEM_COUNT, type Product } from '../../domain/shop';
+import { type Category, isOrderOpen, MAX_CART_ITEM_COUNT, type Product } from '../../domain/shop';
 import { SECOND_MS } from '../../domain/time';
 import { useServices } from '../../services';
 import { useSession } from '../account';
@@ -38,6 +39,18 @@ function joinPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 
+/** Returns the item with `id` from the loaded lists whose key starts with `queryKey`. */
+function findListedItem<Item extends { id: string }>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  id: string,
+): Item | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Item>>>({ queryKey })
+    .flatMap(([, data]) => (data ? joinPages(data) : []))
+    .find((item) => item.id === id);
+}
+
 /** Resolves to null for an id that does not exist, or that a link has mangled. */
 async function findResource<Resource>(request: Promise<Resource>): Promise<Resource | null> {
   try {
@@ -53,8 +66,26 @@ export function invalidateShop(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ['shop'] });
 }
 
+/** Reloads the products that flag the cart's items, and the settings that give its fee. */
+export async function reloadCartData(queryClient: QueryClient): Promise<void> {
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey: ['shop', 'cart'] }),
+    queryClient.invalidateQueries({ queryKey: ['shop', 'settings'] }),
+  ]);
+}
+
+/** Shows a new or changed order on its screen and in My Orders, even if their reloads fail. */
 export function cacheOrder(queryClient: QueryClient, order: Order): void {
   queryClient.setQueryData(['shop', 'order', order.id], order);
+  queryClient.setQueryData<InfiniteData<Page<Order>>>(['shop', 'orders'], (list) => {
+    if (!list) return undefined;
+    const isListed = joinPages(list).some(({ id }) => id === order.id);
+    const pages = list.pages.map((page, pageIndex) => {
+      const items = page.items.map((listed) => (listed.id === order.id ? order : listed));
+      return { ...page, items: pageIndex === 0 && !isListed ? [order, ...items] : items };
+    });
+    return { ...list, pages };
+  });
 }
 
 export function useShopSettings(): UseQueryResult<ShopSettings> {
@@ -85,11 +116,7 @@ export function useProduct(id: string): UseQueryResult<Product | null> {
     queryFn: ({ signal }) =>
       findResource(readData(api.GET('/products/{id}', { params: { path: { id } }, signal }))),
     staleTime: 0,
-    initialData: () =>
-      queryClient
-        .getQueriesData<InfiniteData<Page<Product>>>({ queryKey: ['shop', 'products'] })
-        .flatMap(([, data]) => (data ? joinPages(data) : []))
-        .find((product) => product.id === id),
+    initialData: () => findListedItem<Product>(queryClient, ['shop', 'products'], id),
   });
 }
 
@@ -123,18 +150,24 @@ export function useOrders(): UseInfiniteQueryResult<Order[]> {
       readData(api.GET('/orders/mine', { params: { query: { cursor } }, signal })),
     select: joinPages<Order>,
     staleTime: 0,
-    refetchInterval: ORDER_POLL_INTERVAL_MS,
+    // A poll requests every loaded page again, so it stops once a second page has loaded.
+    refetchInterval: ({ state: { data } }) =>
+      data?.pages.length === 1 && joinPages(data).some(isOrderOpen) && ORDER_POLL_INTERVAL_MS,
   });
 }
 
+/** Starts from the order as My Orders loaded it, so that its screen opens at once. */
 export function useOrder(id: string): UseQueryResult<Order | null> {
   const { api } = useServices();
-  return useQuery({
+  const queryClient = useQueryClient();
+  return useQuery<Order | null>({
     queryKey: ['shop', 'order', id],
     queryFn: ({ signal }) =>
       findResource(readData(api.GET('/orders/{id}', { params: { path: { id } }, signal }))),
     enabled: useSession() !== null,
     staleTime: 0,
-    refetchInterval: ORDER_POLL_INTERVAL_MS,
+    initialData: () => findListedItem<Order>(queryClient, ['shop', 'orders'], id),
+    refetchInterval: ({ state: { data } }) =>
+      data && isOrderOpen(data) ? ORDER_POLL_INTERVAL_MS : false,
   });
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cartItemSchema, checkoutSchema, recipientSchema } from '../../domain/shop';
+import { cartItemSchema, checkoutSchema, recipientDraftSchema } from '../../domain/shop';
 import { defineValue } from '../definitions';
 
 export const cartValue = defineValue({
@@ -21,10 +21,10 @@ export const pendingCheckoutValue = defineValue({
   isBackedUp: false,
 });
 
-/** Fills the checkout form next time. */
+/** What the checkout form last held. It fills the form next time, also after a restart. */
 export const recipientValue = defineValue({
   name: 'recipient',
-  schema: recipientSchema.nullable(),
+  schema: recipientDraftSchema.nullable(),
   defaultValue: null,
   isBackedUp: false,
 });

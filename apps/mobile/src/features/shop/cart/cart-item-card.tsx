@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   calculateLineTotal,
   type CartItem,
-  type CartProblem,
+  type CartLine,
   getProductName,
 } from '../../../domain/shop';
 import { useLocalization } from '../../../i18n';
@@ -14,10 +14,7 @@ import { ProductImage } from '../product-image';
 import { useFormatPrice } from '../use-format-price';
 import { CartProblemBanner } from './cart-problem-banner';
 
-interface CartItemCardProps {
-  item: CartItem;
-  problem: CartProblem | null;
-  quantityLimit: number;
+interface CartItemCardProps extends CartLine {
   onChange(changes: Partial<CartItem>): void;
 }
 

@@ -4,18 +4,16 @@ import { type ReactNode, useState } from 'react';
 import {
   type CartItem,
   countUnits,
-  findCartProblem,
+  createCartLine,
   getProductName,
-  getQuantityLimit,
-  MAX_QUANTITY,
+  getQuantity,
 } from '../../../domain/shop';
 import { useLocalization } from '../../../i18n';
 import { Banner, Button, Screen, StateView } from '../../../ui';
 import { useRequireSignIn } from '../../account';
 import { returnToShop } from '../navigation';
 import { useCurrentProducts } from '../queries';
-import { CartItemCard } from './cart-item-card';
-import { CartTotals } from './cart-totals';
+import { CartItemList } from './cart-item-list';
 import { PendingOrderScreen } from './pending-order-screen';
 import { useCart } from './use-cart';
 
@@ -28,70 +26,58 @@ export function CartScreen(): ReactNode {
 
   if (cart.pendingCheckout) return <PendingOrderScreen checkout={cart.pendingCheckout} />;
 
-  // An item that the server has not described yet is checked when the order is placed.
-  const rows = cart.items.map((item) => {
-    const product = currentProducts?.get(item.productId);
-    return {
-      item,
-      problem: product === undefined ? null : findCartProblem(item, product),
-      quantityLimit: product ? getQuantityLimit(product) : MAX_QUANTITY,
-    };
-  });
-  const hasProblems = rows.some((row) => row.problem !== null);
-  const isEmpty = rows.length === 0;
-  const canUndo =
-    removedItem !== null && !cart.items.some((item) => item.productId === removedItem.productId);
+  const lines = cart.items.map((item) =>
+    createCartLine(item, currentProducts?.get(item.productId)),
+  );
+  const hasProblems = lines.some((line) => line.problem !== null);
 
   const changeItem = (item: CartItem, changes: Partial<CartItem>): void => {
     setRemovedItem(changes.quantity === 0 ? item : null);
     cart.updateItem(item.productId, changes);
   };
 
-  return (
-    <Screen
-      title={t('shop.cart.title')}
-      subtitle={isEmpty ? undefined : t('shop.itemCount', { count: countUnits(cart.items) })}
-      footer={
-        !isEmpty && (
-          <Button
-            label={t('shop.cart.checkout')}
-            isDisabled={hasProblems}
-            onPress={() => requireSignIn(() => router.push('/checkout'))}
-          />
-        )
-      }
-    >
-      {hasProblems && (
-        <Banner title={t('shop.cart.changedTitle')} message={t('shop.cart.changedMessage')} />
-      )}
-      {rows.map((row) => (
-        <CartItemCard
-          key={row.item.productId}
-          {...row}
-          onChange={(changes) => changeItem(row.item, changes)}
-        />
-      ))}
-      {canUndo && (
-        <Banner
-          tone="primary"
-          message={t('shop.cart.removed', { name: getProductName(removedItem, language) })}
-          actions={[
-            {
-              label: t('shop.cart.undo'),
-              onPress: () => cart.replaceItems([...cart.items, removedItem]),
-            },
-          ]}
-        />
-      )}
-      {isEmpty && (
+  const undoBanner = removedItem && getQuantity(cart.items, removedItem.productId) === 0 && (
+    <Banner
+      tone="primary"
+      message={t('shop.cart.removed', { name: getProductName(removedItem, language) })}
+      actions={[
+        {
+          label: t('shop.cart.undo'),
+          onPress: () => cart.replaceItems([...cart.items, removedItem]),
+        },
+      ]}
+    />
+  );
+
+  if (lines.length === 0) {
+    return (
+      <Screen title={t('shop.cart.title')} footer={undoBanner}>
         <StateView
           icon={HandbagIcon}
           title={t('shop.cart.emptyTitle')}
           message={t('shop.cart.emptyMessage')}
           action={{ label: t('shop.browse'), onPress: returnToShop }}
         />
-      )}
-      <CartTotals items={cart.items} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('shop.cart.title')}
+      subtitle={t('shop.itemCount', { count: countUnits(cart.items) })}
+      isScrollable={false}
+      footer={
+        <>
+          {undoBanner}
+          <Button
+            label={t('shop.cart.checkout')}
+            isDisabled={hasProblems}
+            onPress={() => requireSignIn(() => router.push('/checkout'))}
+          />
+        </>
+      }
+    >
+      <CartItemList lines={lines} hasProblems={hasProblems} onChangeItem={changeItem} />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { cartValue, useValue } from '../../../store';
 import { Banner, Button, Screen } from '../../../ui';
 import { useOrderSubmission } from '../checkout/use-order-submission';
 import { OrderSummary } from '../order-summary';
+import { RecipientCard } from '../recipient-card';
 
 /** Replaces the cart while the result of an order is unknown. */
 export function PendingOrderScreen({ checkout }: { checkout: Checkout }): ReactNode {
@@ -35,6 +36,7 @@ export function PendingOrderScreen({ checkout }: { checkout: Checkout }): ReactN
         totals={calculateTotals(items, checkout.deliveryFee)}
         currency={checkout.currency}
       />
+      <RecipientCard recipient={checkout.recipient} />
     </Screen>
   );
 }

@@ -8,18 +8,20 @@ import { ProductImage } from '../product-image';
 const ASPECT_RATIO = 1.08;
 
 export function ProductGallery({ images }: { images: readonly string[] }): ReactNode {
-  const { t } = useLocalization();
+  const { t, direction } = useLocalization();
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const pageWidth = useWindowDimensions().width - 2 * SPACING.lg;
   const pagerRef = useRef<ScrollView>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const pages = images.length > 0 ? images : [undefined];
+  // Android and iOS report the scroll offset differently in a right-to-left layout. The pager is
+  // therefore laid out left to right and mirrored, and each image is mirrored back.
+  const mirrorStyle = direction === 'rtl' && styles.mirrored;
 
-  // Android and iOS report the scroll offset differently in a right-to-left layout.
   return (
-    <DirectionView direction="ltr" style={styles.gallery}>
-      <View style={styles.pager}>
+    <View style={styles.gallery}>
+      <DirectionView direction="ltr" style={[styles.pager, mirrorStyle]}>
         <ScrollView
           ref={pagerRef}
           horizontal
@@ -34,12 +36,11 @@ export function ProductGallery({ images }: { images: readonly string[] }): React
             <ProductImage
               key={index}
               path={path}
-              isFullSize
-              style={{ width: pageWidth, aspectRatio: ASPECT_RATIO }}
+              style={[{ width: pageWidth, aspectRatio: ASPECT_RATIO }, mirrorStyle]}
             />
           ))}
         </ScrollView>
-      </View>
+      </DirectionView>
       {images.length > 1 && (
         <Row role="radiogroup" style={styles.thumbnails}>
           {images.map((path, index) => (
@@ -61,13 +62,14 @@ export function ProductGallery({ images }: { images: readonly string[] }): React
           ))}
         </Row>
       )}
-    </DirectionView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   gallery: { gap: SPACING.sm },
   pager: { borderRadius: RADIUS.card, overflow: 'hidden' },
+  mirrored: { transform: [{ scaleX: -1 }] },
   thumbnails: { flexWrap: 'wrap', justifyContent: 'center' },
   thumbnail: { padding: 2, borderWidth: 2, borderRadius: RADIUS.button },
   thumbnailImage: { width: 44, borderRadius: RADIUS.small },

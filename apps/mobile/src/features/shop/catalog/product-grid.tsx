@@ -8,6 +8,7 @@ import type { Product } from '../../../domain/shop';
 import { useLocalization } from '../../../i18n';
 import { Icon, Row, SPACING, StateView, Text } from '../../../ui';
 import { ApiErrorState, PageFooter, usePagedList } from '../../api';
+import { PendingOrderBanner } from '../cart/pending-order-banner';
 import { ListState } from '../list-state';
 import { type ProductFilter, useProducts } from '../queries';
 import { ProductCard } from './product-card';
@@ -38,6 +39,7 @@ export function ProductGrid({ filter, onClearFilter }: ProductGridProps): ReactN
   if (!query.data) {
     return (
       <ListState>
+        <PendingOrderBanner />
         <ApiErrorState error={query.error} onRetry={() => void query.refetch()} />
       </ListState>
     );
@@ -78,6 +80,7 @@ export function ProductGrid({ filter, onClearFilter }: ProductGridProps): ReactN
       )}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={<PendingOrderBanner />}
       ListEmptyComponent={emptyState}
       ListFooterComponent={
         <PageFooter query={query}>

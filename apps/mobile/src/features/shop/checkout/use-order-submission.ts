@@ -8,7 +8,7 @@ import { useStore } from '../../../store';
 import { type SubmissionResult, submitOrder } from '../../../tasks/submit-order';
 import { useDescribeError, useShowError } from '../../api';
 import { returnToShop } from '../navigation';
-import { cacheOrder, invalidateShop } from '../queries';
+import { cacheOrder, invalidateShop, reloadCartData } from '../queries';
 
 const MUTATION_KEY = ['submitOrder'];
 
@@ -60,8 +60,7 @@ export function useOrderSubmission(onRefusal?: (message: string) => void): Order
       case 'notSaved':
         return showRefusal(t('shop.checkout.notSaved'));
       case 'refused':
-        // The reloaded products flag the cart's items, and the reloaded settings correct the fee.
-        await invalidateShop(queryClient);
+        await reloadCartData(queryClient);
         return hasErrorCode(result.error, 'cart_outdated')
           ? returnToCart(result.error)
           : showRefusal(describeError(result.error));

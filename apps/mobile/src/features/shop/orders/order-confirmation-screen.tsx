@@ -8,7 +8,7 @@ import { returnToShop } from '../navigation';
 import { OrderSummary } from '../order-summary';
 import { useOrder } from '../queries';
 import { useFormatPrice } from '../use-format-price';
-import { RecipientCard } from './recipient-card';
+import { RecipientCard } from '../recipient-card';
 
 export function OrderConfirmationScreen(): ReactNode {
   const { t } = useLocalization();

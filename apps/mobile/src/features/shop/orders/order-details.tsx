@@ -6,7 +6,7 @@ import { IconButton, ListCard, ListRow, SectionTitle, useTextActions } from '../
 import { OrderSummary } from '../order-summary';
 import type { Order } from '../queries';
 import { OrderTimeline } from './order-timeline';
-import { RecipientCard } from './recipient-card';
+import { RecipientCard } from '../recipient-card';
 
 export function OrderDetails({ order }: { order: Order }): ReactNode {
   const { t } = useLocalization();
