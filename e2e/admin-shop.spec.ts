@@ -133,6 +133,29 @@ test('an import is refused until every row is right', async ({ consolePage }) =>
   await expect(consolePage.getByRole('row', { name: `${sku}-1` })).toContainText('12.50');
 });
 
+test('an import preview shows a long file one page at a time', async ({ consolePage }) => {
+  const rows = Array.from({ length: 26 }, (_, index) => `${createSku()},Cap ${index + 1},attar,5`);
+  await consolePage.goto('products/import');
+  const file = createCsvFile(['sku,name,category,price', ...rows].join('\n'));
+  await pickFile(consolePage, findButton(consolePage, 'Choose a file'), file);
+
+  await findButton(consolePage, 'Page 2').click();
+
+  await expect(consolePage.getByRole('row', { name: 'Cap' })).toHaveText([/Cap 26/]);
+});
+
+test('a product code that is taken is marked at its field', async ({ consolePage, operator }) => {
+  const [product, otherProduct] = [await createProduct(operator), await createProduct(operator)];
+  await consolePage.goto(`products/${product.id}`);
+
+  await findField(consolePage, 'Product code').fill(otherProduct.sku);
+  await findButton(consolePage, 'Save product').click();
+
+  await expect(findField(consolePage, 'Product code')).toHaveAccessibleDescription(
+    /no other product has/,
+  );
+});
+
 test('the export holds only the filtered orders', async ({ consolePage, operator }) => {
   const { number } = await placeOrder(await createMember(), [await createProduct(operator)]);
   await consolePage.goto(`orders?search=%23${number}`);
@@ -186,14 +209,40 @@ test('an archived product moves to the archived list', async ({ consolePage, ope
   await expect(consolePage.getByRole('link', { name: product.name })).toBeVisible();
 });
 
-test('a delivery area is saved in its language', async ({ consolePage, operator }) => {
-  const area = `Bölge ${createSku()}`;
-  await consolePage.goto('delivery');
+test.describe('delivery settings', () => {
+  // The shop has one row of settings, so concurrent saves would conflict.
+  test.describe.configure({ mode: 'default' });
 
-  await findField(consolePage, 'Turkish').fill(area);
-  await findButton(consolePage, 'Save settings').click();
-  await consolePage.getByText('The delivery settings are saved.').waitFor();
+  test('a delivery area is saved in its language', async ({ consolePage, operator }) => {
+    const area = `Bölge ${createSku()}`;
+    await consolePage.goto('delivery');
 
-  const settings = await operator.call('GET', '/admin/shop/settings');
-  expect(settings.deliveryAreaTranslations.tr).toBe(area);
+    await findField(consolePage, 'Turkish').fill(area);
+    await findButton(consolePage, 'Save settings').click();
+    await consolePage.getByText('The delivery settings are saved.').waitFor();
+
+    const settings = await operator.call('GET', '/admin/shop/settings');
+    expect(settings.deliveryAreaTranslations.tr).toBe(area);
+  });
+
+  test('a conflicting delivery edit is kept until the operator chooses', async ({
+    consolePage,
+    operator,
+  }) => {
+    const area = `Area ${createSku()}`;
+    await consolePage.goto('delivery');
+    await findField(consolePage, 'Arabic').fill(area);
+    await operator.call(
+      'PUT',
+      '/admin/shop/settings',
+      await operator.call('GET', '/admin/shop/settings'),
+    );
+
+    await findButton(consolePage, 'Save settings').click();
+    await findButton(consolePage, 'Save mine over theirs').click();
+    await consolePage.getByText('The delivery settings are saved.').waitFor();
+
+    const settings = await operator.call('GET', '/admin/shop/settings');
+    expect(settings.deliveryAreaTranslations.ar).toBe(area);
+  });
 });

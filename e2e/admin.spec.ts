@@ -75,6 +75,17 @@ test('a list recovers from a failed request', async ({ consolePage }) => {
   await expect(consolePage.getByRole('table', { name: 'Orders' })).toBeVisible();
 });
 
+test('a failed refresh warns that the page may be out of date', async ({ consolePage }) => {
+  await consolePage.clock.install();
+  await consolePage.goto('orders');
+  await consolePage.getByRole('link', { name: /^Reports \d/ }).waitFor();
+  await consolePage.route('**/admin/**', (route) => route.abort());
+
+  await consolePage.clock.fastForward('01:00');
+
+  await expect(consolePage.getByText('This page may be out of date')).toBeVisible();
+});
+
 test('the audit log shows who made a change', async ({ consolePage, operator }) => {
   const word = `word${Date.now()}`;
   await consolePage.goto('blocked-words');

@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useLocation, useNavigate } from 'react-router';
 
 export const PAGE_SIZE = 25;
@@ -32,6 +33,13 @@ export function usePagedQuery<Item>(
     placeholderData: keepPreviousData,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
+
+  // Handling the last item of a later page empties it, which must not read as an empty list.
+  const isPastLastPage =
+    cursor !== undefined && !query.isPlaceholderData && query.data?.items.length === 0;
+  useEffect(() => {
+    if (isPastLastPage) void navigate({ search }, { replace: true });
+  }, [isPastLastPage, navigate, search]);
 
   function showPage(nextCursors: (string | undefined)[]): void {
     if (!query.isPlaceholderData) void navigate({ search }, { state: { cursors: nextCursors } });

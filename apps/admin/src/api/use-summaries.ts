@@ -24,11 +24,3 @@ export function useModerationSummary(): UseQueryResult<Schemas['FeedQueueSummary
     refetchInterval: REFRESH_INTERVAL_MS,
   });
 }
-
-export function useShopSettings(): UseQueryResult<Schemas['ShopSettings']> {
-  return useQuery({
-    queryKey: ['shop-settings'],
-    queryFn: () => readData(api.GET('/admin/shop/settings')),
-    gcTime: 0,
-  });
-}

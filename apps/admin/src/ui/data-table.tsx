@@ -1,5 +1,6 @@
 import { Table } from '@mantine/core';
 import type { Key, ReactNode } from 'react';
+import classes from './data-table.module.css';
 
 /** In pixels. A narrower window scrolls the table sideways. */
 const MIN_COLUMN_WIDTH = 130;
@@ -8,6 +9,8 @@ export interface Column<Row> {
   header: string;
   isRightAligned?: boolean;
   width?: number | string;
+  /** A phone shows no headers, so a cell can carry its own or be left out. */
+  narrowDisplay?: 'labelled' | 'hidden';
   render(row: Row): ReactNode;
 }
 
@@ -20,8 +23,12 @@ interface DataTableProps<Row> {
 
 export function DataTable<Row>({ label, columns, rows, getKey }: DataTableProps<Row>): ReactNode {
   return (
-    <Table.ScrollContainer minWidth={columns.length * MIN_COLUMN_WIDTH} type="native">
-      <Table aria-label={label}>
+    <Table.ScrollContainer
+      minWidth={columns.length * MIN_COLUMN_WIDTH}
+      type="native"
+      className={classes.container}
+    >
+      <Table aria-label={label} className={classes.table}>
         <Table.Thead>
           <Table.Tr>
             {columns.map(({ header, isRightAligned, width }) => (
@@ -39,8 +46,13 @@ export function DataTable<Row>({ label, columns, rows, getKey }: DataTableProps<
         <Table.Tbody>
           {rows.map((row) => (
             <Table.Tr key={getKey(row)}>
-              {columns.map(({ header, isRightAligned, render }) => (
-                <Table.Td key={header} className={isRightAligned ? 'numeric-cell' : undefined}>
+              {columns.map(({ header, isRightAligned, narrowDisplay, render }) => (
+                <Table.Td
+                  key={header}
+                  data-header={header}
+                  data-narrow-display={narrowDisplay}
+                  className={isRightAligned ? 'numeric-cell' : undefined}
+                >
                   {render(row)}
                 </Table.Td>
               ))}

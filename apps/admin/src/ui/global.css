@@ -59,3 +59,12 @@ body {
   line-height: 2;
   text-align: right;
 }
+
+/* Mantine aligns a field's text by the page's direction, not the field's own. */
+.mantine-Input-input[dir] {
+  text-align: start;
+}
+
+input.mantine-Input-input {
+  text-overflow: ellipsis;
+}

@@ -1,13 +1,12 @@
-import { Anchor, Group, Stack, Text, Title } from '@mantine/core';
+import { Group, Stack, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
-import { CaretLeftIcon } from '@phosphor-icons/react';
 import type { ReactNode } from 'react';
-import { Link } from 'react-router';
+import { ParentLink, type ParentLinkProps } from './parent-link';
 
 interface PageProps {
   title: string;
   description?: string;
-  parent?: { label: string; path: string };
+  parent?: ParentLinkProps;
   badge?: ReactNode;
   actions?: ReactNode;
   children: ReactNode;
@@ -25,15 +24,8 @@ export function Page({
   return (
     <Stack gap="md" maw={1280} mx="auto">
       <Group justify="space-between" align="flex-end" mb={4}>
-        <Stack gap={4} flex="1 1 320px">
-          {parent && (
-            <Anchor component={Link} to={parent.path} fz="sm" fw={500} w="fit-content">
-              <Group component="span" gap={2}>
-                <CaretLeftIcon size={14} weight="bold" />
-                {parent.label}
-              </Group>
-            </Anchor>
-          )}
+        <Stack gap={4} flex={description ? '1 1 320px' : '1 1 auto'}>
+          {parent && <ParentLink {...parent} />}
           <Group gap="sm">
             <Title order={1} className="user-text">
               {title}
@@ -46,7 +38,7 @@ export function Page({
             </Text>
           )}
         </Stack>
-        <Group gap="xs">{actions}</Group>
+        {actions && <Group gap="xs">{actions}</Group>}
       </Group>
       {children}
     </Stack>

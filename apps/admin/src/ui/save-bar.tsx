@@ -21,12 +21,19 @@ export function SaveBar({ isDirty, hasErrors, children }: SaveBarProps): ReactNo
       bdrs="16px 16px 0 0"
       style={{ zIndex: 5 }}
     >
-      <Paper withBorder shadow="md" px="lg" py="sm">
-        <Group justify="space-between">
-          <Text role="status" size="sm" c={hasErrors ? 'danger' : 'dimmed'}>
+      <Paper withBorder shadow="md" px={{ base: 'sm', xs: 'lg' }} py="sm">
+        <Group gap="xs">
+          <Text
+            role="status"
+            size="sm"
+            c={hasErrors ? 'danger' : 'dimmed'}
+            visibleFrom={isDirty || hasErrors ? undefined : 'xs'}
+          >
             {hasErrors ? 'Some fields need attention.' : dirtyMessage}
           </Text>
-          <Group gap="xs">{children}</Group>
+          <Group gap="xs" ml="auto">
+            {children}
+          </Group>
         </Group>
         <DiscardGuard isDirty={isDirty} />
       </Paper>

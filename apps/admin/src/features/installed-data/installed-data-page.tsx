@@ -31,6 +31,7 @@ const RECITER_COLUMNS: Column<Schemas['QuranReciter']>[] = [
   },
   {
     header: 'Complete surahs',
+    narrowDisplay: 'labelled',
     isRightAligned: true,
     render: ({ surahs }) => `${surahs.length} of ${SURAH_COUNT}`,
   },
@@ -47,7 +48,12 @@ const TRANSLATION_COLUMNS: Column<Schemas['QuranTranslationSummary']>[] = [
   },
   { header: 'Language', render: ({ language }) => languageNames.of(language) },
   { header: 'Credit', render: ({ credit }) => credit },
-  { header: 'Version', isRightAligned: true, render: ({ version }) => version },
+  {
+    header: 'Version',
+    narrowDisplay: 'labelled',
+    isRightAligned: true,
+    render: ({ version }) => version,
+  },
 ];
 
 function renderMosqueCount(count: number, label: string): ReactNode {

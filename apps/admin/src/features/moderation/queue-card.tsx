@@ -33,7 +33,7 @@ export function QueueCard({ item }: { item: QueueItem }): ReactNode {
 
   return (
     <Paper component="article" withBorder>
-      <Grid p="lg" gutter="xl">
+      <Grid p="lg" gutter={{ base: 'md', md: 'xl' }}>
         <Grid.Col span={{ base: 12, md: 8.5 }}>
           <Stack gap="sm">
             <Group gap="xs">

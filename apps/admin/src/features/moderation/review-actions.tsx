@@ -74,7 +74,7 @@ export function ReviewActions({ item }: { item: Schemas['FeedQueueItem'] }): Rea
         <Button
           variant="subtle"
           color="neutral"
-          ml="auto"
+          ml={{ xs: 'auto' }}
           leftSection={<UserMinusIcon />}
           loading={suspend.isPending}
           onClick={confirmSuspension}

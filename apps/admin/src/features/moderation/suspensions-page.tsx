@@ -38,7 +38,11 @@ export function SuspensionsPage(): ReactNode {
 
   const columns: Column<Suspension>[] = [
     { header: 'Member', render: (suspension) => <MemberLabel member={suspension} /> },
-    { header: 'Suspended on', render: ({ suspendedAt }) => formatDateTime(suspendedAt) },
+    {
+      header: 'Suspended on',
+      narrowDisplay: 'labelled',
+      render: ({ suspendedAt }) => formatDateTime(suspendedAt),
+    },
     {
       header: 'Action',
       isRightAligned: true,

@@ -1,10 +1,11 @@
-import { readData, type Schemas } from '@islamic-all-one/api-client';
+import { hasErrorCode, readData, type Schemas } from '@islamic-all-one/api-client';
 import { Button, Select, SimpleGrid, Stack, Textarea, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { api } from '../../api/client';
+import { ConflictAlert } from '../../ui/conflict-alert';
 import { amountSchema, createValidator, focusFirstInvalidField } from '../../ui/form-errors';
 import { LANGUAGES, TRANSLATED_LANGUAGES } from '../../ui/languages';
 import { showSuccess } from '../../ui/notify';
@@ -21,6 +22,7 @@ const CURRENCY_OPTIONS = Intl.supportedValuesOf('currency').map((code) => ({
 
 const areaSchema = z.string().trim().max(200, 'Use at most 200 characters.');
 const settingsSchema = z.object({
+  version: z.int().optional(),
   currency: z.string(),
   deliveryFee: amountSchema,
   deliveryArea: areaSchema,
@@ -41,20 +43,30 @@ function convertToSettings(values: Settings): Settings {
   return { ...settings, deliveryAreaTranslations: Object.fromEntries(translations) };
 }
 
-export function DeliveryForm({ settings }: { settings: Settings }): ReactNode {
+/** `latest` follows the server. The form keeps the version that it loaded until it saves. */
+export function DeliveryForm({ latest }: { latest: Settings }): ReactNode {
   const form = useForm({
-    initialValues: createValues(settings),
+    initialValues: createValues(latest),
     validate: createValidator(settingsSchema),
   });
+
+  function loadSettings(settings: Settings): void {
+    form.setInitialValues(createValues(settings));
+    form.reset();
+  }
+
   const save = useMutation({
     mutationFn: (values: Settings) =>
       readData(api.PUT('/admin/shop/settings', { body: convertToSettings(values) })),
     onSuccess(savedSettings) {
-      form.setInitialValues(createValues(savedSettings));
-      form.reset();
+      loadSettings(savedSettings);
       showSuccess('The delivery settings are saved.');
     },
   });
+  const saveOverLatest = form.onSubmit(
+    (values) => save.mutate({ ...values, version: latest.version }),
+    focusFirstInvalidField,
+  );
 
   return (
     <form
@@ -62,6 +74,15 @@ export function DeliveryForm({ settings }: { settings: Settings }): ReactNode {
       onSubmit={form.onSubmit((values) => save.mutate(values), focusFirstInvalidField)}
     >
       <Stack>
+        {hasErrorCode(save.error, 'version_conflict') && (
+          <ConflictAlert
+            onOverwrite={() => saveOverLatest()}
+            onLoadLatest={() => {
+              loadSettings(latest);
+              save.reset();
+            }}
+          />
+        )}
         <Section title="Fee and currency">
           <SimpleGrid cols={{ base: 1, sm: 2 }}>
             <TextInput

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useShopSettings } from '../../api/use-summaries';
+import { useShopSettings } from '../../api/use-shop-settings';
 import { Page } from '../../ui/page';
 import { QueryView } from '../../ui/query-view';
 import { DeliveryForm } from './delivery-form';
@@ -11,7 +11,7 @@ export function DeliveryPage(): ReactNode {
       title="Delivery"
       description="Shoppers see these at the checkout. Orders already placed keep their fee."
     >
-      <QueryView query={query}>{(settings) => <DeliveryForm settings={settings} />}</QueryView>
+      <QueryView query={query}>{(latest) => <DeliveryForm latest={latest} />}</QueryView>
     </Page>
   );
 }

@@ -26,10 +26,16 @@ export function OrderItems({ order }: { order: Order }): ReactNode {
     },
     {
       header: 'Price',
+      narrowDisplay: 'hidden',
       isRightAligned: true,
       render: ({ unitPrice }) => formatMoney(unitPrice, currency),
     },
-    { header: 'Quantity', isRightAligned: true, render: ({ quantity }) => quantity },
+    {
+      header: 'Quantity',
+      narrowDisplay: 'labelled',
+      isRightAligned: true,
+      render: ({ quantity }) => quantity,
+    },
     {
       header: 'Amount',
       isRightAligned: true,

@@ -1,7 +1,7 @@
 import { Anchor, Button, Grid, Stack, Text } from '@mantine/core';
 import { PrinterIcon } from '@phosphor-icons/react';
 import type { ReactNode } from 'react';
-import { Link, useParams } from 'react-router';
+import { Link, useLocation, useParams } from 'react-router';
 import { formatDateTime } from '../../ui/format';
 import { Page } from '../../ui/page';
 import { QueryView } from '../../ui/query-view';
@@ -14,6 +14,7 @@ import { StatusBadge } from './status-badge';
 
 export function OrderPage(): ReactNode {
   const { id = '' } = useParams();
+  const { state } = useLocation();
   const query = useOrder(id);
   const { data } = query;
 
@@ -28,6 +29,7 @@ export function OrderPage(): ReactNode {
           <Button
             component={Link}
             to="packing-slip"
+            state={state}
             variant="default"
             leftSection={<PrinterIcon />}
           >

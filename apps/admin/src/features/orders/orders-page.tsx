@@ -39,9 +39,9 @@ const COLUMNS: Column<Order>[] = [
     header: 'Shopper',
     render: ({ name }) => <bdi className="user-text">{name || 'Deleted account'}</bdi>,
   },
-  { header: 'Phone', render: ({ phone }) => phone },
+  { header: 'Phone', narrowDisplay: 'hidden', render: ({ phone }) => phone },
   { header: 'Status', render: ({ status }) => <StatusBadge status={status} /> },
-  { header: 'Items', isRightAligned: true, render: countItems },
+  { header: 'Items', narrowDisplay: 'hidden', isRightAligned: true, render: countItems },
   {
     header: 'Total',
     isRightAligned: true,
@@ -100,6 +100,7 @@ export function OrdersPage(): ReactNode {
                 type="date"
                 aria-label={label}
                 max="9998-12-31"
+                w={{ base: '100%', xs: 'auto' }}
                 leftSection={
                   <Text size="sm" c="dimmed">
                     {label}

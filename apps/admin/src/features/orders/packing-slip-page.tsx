@@ -2,7 +2,7 @@ import { Button, Container, Group } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import { CaretLeftIcon, PrinterIcon } from '@phosphor-icons/react';
 import type { ReactNode } from 'react';
-import { Link, useParams } from 'react-router';
+import { Link, useLocation, useParams } from 'react-router';
 import { QueryView } from '../../ui/query-view';
 import { useOrder } from './order';
 import { PackingSlip } from './packing-slip';
@@ -10,6 +10,7 @@ import classes from './packing-slip.module.css';
 
 export function PackingSlipPage(): ReactNode {
   const { id = '' } = useParams();
+  const { state } = useLocation();
   const query = useOrder(id);
   useDocumentTitle(`Packing slip ${query.data?.number ?? ''}`);
 
@@ -19,6 +20,7 @@ export function PackingSlipPage(): ReactNode {
         <Button
           component={Link}
           to={`/orders/${id}`}
+          state={state}
           variant="default"
           leftSection={<CaretLeftIcon />}
         >

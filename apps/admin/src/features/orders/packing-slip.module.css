@@ -44,3 +44,10 @@
     box-shadow: none;
   }
 }
+
+@media screen and (max-width: 36em) {
+  .slip {
+    padding: 16px;
+    font-size: 14px;
+  }
+}

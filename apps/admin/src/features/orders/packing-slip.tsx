@@ -20,7 +20,7 @@ export function PackingSlip({ order }: { order: Order }): ReactNode {
             Islamic All One
           </Text>
         </Group>
-        <Stack gap={0} ta="right">
+        <Stack gap={0} ta="right" ml="auto">
           <Title order={1}>Order #{order.number}</Title>
           <span>{formatDateTime(order.createdAt)}</span>
           {order.trackingNumber && <span>Tracking number: {order.trackingNumber}</span>}

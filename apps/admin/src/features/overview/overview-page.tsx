@@ -1,5 +1,5 @@
 import type { Schemas } from '@islamic-all-one/api-client';
-import { Grid, Group, SegmentedControl, SimpleGrid } from '@mantine/core';
+import { Grid, SegmentedControl, SimpleGrid } from '@mantine/core';
 import { CheckCircleIcon, FlagIcon, PackageIcon, TagIcon, TruckIcon } from '@phosphor-icons/react';
 import { lazy, type ReactNode, Suspense, useState } from 'react';
 import {
@@ -10,10 +10,9 @@ import {
 import { type Column, DataTable } from '../../ui/data-table';
 import { Page } from '../../ui/page';
 import { QueryView } from '../../ui/query-view';
-import { RowLink } from '../../ui/row-link';
 import { Section } from '../../ui/section';
 import { StateView } from '../../ui/state-view';
-import { Thumbnail } from '../../ui/thumbnail';
+import { ProductLabel } from '../products/product-label';
 import { StockBadge } from '../products/stock-badge';
 import { StatCard } from './stat-card';
 
@@ -25,15 +24,7 @@ const PERIOD_OPTIONS = [7, 30, 90].map((dayCount) => ({
 }));
 
 const LOW_STOCK_COLUMNS: Column<Schemas['ShopAdminProduct']>[] = [
-  {
-    header: 'Product',
-    render: ({ id, name, images }) => (
-      <Group gap="sm" wrap="nowrap">
-        <Thumbnail url={images[0]} />
-        <RowLink to={`/products/${id}`}>{name}</RowLink>
-      </Group>
-    ),
-  },
+  { header: 'Product', render: (product) => <ProductLabel product={product} /> },
   { header: 'Stock', isRightAligned: true, render: ({ stock }) => <StockBadge stock={stock} /> },
 ];
 
@@ -44,7 +35,7 @@ export function OverviewPage(): ReactNode {
 
   return (
     <Page title="Overview" description="What’s waiting for you, and how the shop is doing.">
-      <SimpleGrid cols={{ base: 1, xs: 2, lg: 4 }}>
+      <SimpleGrid cols={{ base: 2, lg: 4 }}>
         <StatCard
           label="Orders to confirm"
           count={query.data?.placedOrderCount}

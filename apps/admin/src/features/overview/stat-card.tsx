@@ -1,4 +1,4 @@
-import { Group, Paper, Text, ThemeIcon } from '@mantine/core';
+import { Flex, Paper, Text, ThemeIcon } from '@mantine/core';
 import type { Icon } from '@phosphor-icons/react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -21,10 +21,14 @@ export function StatCard({ label, count, icon: CardIcon, tone, path }: StatCardP
       component={Link}
       to={path}
       withBorder
-      p="lg"
+      p={{ base: 'md', xs: 'lg' }}
       className={`${classes.card} mantine-focus-auto`}
     >
-      <Group wrap="nowrap">
+      <Flex
+        gap={{ base: 'xs', xs: 'md' }}
+        direction={{ base: 'column', xs: 'row' }}
+        align={{ xs: 'center' }}
+      >
         <ThemeIcon variant="light" color={tone} size={48} radius={14}>
           <CardIcon size={26} weight="duotone" />
         </ThemeIcon>
@@ -36,7 +40,7 @@ export function StatCard({ label, count, icon: CardIcon, tone, path }: StatCardP
             {label}
           </Text>
         </div>
-      </Group>
+      </Flex>
     </Paper>
   );
 }

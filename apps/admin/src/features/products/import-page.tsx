@@ -84,6 +84,7 @@ export function ImportPage(): ReactNode {
       )}
       {previewed ? (
         <ImportPreview
+          key={previewed.result.previewToken}
           fileName={previewed.file.name}
           preview={previewed.result}
           pickerButton={pickerButton}

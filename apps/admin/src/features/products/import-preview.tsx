@@ -2,18 +2,17 @@ import type { Schemas } from '@islamic-all-one/api-client';
 import { Alert, Badge, Button, Group, Text } from '@mantine/core';
 import { WarningIcon } from '@phosphor-icons/react';
 import type { ReactNode } from 'react';
-import { type Column, DataTable } from '../../ui/data-table';
+import type { Column } from '../../ui/data-table';
 import { formatCount } from '../../ui/format';
 import { Section } from '../../ui/section';
-
-type ImportRow = Schemas['ShopImportRow'];
+import { type ImportRow, ImportTable } from './import-table';
 
 function formatChange(previous: string | number | undefined, next: string | number): string {
   return previous === undefined || previous === next ? String(next) : `${previous} → ${next}`;
 }
 
 const IDENTITY_COLUMNS: Column<ImportRow>[] = [
-  { header: 'Row', width: 72, render: ({ line }) => line },
+  { header: 'Row', narrowDisplay: 'labelled', width: 72, render: ({ line }) => line },
   { header: 'Product code', render: ({ sku }) => sku },
   { header: 'Name', render: ({ name }) => <bdi className="user-text">{name}</bdi> },
 ];
@@ -42,11 +41,13 @@ const CHANGE_COLUMNS: Column<ImportRow>[] = [
   },
   {
     header: 'Price',
+    narrowDisplay: 'labelled',
     isRightAligned: true,
     render: (row) => formatChange(row.previousPrice, row.price),
   },
   {
     header: 'Stock',
+    narrowDisplay: 'labelled',
     isRightAligned: true,
     render: (row) => formatChange(row.previousStock, row.stock),
   },
@@ -83,13 +84,8 @@ export function ImportPreview({
             Nothing is imported until every row is right. Fix the spreadsheet, save it, and choose
             it again.
           </Alert>
-          <Section title="Rows to fix" isFlush>
-            <DataTable
-              label="Rows to fix"
-              columns={ERROR_COLUMNS}
-              rows={invalidRows}
-              getKey={({ line }) => line}
-            />
+          <Section title="Rows to fix" isFlush action={pickerButton}>
+            <ImportTable label="Rows to fix" columns={ERROR_COLUMNS} rows={invalidRows} />
           </Section>
         </>
       )}
@@ -99,19 +95,14 @@ export function ImportPreview({
         isFlush
         action={
           <Group gap="xs">
-            {pickerButton}
+            {!hasErrors && pickerButton}
             <Button disabled={hasErrors} loading={isImporting} onClick={onImport}>
               Import {formatCount(preview.rows.length, 'product')}
             </Button>
           </Group>
         }
       >
-        <DataTable
-          label="Rows that are ready"
-          columns={CHANGE_COLUMNS}
-          rows={validRows}
-          getKey={({ line }) => line}
-        />
+        <ImportTable label="Rows that are ready" columns={CHANGE_COLUMNS} rows={validRows} />
       </Section>
     </>
   );

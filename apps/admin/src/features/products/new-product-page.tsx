@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import { api } from '../../api/client';
-import { useShopSettings } from '../../api/use-summaries';
+import { useShopSettings } from '../../api/use-shop-settings';
 import { showSuccess } from '../../ui/notify';
 import { Page } from '../../ui/page';
 import { ProductForm } from './product-form';
@@ -14,6 +14,7 @@ import {
   type ProductValues,
   validateProduct,
 } from './product-values';
+import { showSkuError } from './show-sku-error';
 
 export function NewProductPage(): ReactNode {
   const navigate = useNavigate();
@@ -26,6 +27,7 @@ export function NewProductPage(): ReactNode {
       showSuccess('The product is on sale.');
       void navigate(`/products/${id}`, { replace: true });
     },
+    onError: (error) => showSkuError(form, error),
   });
 
   return (

@@ -12,6 +12,7 @@ import {
   type Product,
   validateProduct,
 } from './product-values';
+import { showSkuError } from './show-sku-error';
 
 /** `latest` follows the server. The form stays on the product that it loaded until it saves. */
 export function ProductEditor({ latest }: { latest: Product }): ReactNode {
@@ -36,6 +37,7 @@ export function ProductEditor({ latest }: { latest: Product }): ReactNode {
       loadProduct(product);
       showSuccess('The product is saved.');
     },
+    onError: (error) => showSkuError(form, error),
   });
 
   return (

@@ -22,7 +22,7 @@ export const validateProduct = createValidator(
       .trim()
       .regex(
         /^[A-Za-z0-9][A-Za-z0-9._-]{0,39}$/,
-        'Use up to 40 Latin letters, digits, dots or hyphens.',
+        'Use up to 40 Latin letters, digits, dots, hyphens or underscores.',
       ),
     price: amountSchema.refine((price) => Number(price) > 0, 'Enter a price above 0.'),
     stock: z.int(STOCK_MESSAGE).min(0, STOCK_MESSAGE).max(MAX_STOCK, STOCK_MESSAGE),

@@ -1,5 +1,5 @@
 import { readData, type Schemas } from '@islamic-all-one/api-client';
-import { Button, Group, NativeSelect, Text } from '@mantine/core';
+import { Button, NativeSelect, Text } from '@mantine/core';
 import { PlusIcon, TagIcon, UploadSimpleIcon } from '@phosphor-icons/react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -11,39 +11,40 @@ import { formatMoney, listOptions } from '../../ui/format';
 import { NoMatchView } from '../../ui/no-match-view';
 import { Page } from '../../ui/page';
 import { PagedTable } from '../../ui/paged-table';
-import { RowLink } from '../../ui/row-link';
 import { SearchField } from '../../ui/search-field';
 import { StateView } from '../../ui/state-view';
-import { Thumbnail } from '../../ui/thumbnail';
 import { useFilters } from '../../ui/use-filters';
 import { type Category, CATEGORY_LABELS } from './categories';
+import { ProductLabel } from './product-label';
 import { StockBadge } from './stock-badge';
 
 const COLUMNS: Column<Schemas['ShopAdminProduct']>[] = [
-  {
-    header: 'Product',
-    render: ({ id, name, images }) => (
-      <Group gap="sm" wrap="nowrap">
-        <Thumbnail url={images[0]} />
-        <RowLink to={`/products/${id}`}>{name}</RowLink>
-      </Group>
-    ),
-  },
+  { header: 'Product', render: (product) => <ProductLabel product={product} /> },
   {
     header: 'Product code',
+    narrowDisplay: 'hidden',
     render: ({ sku }) => (
       <Text inherit c="dimmed">
         {sku}
       </Text>
     ),
   },
-  { header: 'Category', render: ({ category }) => CATEGORY_LABELS[category] },
+  {
+    header: 'Category',
+    narrowDisplay: 'hidden',
+    render: ({ category }) => CATEGORY_LABELS[category],
+  },
   {
     header: 'Price',
     isRightAligned: true,
     render: ({ price, currency }) => formatMoney(price, currency),
   },
-  { header: 'Stock', isRightAligned: true, render: ({ stock }) => <StockBadge stock={stock} /> },
+  {
+    header: 'Stock',
+    narrowDisplay: 'labelled',
+    isRightAligned: true,
+    render: ({ stock }) => <StockBadge stock={stock} />,
+  },
 ];
 
 export function ProductsPage(): ReactNode {

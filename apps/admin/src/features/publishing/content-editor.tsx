@@ -105,7 +105,7 @@ export function ContentEditor({
         <Fields />
       </DocumentContext>
       <SaveBar isDirty={isDirty} hasErrors={showsErrors && hasErrors}>
-        <Button variant="subtle" leftSection={<DeviceMobileIcon />} onClick={preview.open}>
+        <Button variant="subtle" px="xs" leftSection={<DeviceMobileIcon />} onClick={preview.open}>
           Preview
         </Button>
         <Button

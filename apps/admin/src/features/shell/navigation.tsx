@@ -57,7 +57,7 @@ const GROUPS: { heading?: string; links: { path: string; label: string; icon: Ic
   },
 ];
 
-export function Navigation(): ReactNode {
+export function Navigation({ onNavigate }: { onNavigate(): void }): ReactNode {
   const waitingCountByPath: Record<string, number | undefined> = {
     '/orders': useShopOverview().data?.placedOrderCount,
     '/reports': useModerationSummary().data?.targetCount,
@@ -78,6 +78,7 @@ export function Navigation(): ReactNode {
             to={path}
             end={path === '/'}
             className={`${classes.link} mantine-focus-auto`}
+            onClick={onNavigate}
           >
             {({ isActive }) => (
               <>

@@ -6,6 +6,7 @@ import { Brand } from '../../ui/brand';
 import { AccountMenu } from './account-menu';
 import { Navigation } from './navigation';
 import classes from './shell.module.css';
+import { StaleDataAlert } from './stale-data-alert';
 
 export function Shell(): ReactNode {
   const [isMenuOpen, menu] = useDisclosure();
@@ -45,7 +46,7 @@ export function Shell(): ReactNode {
           <Brand />
         </Box>
         <AppShell.Section grow p="sm" style={{ overflowY: 'auto' }}>
-          <Navigation />
+          <Navigation onNavigate={menu.close} />
         </AppShell.Section>
         <Divider />
         <AccountMenu />
@@ -63,6 +64,7 @@ export function Shell(): ReactNode {
             right={0}
           />
         )}
+        <StaleDataAlert />
         <Outlet />
       </AppShell.Main>
     </AppShell>

@@ -1,5 +1,5 @@
 import type { Lesson } from '@islamic-all-one/content';
-import { Badge, Divider, Group, Stack, Text, ThemeIcon, UnstyledButton } from '@mantine/core';
+import { Badge, Divider, Flex, Group, Stack, Text, ThemeIcon, UnstyledButton } from '@mantine/core';
 import { CaretDownIcon, CaretRightIcon } from '@phosphor-icons/react';
 import type { ReactNode } from 'react';
 import { formatCount } from '../../../ui/format';
@@ -23,6 +23,7 @@ export function LessonPanel({ index, isOpen, actions, onToggle }: LessonPanelPro
   const path = `lessons.${index}`;
   const { value, hasErrors } = useField<Incomplete<Lesson>>(path);
   const { title, sections = [], quiz = [] } = value ?? {};
+  const CaretIcon = isOpen ? CaretDownIcon : CaretRightIcon;
 
   return (
     <div role="group" aria-label={`Lesson ${index + 1}`}>
@@ -35,22 +36,24 @@ export function LessonPanel({ index, isOpen, actions, onToggle }: LessonPanelPro
           data-has-errors={hasErrors && !isOpen}
           onClick={onToggle}
         >
-          <Group component="span" gap="sm">
-            {isOpen ? <CaretDownIcon size={14} /> : <CaretRightIcon size={14} />}
+          <Group component="span" gap="sm" wrap="nowrap">
+            <CaretIcon size={14} style={{ flexShrink: 0 }} />
             <ThemeIcon variant="light" radius="xl" fz="sm" fw={600}>
               {index + 1}
             </ThemeIcon>
-            <Text span size="sm" fw={600}>
-              {title?.en || 'Untitled lesson'}
-            </Text>
-            <Text span size="xs" c="dimmed">
-              {formatCount(sections.length, 'section')}, {formatCount(quiz.length, 'question')}
-            </Text>
-            {hasErrors && (
-              <Badge component="span" color="danger">
-                Needs attention
-              </Badge>
-            )}
+            <Flex component="span" wrap="wrap" align="center" columnGap="sm">
+              <Text span size="sm" fw={600}>
+                {title?.en || 'Untitled lesson'}
+              </Text>
+              <Text span size="xs" c="dimmed">
+                {formatCount(sections.length, 'section')}, {formatCount(quiz.length, 'question')}
+              </Text>
+              {hasErrors && (
+                <Badge component="span" color="danger">
+                  Needs attention
+                </Badge>
+              )}
+            </Flex>
           </Group>
         </UnstyledButton>
         {actions}
