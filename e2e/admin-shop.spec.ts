@@ -144,6 +144,15 @@ test('an import preview shows a long file one page at a time', async ({ consoleP
   await expect(consolePage.getByRole('row', { name: 'Cap' })).toHaveText([/Cap 26/]);
 });
 
+test('an import preview names the columns that it ignores', async ({ consolePage }) => {
+  await consolePage.goto('products/import');
+  const file = createCsvFile(`sku,name,category,price,Stok\n${createSku()},Cap,attar,5,9`);
+
+  await pickFile(consolePage, findButton(consolePage, 'Choose a file'), file);
+
+  await expect(consolePage.getByRole('alert', { name: /1 column/ })).toContainText('Stok');
+});
+
 test('a product code that is taken is marked at its field', async ({ consolePage, operator }) => {
   const [product, otherProduct] = [await createProduct(operator), await createProduct(operator)];
   await consolePage.goto(`products/${product.id}`);

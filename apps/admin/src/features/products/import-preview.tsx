@@ -68,12 +68,23 @@ export function ImportPreview({
   isImporting,
   onImport,
 }: ImportPreviewProps): ReactNode {
+  const { ignoredColumns } = preview;
   const validRows = preview.rows.filter(({ errors }) => errors.length === 0);
   const invalidRows = preview.rows.filter(({ errors }) => errors.length > 0);
   const hasErrors = invalidRows.length > 0;
 
   return (
     <>
+      {ignoredColumns.length > 0 && (
+        <Alert
+          color="accent"
+          icon={<WarningIcon />}
+          title={`${formatCount(ignoredColumns.length, 'column')} won’t be imported`}
+          className="user-text"
+        >
+          {ignoredColumns.join(', ')}. To import a column, give it its name in the template.
+        </Alert>
+      )}
       {hasErrors && (
         <>
           <Alert

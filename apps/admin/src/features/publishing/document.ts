@@ -1,10 +1,12 @@
 import {
+  MAX_QUOTED_AYAH_COUNT,
   PUBLISHED_SCHEMAS,
   type PublishedKind,
   type QuranReference,
 } from '@islamic-all-one/content';
 import type { z } from 'zod';
 import { collectFieldErrors, type FieldErrors } from '../../ui/form-errors';
+import { formatNumber } from '../../ui/format';
 import { getAyahCount } from './quran';
 
 /** The editor's values, which are also what a draft stores. */
@@ -33,7 +35,11 @@ export function removeBlanks(value: unknown): unknown {
 }
 
 function describeIssue(issue: z.core.$ZodRawIssue): string {
-  if (issue.code === 'too_big') return `Enter at most ${issue.maximum}.`;
+  if (issue.code === 'too_big') {
+    const maximum = formatNumber(Number(issue.maximum));
+    if (issue.origin === 'string') return `Use at most ${maximum} characters.`;
+    return issue.origin === 'array' ? `Keep at most ${maximum}.` : `Enter at most ${maximum}.`;
+  }
   if (issue.code === 'too_small')
     return issue.origin === 'array' ? 'Choose at least one.' : 'Enter 1 or more.';
   return REQUIRED_MESSAGE;
@@ -46,8 +52,9 @@ function checkQuranReference(
   const ayahCount = getAyahCount(surah);
   if (ayahCount === 0) return {};
   if (ayah > ayahCount) return { [`${path}.ayah`]: `This surah has ${ayahCount} ayahs.` };
-  if (endAyah > ayahCount || endAyah < ayah)
-    return { [`${path}.endAyah`]: `Enter an ayah from ${ayah} to ${ayahCount}.` };
+  const maxEndAyah = Math.min(ayahCount, ayah + MAX_QUOTED_AYAH_COUNT - 1);
+  if (endAyah > maxEndAyah || endAyah < ayah)
+    return { [`${path}.endAyah`]: `Enter an ayah from ${ayah} to ${maxEndAyah}.` };
   return {};
 }
 

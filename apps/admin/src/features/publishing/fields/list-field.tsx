@@ -1,8 +1,9 @@
-import { Button, Group, Paper, Stack, Title } from '@mantine/core';
+import { Button, Group, Input, Paper, Stack, Title } from '@mantine/core';
 import { PlusIcon } from '@phosphor-icons/react';
 import type { ReactNode } from 'react';
 import { ReorderButtons } from '../../../ui/reorder-buttons';
 import type { ContentDocument } from '../document';
+import { useField } from './use-field';
 import { useList } from './use-list';
 
 interface ListFieldProps {
@@ -22,6 +23,7 @@ export function ListField({
   renderItem,
 }: ListFieldProps): ReactNode {
   const { items, addItem, moveItem, confirmRemoval } = useList(path);
+  const listError = useField(path, true).getError();
   return (
     <>
       {items.map((_, index) => {
@@ -55,6 +57,7 @@ export function ListField({
           </Paper>
         );
       })}
+      {listError && <Input.Error>{listError}</Input.Error>}
       <Button
         variant="light"
         w="fit-content"

@@ -36,6 +36,7 @@ export function SectionFields({ path }: { path: string }): ReactNode {
           placeholder="Type one, then press Enter"
           flex="1 1 240px"
           value={examples.value ?? []}
+          error={examples.getError()}
           onChange={examples.setValue}
         />
         <Button variant="default" onClick={() => quran.setValue(quran.value ? undefined : {})}>
