@@ -16,16 +16,19 @@ interface SheetProps {
   title: string;
   isOpen: boolean;
   onClose(): void;
+  /** Stays below the content while that scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet. Its content scrolls, and the Android back button closes it. */
-export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, isOpen, onClose, footer, children }: SheetProps): ReactNode {
   const { t, direction } = useLocalization();
   const { colors } = useTheme();
   const { AvoidingView } = useServices().keyboardViews;
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const bottomPadding = insets.bottom + SPACING.lg;
   return (
     <Modal
       visible={isOpen}
@@ -55,11 +58,14 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.content,
-                { paddingBottom: insets.bottom + SPACING.lg },
+                { paddingBottom: footer ? 0 : bottomPadding },
               ]}
             >
               {children}
             </ScrollView>
+            {footer ? (
+              <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>
+            ) : null}
           </View>
         </AvoidingView>
       </DirectionView>
@@ -76,4 +82,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   content: { paddingHorizontal: SPACING.lg, gap: SPACING.md },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });
