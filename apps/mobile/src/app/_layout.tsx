@@ -1,14 +1,6 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useAlertEffects } from '../features/alerts';
-import { useEntitlementSync } from '../features/billing';
-import { useContentSync } from '../features/library';
-import { useLocationTracking } from '../features/location';
-import { useMonitoring } from '../features/privacy';
-import { usePushEffects } from '../features/push';
-import { AppStack } from '../features/shell';
-import { useWellbeingPolicy } from '../features/wellbeing';
-import { useWidgetUpdates } from '../features/widgets';
+import { type ReactNode, useDeferredValue } from 'react';
+import { AppStack, BackgroundEffects } from '../features/shell';
 import { isFeedHiddenValue, isOnboardedValue, useValue } from '../store';
 
 export { RouteErrorBoundary as ErrorBoundary } from '../features/shell';
@@ -22,28 +14,25 @@ const FEED_ROUTES = ['posts/new', 'posts/[postId]/index', 'posts/[postId]/edit']
 export default function RootLayout(): ReactNode {
   const isOnboarded = useValue(isOnboardedValue);
   const isFeedHidden = useValue(isFeedHiddenValue);
-  useLocationTracking();
-  useContentSync();
-  useEntitlementSync();
-  useAlertEffects();
-  usePushEffects();
-  useWellbeingPolicy();
-  useWidgetUpdates();
-  useMonitoring();
+  // False in the first render, so that the first screen is drawn before any background work.
+  const hasRendered = useDeferredValue(true, false);
 
   return (
-    <AppStack>
-      <Stack.Protected guard={isOnboarded}>
-        <Stack.Screen name="(tabs)" />
-      </Stack.Protected>
-      <Stack.Protected guard={!isOnboarded}>
-        <Stack.Screen name="onboarding" />
-      </Stack.Protected>
-      <Stack.Protected guard={!isFeedHidden}>
-        {FEED_ROUTES.map((name) => (
-          <Stack.Screen key={name} name={name} />
-        ))}
-      </Stack.Protected>
-    </AppStack>
+    <>
+      <AppStack>
+        <Stack.Protected guard={isOnboarded}>
+          <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isOnboarded}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isFeedHidden}>
+          {FEED_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+      </AppStack>
+      {hasRendered && <BackgroundEffects />}
+    </>
   );
 }
