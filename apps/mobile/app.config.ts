@@ -5,10 +5,13 @@ import { readBuildSettings } from './config/environment';
 import { PERMISSION_TEXTS } from './config/permission-texts';
 import { BRAND_COLOR, listPlugins } from './config/plugins';
 import { PRIVACY_MANIFEST } from './config/privacy-manifest';
+import { WIDGET_RESOURCE_NAMES, WIDGET_TEXTS } from './config/widget-texts';
 import { withBackupRules } from './config/with-backup-rules';
 import { withEmbrace } from './config/with-embrace';
 import { withPush } from './config/with-push';
 import { withPushEnvironment } from './config/with-push-environment';
+import { withWidgetTexts } from './config/with-widget-texts';
+import type { Language } from './src/domain/language';
 
 const APPLICATION_ID = 'app.islamicallone';
 
@@ -37,7 +40,16 @@ const appConfig: ExpoConfig = {
     hasMonitoring: settings.embrace !== null,
   },
   locales: Object.fromEntries(
-    Object.entries(PERMISSION_TEXTS).map(([language, ios]) => [language, { ios }]),
+    Object.entries(WIDGET_TEXTS).map(([language, { label, description }]) => [
+      language,
+      {
+        ios: PERMISSION_TEXTS[language as Language],
+        android: {
+          [WIDGET_RESOURCE_NAMES.label]: label,
+          [WIDGET_RESOURCE_NAMES.description]: description,
+        },
+      },
+    ]),
   ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -63,7 +75,7 @@ const appConfig: ExpoConfig = {
 
 export default function createConfig(context: ConfigContext): ExpoConfig {
   const config = withPushEnvironment(
-    withPush(withBackupRules({ ...context.config, ...appConfig })),
+    withWidgetTexts(withPush(withBackupRules({ ...context.config, ...appConfig }))),
     settings,
   );
   return settings.embrace ? withEmbrace(config, settings.embrace) : config;

@@ -2,11 +2,11 @@ import type { ExpoConfig } from 'expo/config';
 import type { BuildSettings } from './environment';
 import { FONT_PLUGIN_OPTIONS } from './fonts';
 import { PERMISSION_TEXTS } from './permission-texts';
+import { WIDGET_RESOURCE_NAMES, WIDGET_TEXTS } from './widget-texts';
 
 export const BRAND_COLOR = '#0B6B55';
 
-const WIDGET = { name: 'PrayerTimes', description: 'The next prayer and today’s times' };
-const WIDGET_LABEL = 'Prayer times';
+const WIDGET_NAME = 'PrayerTimes';
 
 /** Several plugins add camera, microphone or background-location permissions unless told not to. */
 export function listPlugins({ azanSounds }: BuildSettings): NonNullable<ExpoConfig['plugins']> {
@@ -72,8 +72,9 @@ export function listPlugins({ azanSounds }: BuildSettings): NonNullable<ExpoConf
       {
         widgets: [
           {
-            ...WIDGET,
-            displayName: WIDGET_LABEL,
+            name: WIDGET_NAME,
+            displayName: WIDGET_TEXTS.en.label,
+            description: WIDGET_TEXTS.en.description,
             ios: {
               supportedFamilies: [
                 'systemSmall',
@@ -91,8 +92,9 @@ export function listPlugins({ azanSounds }: BuildSettings): NonNullable<ExpoConf
       {
         widgets: [
           {
-            ...WIDGET,
-            label: WIDGET_LABEL,
+            name: WIDGET_NAME,
+            label: `@string/${WIDGET_RESOURCE_NAMES.label}`,
+            description: `@string/${WIDGET_RESOURCE_NAMES.description}`,
             minWidth: '250dp',
             minHeight: '110dp',
             targetCellWidth: 4,

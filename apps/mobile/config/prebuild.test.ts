@@ -11,6 +11,7 @@ import {
 } from 'node:fs';
 import path from 'node:path';
 import plist from '@expo/plist';
+import { IOSConfig } from 'expo/config-plugins';
 import { listAssetPaths, RELEASE_ASSETS } from '../scripts/release-assets';
 import { LANGUAGES } from '../src/domain/language';
 import { getFontStyle, SCRIPTURE_FONT_FAMILY } from '../src/ui/theme/typography';
@@ -137,6 +138,21 @@ describe('the Android project', () => {
     );
   });
 
+  test('names the widget through a string resource', () => {
+    expect(readOutput('android/app/src/main/AndroidManifest.xml')).toContain(
+      'android:label="@string/widget_label"',
+    );
+  });
+
+  test.each([
+    ['values', 'Prayer times'],
+    ['values-b+tr', 'Namaz vakitleri'],
+  ])('has the name of the widget in %s', (directory, expectedLabel) => {
+    expect(readOutput(`android/app/src/main/res/${directory}/strings.xml`)).toMatch(
+      new RegExp(`name="widget_label">"?${expectedLabel}`),
+    );
+  });
+
   test('leaves the start of Embrace to JavaScript', () => {
     expect(
       readOutput('android/app/src/main/java/app/islamicallone/MainApplication.kt'),
@@ -183,6 +199,20 @@ describe('the iOS project', () => {
     expect(readOutput('ios/IslamicAllOne.xcodeproj/project.pbxproj')).toContain(
       `${fileName} in Resources`,
     );
+  });
+
+  test('translates the name of the widget', () => {
+    const { strings } = JSON.parse(readOutput('ios/ExpoWidgetsTarget/Localizable.xcstrings'));
+
+    expect(strings['Prayer times'].localizations.tr.stringUnit.value).toBe('Namaz vakitleri');
+  });
+
+  test('bundles the translations in the widget target', () => {
+    const project = IOSConfig.XcodeUtils.getPbxproj(projectDirectory);
+
+    const { files } = project.pbxResourcesBuildPhaseObj(project.findTargetKey('ExpoWidgetsTarget'));
+
+    expect(files.map(({ comment }) => comment)).toEqual(['Localizable.xcstrings in Resources']);
   });
 
   test('declares no tracking in its privacy manifest', () => {
