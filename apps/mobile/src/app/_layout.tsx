@@ -1,7 +1,8 @@
 import { Stack } from 'expo-router';
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { AppStack, BackgroundEffects } from '../features/shell';
 import { isFeedHiddenValue, isOnboardedValue, useValue } from '../store';
+import { Deferred } from '../ui';
 
 export { RouteErrorBoundary as ErrorBoundary } from '../features/shell';
 
@@ -14,8 +15,6 @@ const FEED_ROUTES = ['posts/new', 'posts/[postId]/index', 'posts/[postId]/edit']
 export default function RootLayout(): ReactNode {
   const isOnboarded = useValue(isOnboardedValue);
   const isFeedHidden = useValue(isFeedHiddenValue);
-  // False in the first render, so that the first screen is drawn before any background work.
-  const hasRendered = useDeferredValue(true, false);
 
   return (
     <>
@@ -32,7 +31,9 @@ export default function RootLayout(): ReactNode {
           ))}
         </Stack.Protected>
       </AppStack>
-      {hasRendered && <BackgroundEffects />}
+      <Deferred>
+        <BackgroundEffects />
+      </Deferred>
     </>
   );
 }
