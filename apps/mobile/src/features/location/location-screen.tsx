@@ -3,7 +3,7 @@ import { getLocationLabel, type LocationSetting } from '../../domain/location';
 import { useLocalization } from '../../i18n';
 import { locationValue, useStore, useValue } from '../../store';
 import { applyCountryDefaults } from '../../tasks/apply-country-defaults';
-import { navigateBack, Screen } from '../../ui';
+import { navigateBack } from '../../ui';
 import { LocationPicker } from './location-picker';
 
 export function LocationScreen(): ReactNode {
@@ -18,11 +18,10 @@ export function LocationScreen(): ReactNode {
   };
 
   return (
-    <Screen
+    <LocationPicker
       title={t('location.title')}
       subtitle={currentLocation ? getLocationLabel(currentLocation, language) : undefined}
-    >
-      <LocationPicker onSelect={selectLocation} />
-    </Screen>
+      onSelect={selectLocation}
+    />
   );
 }

@@ -4,7 +4,6 @@ import type { LocationSetting } from '../../domain/location';
 import { useLocalization } from '../../i18n';
 import { locationValue, useStore } from '../../store';
 import { applyCountryDefaults } from '../../tasks/apply-country-defaults';
-import { Screen } from '../../ui';
 import { LocationPicker } from '../location';
 
 export function LocationStep(): ReactNode {
@@ -17,9 +16,5 @@ export function LocationStep(): ReactNode {
     router.navigate('/onboarding/calculation');
   };
 
-  return (
-    <Screen title={t('onboarding.locationTitle')}>
-      <LocationPicker onSelect={selectLocation} />
-    </Screen>
-  );
+  return <LocationPicker title={t('onboarding.locationTitle')} onSelect={selectLocation} />;
 }
