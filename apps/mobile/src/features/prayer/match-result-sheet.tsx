@@ -11,6 +11,7 @@ import { MINUTE_MS } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { Banner, Button, ListCard, ListRow, Sheet } from '../../ui';
 import { formatOffset } from './format-offset';
+import { TimeText } from './time-text';
 
 interface MatchResultSheetProps {
   result: InferenceResult;
@@ -28,7 +29,7 @@ export function MatchResultSheet({
   onApply,
   onClose,
 }: MatchResultSheetProps): ReactNode {
-  const { t, formatTime, joinDetails } = useLocalization();
+  const { t, joinDetails } = useLocalization();
 
   if (result.kind !== 'matched') {
     const prayers =
@@ -56,8 +57,11 @@ export function MatchResultSheet({
         {PRAYERS.map((prayer) => (
           <ListRow
             key={prayer}
-            title={joinDetails(t(`prayer.names.${prayer}`), formatTime(day[prayer], location.tz))}
-            value={formatOffset(settings.offsets[prayer], t)}
+            title={t(`prayer.names.${prayer}`)}
+            subtitle={
+              settings.offsets[prayer] === 0 ? undefined : formatOffset(settings.offsets[prayer], t)
+            }
+            trailing={<TimeText time={day[prayer]} tz={location.tz} />}
           />
         ))}
       </ListCard>

@@ -9,6 +9,7 @@ import { ALERT_TYPE_ICONS } from '../alerts';
 import { getEstimateMark } from './estimate-mark';
 import { formatOffset } from './format-offset';
 import { PRAYER_ICONS } from './prayer-icons';
+import { TimeText } from './time-text';
 
 interface PrayerRowProps {
   day: PrayerDay;
@@ -48,9 +49,7 @@ export function PrayerRow({ day, prayer, tz, isNext, onPress }: PrayerRowProps):
           </Text>
         )}
       </View>
-      <Text weight="semibold" isTabular maxFontSizeMultiplier={1.5}>
-        {time}
-      </Text>
+      <TimeText time={day[prayer]} tz={tz} />
       <Icon
         icon={ALERT_TYPE_ICONS[alertType]}
         size={22}

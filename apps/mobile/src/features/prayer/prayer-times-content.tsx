@@ -14,12 +14,15 @@ import { Button, IconButton, ListCard, ListRow, Screen } from '../../ui';
 import { DateStrip } from './date-strip';
 import { DayTimeline } from './day-timeline';
 import { SunArc } from './sun-arc';
+import { TimeText } from './time-text';
 import { TimesNotes } from './times-notes';
 import { MAX_DATE, MIN_DATE, useDateParameter } from './use-date-parameter';
 import { usePrayerStatus } from './use-prayer-status';
 
+const FAST_TIMES = ['sehriEnd', 'iftar'] as const;
+
 export function PrayerTimesContent({ location }: { location: LocationSetting }): ReactNode {
-  const { t, formatDate, formatHijriDate, formatTime, joinDetails } = useLocalization();
+  const { t, formatDate, formatHijriDate, joinDetails } = useLocalization();
   const { DatePicker } = useServices().pickers;
   const { date, today, setDate } = useDateParameter();
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
@@ -64,8 +67,13 @@ export function PrayerTimesContent({ location }: { location: LocationSetting }):
         next={next}
       />
       <ListCard>
-        <ListRow title={t('prayer.names.sehriEnd')} value={formatTime(day.sehriEnd, location.tz)} />
-        <ListRow title={t('prayer.names.iftar')} value={formatTime(day.iftar, location.tz)} />
+        {FAST_TIMES.map((name) => (
+          <ListRow
+            key={name}
+            title={t(`prayer.names.${name}`)}
+            trailing={<TimeText time={day[name]} tz={location.tz} />}
+          />
+        ))}
       </ListCard>
       <Button
         variant="secondary"
