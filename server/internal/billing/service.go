@@ -23,7 +23,7 @@ import (
 var productIDs = []string{"premium.monthly", "premium.yearly"}
 
 var (
-	errStoreUnavailable   = httpapi.NewError(http.StatusServiceUnavailable, "store_unavailable", "the store could not be asked")
+	errStoreUnavailable   = httpapi.NewError(http.StatusServiceUnavailable, "store_unavailable", "the store is unavailable")
 	errInvalidAccessToken = httpapi.NewError(http.StatusForbidden, "invalid_entitlement_token", "X-Entitlement-Token must hold a token that this server issued")
 )
 
@@ -127,7 +127,7 @@ func (service *Service) getVerifier(store Store) (Verifier, error) {
 	return verifier, nil
 }
 
-// convertVerificationError logs the reason of a refusal, which the response omits: a wrong setting looks like a forgery.
+// convertVerificationError logs the reason of a refusal, which the response omits: a wrong setting and a forged receipt get the same response.
 func (service *Service) convertVerificationError(ctx context.Context, store Store, err error) error {
 	if _, isRefusal := errors.AsType[*httpapi.Error](err); !isRefusal {
 		return fmt.Errorf("%w: %w", errStoreUnavailable, err)

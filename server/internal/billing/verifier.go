@@ -17,7 +17,7 @@ const (
 	Google Store = "google"
 )
 
-// The errors that a Verifier wraps. Any other error means that the store could not be asked.
+// The errors that a Verifier wraps. Any other error means that the store is unavailable.
 var (
 	ErrInvalidReceipt      = httpapi.NewError(http.StatusBadRequest, "invalid_receipt", "receipt is not a purchase of a premium product of this app")
 	ErrPurchasePending     = httpapi.NewError(http.StatusConflict, "purchase_pending", "the store has not received the payment")

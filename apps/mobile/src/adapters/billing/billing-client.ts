@@ -4,8 +4,8 @@ import type { Device } from '../../services';
 import type { BillingClient, PurchaseRequestResult } from '../../services/billing';
 import { convertProduct, findBasePlanOffer, getPurchaseState } from './conversions';
 
-/** The errors of `requestPurchase` that are not failures. */
-const RESULT_BY_ERROR_CODE: Record<string, PurchaseRequestResult> = {
+/** The purchase errors that are not failures. */
+const RESULT_BY_ERROR_CODE: Partial<Record<Iap.ErrorCode, PurchaseRequestResult>> = {
   [Iap.ErrorCode.UserCancelled]: 'cancelled',
   [Iap.ErrorCode.DeferredPayment]: 'deferred',
   [Iap.ErrorCode.Pending]: 'deferred',
@@ -23,19 +23,41 @@ async function fetchSubscriptions(skus: string[]): Promise<Iap.ProductSubscripti
   return products.filter((product) => product.type === 'subs');
 }
 
+/** expo-iap reports the outcome through its listeners: its promise can resolve before a refusal. */
+async function runPurchaseFlow(sku: string, offerToken?: string | null): Promise<void> {
+  const subscriptionOffers = offerToken ? [{ sku, offerToken }] : [];
+  const subscriptions: { remove(): void }[] = [];
+  try {
+    await new Promise<void>((resolve, reject) => {
+      subscriptions.push(
+        Iap.purchaseUpdatedListener(({ productId }) => {
+          if (productId === sku) resolve();
+        }),
+        Iap.purchaseErrorListener(reject),
+      );
+      Iap.requestPurchase({
+        type: 'subs',
+        request: { apple: { sku }, google: { skus: [sku], subscriptionOffers } },
+      }).then((purchases) => {
+        // iOS emits no event for a transaction that it has emitted before.
+        if ([purchases ?? []].flat().length > 0) resolve();
+      }, reject);
+    });
+  } finally {
+    for (const subscription of subscriptions) subscription.remove();
+  }
+}
+
 async function requestPurchase(sku: string): Promise<PurchaseRequestResult> {
   const [product] = await fetchSubscriptions([sku]);
-  const offerToken = product && findBasePlanOffer(product)?.offerTokenAndroid;
-  const subscriptionOffers = offerToken ? [{ sku, offerToken }] : [];
+  if (!product) throw new Error(`the store has no subscription with sku ${sku}`);
   try {
-    await Iap.requestPurchase({
-      type: 'subs',
-      request: { apple: { sku }, google: { skus: [sku], subscriptionOffers } },
-    });
+    await runPurchaseFlow(sku, findBasePlanOffer(product)?.offerTokenAndroid);
     return 'submitted';
   } catch (error) {
-    const result = RESULT_BY_ERROR_CODE[(error as Iap.PurchaseError).code];
-    if (!result) throw error;
+    const { code = Iap.ErrorCode.Unknown } = error as Iap.PurchaseError;
+    const result = RESULT_BY_ERROR_CODE[code];
+    if (!result) throw new Error(`purchase of ${sku} failed with code ${code}`, { cause: error });
     return result;
   }
 }

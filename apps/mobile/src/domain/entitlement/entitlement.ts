@@ -9,8 +9,8 @@ export const entitlementSchema = z.object({
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
 /**
- * Why a purchase in the store has not unlocked premium: its payment is `pending`, the server could
- * not be asked (`unverified`), or the server refused its receipt (`rejected`).
+ * Why a purchase in the store has not unlocked premium: its payment is `pending`, the server was
+ * unreachable (`unverified`), or the server refused its receipt (`rejected`).
  */
 export const purchaseProblemSchema = z.enum(['pending', 'unverified', 'rejected']);
 export type PurchaseProblem = z.infer<typeof purchaseProblemSchema>;

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { useForegroundListener, useServices } from '../../services';
 import { useStore } from '../../store';
 import { syncEntitlement } from '../../tasks/billing/entitlement';
-import { BILLING_SCOPE } from './mutation-scope';
 import { useEntitlement } from './use-entitlement';
 
 /** Syncs at launch, in the foreground, at expiry and on each event of the store. Call it once. */
@@ -12,7 +11,6 @@ export function useEntitlementSync(): void {
   const store = useStore();
   const { isPremium } = useEntitlement();
   const { mutate: startSync } = useMutation({
-    scope: BILLING_SCOPE,
     mutationFn: () => syncEntitlement({ services, store }),
     onError: (error) => services.errorReporter.reportError(error),
   });

@@ -9,7 +9,6 @@ import {
   type RestoreOutcome,
   restorePremium,
 } from '../../tasks/billing/purchase';
-import { BILLING_SCOPE } from './mutation-scope';
 import { useStoreName } from './use-store-name';
 
 export interface PurchaseActions {
@@ -28,7 +27,6 @@ export function usePurchaseActions(): PurchaseActions {
   const { errorReporter, haptics, toaster } = services;
 
   const purchase = useMutation({
-    scope: BILLING_SCOPE,
     mutationFn: (productId: string) => buyPremium(context, productId),
     onSuccess(outcome) {
       if (outcome === 'unlocked') haptics.playSuccess();
@@ -37,7 +35,6 @@ export function usePurchaseActions(): PurchaseActions {
   });
 
   const checkOptions = {
-    scope: BILLING_SCOPE,
     onSuccess(outcome: RestoreOutcome): void {
       if (outcome === 'cancelled') return;
       purchase.reset();

@@ -170,3 +170,23 @@ test('the receipt of an ended subscription does not replace an active one', asyn
 
   expect(getActiveEntitlement(context)).toEqual(ENTITLEMENT);
 });
+
+test('concurrent syncs send an unfinished receipt once', async () => {
+  const storePurchases = [{ ...EARLIER_PURCHASE, state: 'unfinished' }];
+  const context = await createContext({ storePurchases });
+
+  await Promise.all([syncEntitlement(context), syncEntitlement(context)]);
+
+  expect(context.server.requestedPaths).toEqual(['/billing/receipts', '/billing/entitlement']);
+});
+
+test('a sync runs after one that failed', async () => {
+  const storePurchases = [{ ...EARLIER_PURCHASE, state: 'unfinished' }];
+  const context = await createContext({ storePurchases, isStoreAvailable: false });
+  await expect(syncEntitlement(context)).rejects.toThrow('store outage');
+  context.environment.setOption('isStoreAvailable', true);
+
+  await syncEntitlement(context);
+
+  expect(getActiveEntitlement(context)).toEqual(ENTITLEMENT);
+});

@@ -5,7 +5,7 @@ import {
   type PurchaseProblem,
 } from '../../domain/entitlement';
 import type { StorePurchase } from '../../services/billing';
-import { entitlementValue, purchaseProblemValue } from '../../store';
+import { type AppStore, entitlementValue, purchaseProblemValue } from '../../store';
 import type { TaskContext } from '../task-context';
 
 /** The token is in secure storage, because the phone's own backup includes the store. */
@@ -21,11 +21,25 @@ export function getAccessToken({ services }: TaskContext): Promise<string | null
   return services.secureStorage.getItem(ENTITLEMENT_TOKEN_KEY);
 }
 
+export async function hasPremiumAccess(context: TaskContext): Promise<boolean> {
+  return getActiveEntitlement(context) !== null && (await getAccessToken(context)) !== null;
+}
+
+const lastSyncByStore = new WeakMap<AppStore, Promise<void>>();
+
 /**
  * Loads renewals and refunds from the server, then has it verify the store's purchases. Without a
- * connection the stored entitlement stands. Rejects if the store is unavailable. Calls must not overlap.
+ * connection the stored entitlement stands. Rejects if the store is unavailable. Concurrent calls
+ * run in sequence, so that an older response cannot overwrite a newer one.
  */
-export async function syncEntitlement(context: TaskContext): Promise<void> {
+export function syncEntitlement(context: TaskContext): Promise<void> {
+  const startSync = (): Promise<void> => runSync(context);
+  const sync = (lastSyncByStore.get(context.store) ?? Promise.resolve()).then(startSync, startSync);
+  lastSyncByStore.set(context.store, sync);
+  return sync;
+}
+
+async function runSync(context: TaskContext): Promise<void> {
   await refreshEntitlement(context);
   let problem: PurchaseProblem | null = null;
   for (const purchase of await context.services.billingClient.listPurchases()) {
@@ -69,10 +83,6 @@ async function processPurchase(
     await purchase.finish().catch(context.services.errorReporter.reportError);
   }
   return null;
-}
-
-async function hasPremiumAccess(context: TaskContext): Promise<boolean> {
-  return getActiveEntitlement(context) !== null && (await getAccessToken(context)) !== null;
 }
 
 async function redeemReceipt(context: TaskContext, receipt: string): Promise<void> {
