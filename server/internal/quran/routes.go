@@ -17,7 +17,9 @@ import (
 // translationDownloadsPerMinute is for each IP address. Each download compresses up to 3 MB.
 const translationDownloadsPerMinute = 60
 
-// Reciter is a voice with at least one complete surah.
+var errTranslationNotFound = httpapi.NewNotFoundError("translation")
+
+// Reciter has recordings of at least one complete surah.
 type Reciter struct {
 	ID         string  `json:"id"`
 	Name       string  `json:"name"`
@@ -89,9 +91,12 @@ func (service *Service) handleListTranslations(ctx context.Context, _ *struct{})
 }
 
 func (service *Service) handleGetTranslation(ctx context.Context, input *getTranslationInput) (*httpapi.Response[Translation], error) {
+	if !idPattern.MatchString(input.ID) {
+		return nil, errTranslationNotFound
+	}
 	row, err := service.queries.GetTranslation(ctx, input.ID)
 	if errors.Is(err, pgx.ErrNoRows) {
-		return nil, httpapi.NewNotFoundError("translation")
+		return nil, errTranslationNotFound
 	}
 	if err != nil {
 		return nil, fmt.Errorf("read translation %q: %w", input.ID, err)

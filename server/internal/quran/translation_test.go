@@ -140,5 +140,9 @@ func TestTranslationIsCompressed(t *testing.T) {
 }
 
 func TestUnknownTranslationReturns404(t *testing.T) {
-	apptest.NewServer(t).NewGuest().Get("/translations/unknown").RequireError(http.StatusNotFound, "not_found")
+	guest := apptest.NewServer(t).NewGuest()
+
+	for _, id := range []string{"unknown", "%00", "%FF"} {
+		guest.Get("/translations/"+id).RequireError(http.StatusNotFound, "not_found")
+	}
 }
