@@ -12,6 +12,12 @@ import type { AudioEvent, AudioPlayer, AudioSource } from '../../services/quran'
 /** The source that is playing, and the next. */
 const MAX_PRELOADED_SOURCES = 2;
 
+/**
+ * expo-audio has no next or previous command, only these 10-second seeks. A seek past the end of
+ * a track finishes it, which starts the next ayah.
+ */
+const LOCK_SCREEN_OPTIONS = { showSeekBackward: true, showSeekForward: true };
+
 function convertToEvent(status: AudioStatus): AudioEvent | null {
   if (status.error) return 'failed';
   if (status.didJustFinish) return 'finished';
@@ -63,10 +69,12 @@ export function createAudioPlayer(errorReporter: ErrorReporter): AudioPlayer {
       };
       previousTrack?.listener('replaced');
 
+      // iOS plays the replacement of a playing source once it has loaded, even after a later pause.
+      if (player.playing) player.pause();
       player.replace(source);
       player.setPlaybackRate(rate, 'high');
       if (previousTrack) player.updateLockScreenMetadata({ title, artist });
-      else player.setActiveForLockScreen(true, { title, artist });
+      else player.setActiveForLockScreen(true, { title, artist }, LOCK_SCREEN_OPTIONS);
       player.play();
 
       return {
@@ -81,12 +89,9 @@ export function createAudioPlayer(errorReporter: ErrorReporter): AudioPlayer {
       preloadedSources.push(source);
       // Playing the source requests it again, and reports a failure then.
       preload(source).catch(() => undefined);
-      for (const oldSource of preloadedSources.splice(
-        0,
-        preloadedSources.length - MAX_PRELOADED_SOURCES,
-      )) {
-        clearPreloadedSource(oldSource).catch(reportError);
-      }
+      const oldestSource =
+        preloadedSources.length > MAX_PRELOADED_SOURCES && preloadedSources.shift();
+      if (oldestSource) clearPreloadedSource(oldestSource).catch(reportError);
     },
   };
 }

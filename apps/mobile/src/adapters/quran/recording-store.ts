@@ -21,10 +21,12 @@ function getFile({ reciterId, surah, ayah }: Recording): File {
 }
 
 function readStoredSurah(directory: Directory): StoredSurah {
+  // `list()` would create a native object for each file, and a reciter has over 6,000.
+  const { files = [], size = 0 } = directory.info();
   return {
     surah: Number(directory.name),
-    ayahs: directory.list().flatMap(({ name }) => parseRecordingAyah(name) ?? []),
-    sizeBytes: directory.size ?? 0,
+    ayahs: files.flatMap((fileName) => parseRecordingAyah(fileName) ?? []),
+    sizeBytes: size,
   };
 }
 
