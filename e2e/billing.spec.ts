@@ -1,4 +1,5 @@
-import { recitationSettingsValue } from '../apps/mobile/src/store';
+import { entitlementValue, recitationSettingsValue } from '../apps/mobile/src/store';
+import { ENTITLEMENT } from '../apps/mobile/test/quran-fixtures';
 import { createPhone } from '../apps/mobile/test/scenario';
 import { disconnectApi } from './support/api';
 import { expect, openApp, test } from './support/app';
@@ -62,4 +63,19 @@ test('a receipt that the server refuses leaves downloads locked', async ({ page 
   await page.getByRole('button', { name: /^Download Al-Fatiha/ }).click();
 
   await expect(page.getByText('We couldn’t accept this purchase')).toBeVisible();
+});
+
+test('a 403 for premium audio leads to Premium', async ({ page }) => {
+  const { now, seed: seedReciter } = createScenario();
+  // Without an access token, the server refuses the audio of an entitlement that looks active.
+  const seed = (store) => {
+    seedReciter(store);
+    store.setValue(entitlementValue, { ...ENTITLEMENT, expiresAt: null });
+  };
+  await openApp(page, '/surah/112', { now, seed });
+
+  await page.getByRole('button', { name: 'Play from 112:2' }).click();
+  await page.getByRole('alert').getByRole('button', { name: 'See Premium' }).click();
+
+  await expect(page.getByRole('button', { name: 'Restore purchase' })).toBeVisible();
 });

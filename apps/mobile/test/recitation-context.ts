@@ -1,16 +1,19 @@
+import { createApiClient } from '@islamic-all-one/api-client';
 import { createQuranCatalog } from '../src/adapters/quran/quran-catalog';
 import { entitlementValue } from '../src/store';
+import { createBillingServer } from './billing-server';
 import { ENTITLEMENT, FREE_RECITER, PREMIUM_RECITER } from './quran-fixtures';
 import { failingErrorReporter, openEnvironmentStore } from './scenario';
 
 const RECORDING_BYTES = 1000;
+export const ACCESS_TOKEN = 'test-access-token';
 
 /** Lets every pending promise callback run. */
 export function flushPromises() {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
-/** An `AudioPlayer` that records its tracks and calls. `emitEvent` speaks for the last track. */
+/** An `AudioPlayer` that records its tracks and calls. `emitEvent` calls the last track's listener. */
 function createManualAudioPlayer() {
   const player = {
     tracks: [],
@@ -67,7 +70,10 @@ function createMemoryRecordingStore() {
   return store;
 }
 
-/** Creates the `TaskContext` of the Quran tasks. Set `services.clock.now` to move the time. */
+/**
+ * Creates the `TaskContext` of the Quran tasks. Set `services.clock.now` to move the time, and
+ * `billingServer.entitlementByToken` to change the subscription of `ACCESS_TOKEN`.
+ */
 export async function createRecitationContext({
   isPremium = false,
   reciters = [FREE_RECITER, PREMIUM_RECITER],
@@ -75,14 +81,18 @@ export async function createRecitationContext({
   const store = await openEnvironmentStore();
   if (isPremium) store.setValue(entitlementValue, ENTITLEMENT);
   const clock = { now: new Date('2027-01-10T12:00:00Z'), getNow: () => clock.now };
+  const billingServer = createBillingServer();
+  billingServer.entitlementByToken.set(ACCESS_TOKEN, ENTITLEMENT);
   const services = {
     clock,
     device: { getLanguageCodes: () => ['en'], uses24HourClock: () => false },
     errorReporter: failingErrorReporter,
-    secureStorage: { getItem: async () => (isPremium ? 'test-access-token' : null) },
+    secureStorage: { getItem: async () => (isPremium ? ACCESS_TOKEN : null) },
+    api: createApiClient({ baseUrl: 'http://api.test', fetch: billingServer.fetch }),
+    billingClient: { listPurchases: async () => [] },
     audioPlayer: createManualAudioPlayer(),
     recordingStore: createMemoryRecordingStore(),
     quranCatalog: { ...createQuranCatalog({ apiUrl: '' }), listReciters: async () => reciters },
   };
-  return { services, store };
+  return { services, store, billingServer };
 }

@@ -3,6 +3,11 @@ import { type AyahRange, type AyahReference, getSurah, SURAH_COUNT } from '../qu
 /** Stands for the basmala that is recited before ayah 1. */
 export const BASMALA_AYAH = 0;
 
+/** Returns the ayah number that the user sees, which is 1 during the basmala. */
+export function getDisplayedAyah(ayah: number): number {
+  return ayah === BASMALA_AYAH ? 1 : ayah;
+}
+
 export interface PlaybackPlan {
   /** Null plays on to the end of the Quran. */
   range: AyahRange | null;

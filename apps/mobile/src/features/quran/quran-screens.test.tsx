@@ -1,16 +1,6 @@
-import { FREE_RECITER, PREMIUM_RECITER } from '../../../test/quran-fixtures';
-import {
-  advanceTime,
-  fireEvent,
-  layOutList,
-  pressControl,
-  renderApp,
-  screen,
-} from '../../../test/render-app';
+import { fireEvent, layOutList, pressControl, renderApp, screen } from '../../../test/render-app';
 import { getAyahText } from '../../domain/quran';
-import { khatmPlanValue, lastReadValue, recitersValue } from '../../store';
-
-const seedReciters = (store) => store.setValue(recitersValue, [FREE_RECITER, PREMIUM_RECITER]);
+import { khatmPlanValue, lastReadValue } from '../../store';
 
 // First in the file, because the module registry lasts for the whole file.
 test('renders Home without evaluating the Quran data', async () => {
@@ -83,26 +73,4 @@ test("starts a 30-day khatm plan and marks today's pages", async () => {
     finishDate: '2027-02-08',
     readPageCount: 21,
   });
-});
-
-test('opens Premium for a download without an entitlement', async () => {
-  const app = await renderApp('/downloads', { seed: seedReciters });
-  await layOutList('download-list');
-
-  await pressControl('Download Al-Fatihah');
-
-  expect(app.getPathname()).toBe('/premium');
-});
-
-test('opens Premium for a premium reciter without an entitlement', async () => {
-  const app = await renderApp('/surah/112', { seed: seedReciters });
-  await layOutList('reader-list');
-  await pressControl('Play from 112:1');
-  await pressControl(/Playback options$/);
-  await pressControl(/^Reciter/);
-
-  await pressControl(/^Low test tones/, 'radio');
-  await advanceTime(0);
-
-  expect(app.getPathname()).toBe('/premium');
 });

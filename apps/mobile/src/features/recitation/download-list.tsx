@@ -1,9 +1,9 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Reciter } from '../../domain/recitation';
 import { useLocalization } from '../../i18n';
-import { Banner, ListSkeleton, SPACING } from '../../ui';
+import { ListSkeleton } from '../../ui';
+import { DownloadFailureBanner } from './download-failure-banner';
 import { DownloadRow } from './download-row';
 import { DownloadSummary } from './download-summary';
 import { useDownloadState } from './use-downloads';
@@ -23,7 +23,7 @@ export function DownloadList({
   initialSurah,
   onChangeReciter,
 }: DownloadListProps): ReactNode {
-  const { t, direction } = useLocalization();
+  const { direction } = useLocalization();
   const { storedSurahs, queue, failure } = useDownloadState(reciter.id);
   const stored = storedSurahs[reciter.id];
   const extraData = useMemo(() => ({ stored, queue }), [stored, queue]);
@@ -60,15 +60,7 @@ export function DownloadList({
           />
         )}
       />
-      {failure && (
-        <View style={styles.failure}>
-          <Banner tone="danger" message={t(`recitation.downloads.failures.${failure}`)} />
-        </View>
-      )}
+      {failure && <DownloadFailureBanner failure={failure} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  failure: { padding: SPACING.sm },
-});

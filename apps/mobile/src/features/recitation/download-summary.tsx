@@ -40,9 +40,7 @@ export function DownloadSummary({
           icon={CrownSimpleIcon}
           title={t('recitation.downloads.premiumTitle')}
           message={t('recitation.downloads.premiumMessage')}
-          actions={[
-            { label: t('recitation.downloads.seePremium'), onPress: () => router.push('/premium') },
-          ]}
+          actions={[{ label: t('recitation.seePremium'), onPress: () => router.push('/premium') }]}
         />
       )}
       <ListCard>

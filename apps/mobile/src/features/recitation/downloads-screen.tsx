@@ -1,10 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { selectReciter } from '../../domain/recitation';
 import { useLocalization } from '../../i18n';
 import { recitersValue, useValue } from '../../store';
 import { Screen } from '../../ui';
+import { useEntitlement } from '../billing';
 import { DownloadList } from './download-list';
 import { NoReciters } from './no-reciters';
+import { useRecitationPlayer } from './use-recitation-player';
 import { useReciterRefresh, useSelectedReciter } from './use-reciters';
 
 /** `?surah=` scrolls to that surah. */
@@ -14,16 +17,26 @@ export function DownloadsScreen(): ReactNode {
   const reciters = useValue(recitersValue);
   const selectedReciter = useSelectedReciter();
   const refresh = useReciterRefresh();
+  const player = useRecitationPlayer();
+  const { isPremium } = useEntitlement();
   // Any reciter can be viewed, so that a premium one's files can be deleted after premium ends.
   const [viewedId, setViewedId] = useState<string | null>(null);
   const reciter = reciters.find(({ id }) => id === viewedId) ?? selectedReciter ?? reciters[0];
+
+  /** Also selects it for playback, because only the selected reciter's files play offline. */
+  function changeReciter(reciterId: string): void {
+    setViewedId(reciterId);
+    const isPlayable = selectReciter(reciters, reciterId, isPremium)?.id === reciterId;
+    if (isPlayable && reciterId !== selectedReciter?.id) player.setReciter(reciterId);
+  }
+
   return (
     <Screen title={t('recitation.downloads.title')} isScrollable={!reciter}>
       {reciter ? (
         <DownloadList
           reciter={reciter}
           initialSurah={Number(surah)}
-          onChangeReciter={setViewedId}
+          onChangeReciter={changeReciter}
         />
       ) : (
         <NoReciters refresh={refresh} />

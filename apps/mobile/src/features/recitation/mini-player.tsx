@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { getDisplayedAyah } from '../../domain/recitation';
 import { useLocalization } from '../../i18n';
 import { PlayerBar } from './player-bar';
 import { useRecitationSession } from './use-recitation-player';
@@ -11,7 +12,7 @@ export function MiniPlayer(): ReactNode {
   if (!session) return null;
 
   const { surah, ayah } = session.position;
-  const openReader = (): void => router.push(`/surah/${surah}?ayah=${Math.max(ayah, 1)}`);
+  const openReader = (): void => router.push(`/surah/${surah}?ayah=${getDisplayedAyah(ayah)}`);
   return (
     <PlayerBar
       session={session}

@@ -3,9 +3,9 @@ import { SkipForwardIcon } from 'phosphor-react-native/src/icons/SkipForward';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getSurah } from '../../domain/quran';
 import { useLocalization } from '../../i18n';
 import type { RecitationSession } from '../../tasks/recitation/recitation-player';
+import { formatTrackTitle } from '../../tasks/recitation/track-title';
 import {
   DirectionView,
   IconButton,
@@ -30,14 +30,11 @@ interface PlayerBarProps {
 }
 
 export function PlayerBar({ session, titleAction }: PlayerBarProps): ReactNode {
-  const { t, language } = useLocalization();
+  const localization = useLocalization();
+  const { t } = localization;
   const { colors } = useTheme();
   const player = useRecitationPlayer();
-  const { surah, ayah } = session.position;
-  const title = t('recitation.trackTitle', {
-    surah: getSurah(surah).names[language],
-    ayah: Math.max(ayah, 1),
-  });
+  const title = formatTrackTitle(session.position, localization);
   return (
     <View style={styles.container}>
       {session.failure && <PlaybackFailureBanner failure={session.failure} />}

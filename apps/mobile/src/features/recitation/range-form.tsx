@@ -1,7 +1,7 @@
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { type ReactNode, useState } from 'react';
 import { type AyahRange, getSurah, getSurahRange } from '../../domain/quran';
-import { CONTINUOUS_PLAN } from '../../domain/recitation';
+import { CONTINUOUS_PLAN, getDisplayedAyah } from '../../domain/recitation';
 import { useLocalization } from '../../i18n';
 import type { RecitationSession } from '../../tasks/recitation/recitation-player';
 import { Button, ListCard, StepperRow } from '../../ui';
@@ -17,7 +17,7 @@ interface RangeFormProps {
 }
 
 function createDefaultRange({ surah, ayah }: RecitationSession['position']): AyahRange {
-  const firstAyah = Math.max(ayah, 1);
+  const firstAyah = getDisplayedAyah(ayah);
   const lastAyah = Math.min(firstAyah + DEFAULT_RANGE_LENGTH - 1, getSurah(surah).ayahCount);
   return { surah, firstAyah, lastAyah };
 }

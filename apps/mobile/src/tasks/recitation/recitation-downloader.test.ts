@@ -1,5 +1,9 @@
-import { FREE_RECITER } from '../../../test/quran-fixtures';
-import { createRecitationContext, flushPromises } from '../../../test/recitation-context';
+import { ENTITLEMENT, FREE_RECITER, PREMIUM_RECITER } from '../../../test/quran-fixtures';
+import {
+  ACCESS_TOKEN,
+  createRecitationContext,
+  flushPromises,
+} from '../../../test/recitation-context';
 import { isSurahDownloaded } from '../../domain/recitation';
 import { createRecitationDownloader } from './recitation-downloader';
 
@@ -34,8 +38,27 @@ test('does not count a surah with a failed file as downloaded', async () => {
 
   await downloader.downloadSurah(FREE_RECITER, 112);
 
-  expect(downloader.getState().failure).toBe('offline');
   expect(isSurahDownloaded(FREE_RECITER, getStoredSurah(112))).toBe(false);
+});
+
+test('reports a failed file as offline when the server is unreachable', async () => {
+  const { context, downloader, recordingStore } = await createDownloader();
+  recordingStore.beforeSave = failAtAyah(1);
+  context.services.quranCatalog.listReciters = () => Promise.reject(new Error('no network'));
+
+  await downloader.downloadSurah(FREE_RECITER, 112);
+
+  expect(downloader.getState().failure).toBe('offline');
+});
+
+test('reports a failed file as premiumRequired after a refund', async () => {
+  const { context, downloader, recordingStore } = await createDownloader();
+  recordingStore.beforeSave = failAtAyah(1);
+  context.billingServer.entitlementByToken.set(ACCESS_TOKEN, { ...ENTITLEMENT, premium: false });
+
+  await downloader.downloadSurah(PREMIUM_RECITER, 112);
+
+  expect(downloader.getState().failure).toBe('premiumRequired');
 });
 
 test('resumes after a restart without downloading a file twice', async () => {

@@ -2,12 +2,13 @@ import { listMissingAyahs, type Reciter, type StoredSurah } from '../../domain/r
 import { getActiveEntitlement } from '../billing/entitlement';
 import type { TaskContext } from '../task-context';
 import { getRemoteSource } from './audio-sources';
+import { type AudioFailure, diagnoseAudioFailure } from './diagnose-failure';
 import { createObservableState, type ObservableState } from './observable-state';
 
 /** Left free for the store and the rest of the phone. It exceeds the size of any one ayah. */
 const RESERVED_BYTES = 50_000_000;
 
-export type DownloadFailure = 'storageFull' | 'offline' | 'premiumRequired';
+export type DownloadFailure = AudioFailure | 'storageFull';
 
 export interface DownloadJob {
   reciter: Reciter;
@@ -29,10 +30,11 @@ export interface RecitationDownloader extends ObservableState<DownloadState> {
   /** Keeps the ayahs that are complete. */
   cancelDownload(reciterId: string, surah: number): void;
   deleteSurah(reciterId: string, surah: number): Promise<void>;
+  clearFailure(): void;
 }
 
 export function createRecitationDownloader(context: TaskContext): RecitationDownloader {
-  const { recordingStore } = context.services;
+  const { errorReporter, recordingStore } = context.services;
   const { getState, setState, addListener } = createObservableState<DownloadState>({
     storedSurahs: {},
     queue: [],
@@ -43,6 +45,7 @@ export function createRecitationDownloader(context: TaskContext): RecitationDown
 
   const updateState = (changes: Partial<DownloadState>): void =>
     setState({ ...getState(), ...changes });
+  const clearFailure = (): void => updateState({ failure: null });
   const isStorageFull = (): boolean => recordingStore.getFreeBytes() < RESERVED_BYTES;
 
   function findJob(reciterId: string, surah: number): DownloadJob | undefined {
@@ -92,16 +95,24 @@ export function createRecitationDownloader(context: TaskContext): RecitationDown
       return null;
     } catch {
       if (signal.aborted) return null;
-      return isStorageFull() ? 'storageFull' : 'offline';
+      return isStorageFull() ? 'storageFull' : diagnoseAudioFailure(context, reciter.id);
     }
+  }
+
+  /** A rejection would also reject every job that is chained after it. */
+  function handleUnexpectedError(error: unknown): DownloadFailure {
+    errorReporter.reportError(error);
+    return 'unavailable';
   }
 
   async function runJob(job: DownloadJob): Promise<void> {
     if (!getState().queue.includes(job)) return;
     runningJob = { job, abortController: new AbortController() };
-    const failure = await downloadMissingAyahs(job, runningJob.abortController.signal);
+    const failure = await downloadMissingAyahs(job, runningJob.abortController.signal).catch(
+      handleUnexpectedError,
+    );
     runningJob = null;
-    // The jobs behind it would fail for the same reason.
+    // The remaining jobs would fail for the same reason.
     if (failure) updateState({ queue: [], failure });
     else removeJob(job);
   }
@@ -110,6 +121,7 @@ export function createRecitationDownloader(context: TaskContext): RecitationDown
     getState,
     addListener,
     loadStoredSurahs,
+    clearFailure,
     downloadSurah(reciter, surah) {
       if (findJob(reciter.id, surah)) return lastJob;
       const job = { reciter, surah };
@@ -128,7 +140,7 @@ export function createRecitationDownloader(context: TaskContext): RecitationDown
       const surahs = new Map(getState().storedSurahs[reciterId]);
       surahs.delete(surah);
       setStoredSurahs(reciterId, surahs);
-      updateState({ failure: null });
+      clearFailure();
     },
   };
 }

@@ -1,5 +1,9 @@
-import { FREE_RECITER } from '../../../test/quran-fixtures';
-import { createRecitationContext, flushPromises } from '../../../test/recitation-context';
+import { ENTITLEMENT, FREE_RECITER, PREMIUM_RECITER } from '../../../test/quran-fixtures';
+import {
+  ACCESS_TOKEN,
+  createRecitationContext,
+  flushPromises,
+} from '../../../test/recitation-context';
 import { CONTINUOUS_PLAN } from '../../domain/recitation';
 import { addMinutes } from '../../domain/time';
 import { recitationSettingsValue, recitersValue } from '../../store';
@@ -9,7 +13,7 @@ const AYAT_AL_KURSI = { surah: 2, ayah: 255 };
 const rejectRequest = () => Promise.reject(new Error('network request failed'));
 
 async function createPlayer(options?) {
-  const { services, store } = await createRecitationContext(options);
+  const { services, store, billingServer } = await createRecitationContext(options);
   const player = createRecitationPlayer({ services, store });
   const { audioPlayer } = services;
 
@@ -21,6 +25,7 @@ async function createPlayer(options?) {
   return {
     services,
     store,
+    billingServer,
     player,
     audioPlayer,
     emitEvent,
@@ -179,6 +184,7 @@ test('retries the same ayah after a failure', async () => {
 test.each([
   ['offline', rejectRequest],
   ['noReciter', async () => []],
+  ['premiumRequired', async () => [PREMIUM_RECITER]],
   ['notRecorded', async () => [{ ...FREE_RECITER, surahs: [114] }]],
 ])('reports the failure "%s"', async (expectedFailure, listReciters) => {
   const { services, player, startPlayback } = await createPlayer();
@@ -190,10 +196,53 @@ test.each([
 });
 
 test.each([
+  ['offline', rejectRequest],
+  ['premiumRequired', async () => [{ ...FREE_RECITER, isPremium: true }]],
+  ['unavailable', async () => [FREE_RECITER]],
+])('diagnoses a load error as "%s"', async (expectedFailure, listReciters) => {
+  const { services, player, startPlayback, emitEvent } = await createPlayer();
+  await startPlayback(AYAT_AL_KURSI);
+  services.quranCatalog.listReciters = listReciters;
+
+  await emitEvent('failed');
+
+  expect(player.getState()).toMatchObject({ status: 'failed', failure: expectedFailure });
+});
+
+test.each([
+  [false, 'premiumRequired'],
+  [true, 'unavailable'],
+])(
+  'with premium %s on the server, diagnoses a load error of a premium reciter as "%s"',
+  async (premium, expectedFailure) => {
+    const { store, billingServer, player, startPlayback, emitEvent } = await createPlayer({
+      isPremium: true,
+    });
+    store.updateValue(recitationSettingsValue, { reciterId: 'premium' });
+    await startPlayback(AYAT_AL_KURSI);
+    billingServer.entitlementByToken.set(ACCESS_TOKEN, { ...ENTITLEMENT, premium });
+
+    await emitEvent('failed');
+
+    expect(player.getState().failure).toBe(expectedFailure);
+  },
+);
+
+test('discards a diagnosis that ends after the user has started another ayah', async () => {
+  const { player, audioPlayer, startPlayback } = await createPlayer();
+  await startPlayback(AYAT_AL_KURSI);
+
+  audioPlayer.emitEvent('failed');
+  await startPlayback({ surah: 112, ayah: 2 });
+
+  expect(player.getState()).toMatchObject({ status: 'playing', failure: null });
+});
+
+test.each([
   [
     true,
     'premium',
-    { uri: '/audio/premium/002255.mp3', headers: { 'X-Entitlement-Token': 'test-access-token' } },
+    { uri: '/audio/premium/002255.mp3', headers: { 'X-Entitlement-Token': ACCESS_TOKEN } },
   ],
   [true, 'free', { uri: '/audio/free/002255.mp3' }],
   [false, 'premium', { uri: '/audio/free/002255.mp3' }],

@@ -13,6 +13,7 @@ import type { AudioEvent, AudioPlayback } from '../../services/quran';
 import { recitationSettingsValue } from '../../store';
 import type { TaskContext } from '../task-context';
 import { findAudioSource } from './audio-sources';
+import { diagnoseAudioFailure } from './diagnose-failure';
 import { createObservableState, type ObservableState } from './observable-state';
 import { type PlaybackFailure, resolveTrack } from './resolve-track';
 
@@ -27,6 +28,7 @@ export interface RecitationSession {
 /** Its state is null while nothing is loaded. */
 export interface RecitationPlayer extends ObservableState<RecitationSession | null> {
   play(start: AyahReference, plan?: PlaybackPlan): void;
+  /** Also clears a failure. */
   pause(): void;
   /** Also retries after a failure. */
   resume(): void;
@@ -70,6 +72,19 @@ export function createRecitationPlayer(context: TaskContext): RecitationPlayer {
     updateSession({ status: 'failed', failure });
   }
 
+  async function handleLoadError(reciterId: string): Promise<void> {
+    releasePlayback();
+    const id = loadId;
+    updateSession({ status: 'loading' });
+    const failure = await diagnoseAudioFailure(context, reciterId);
+    if (id === loadId) handleFailure(failure);
+  }
+
+  function handleUnexpectedError(error: unknown): void {
+    errorReporter.reportError(error);
+    if (getState()?.status === 'loading') handleFailure('unavailable');
+  }
+
   function handleFinish({ position, plan, sleepTimer }: RecitationSession): void {
     const nextPosition = getNextPosition(position, plan);
     if (!nextPosition) return stop();
@@ -81,9 +96,9 @@ export function createRecitationPlayer(context: TaskContext): RecitationPlayer {
     playPosition(nextPosition);
   }
 
-  function handleEvent(event: AudioEvent, session: RecitationSession): void {
+  function handleEvent(event: AudioEvent, session: RecitationSession, reciterId: string): void {
     if (event === 'finished') handleFinish(session);
-    else if (event === 'failed') handleFailure('offline');
+    else if (event === 'failed') handleLoadError(reciterId).catch(handleUnexpectedError);
     else if (event === 'replaced') {
       releasePlayback();
       updateSession({ status: 'paused' });
@@ -104,7 +119,7 @@ export function createRecitationPlayer(context: TaskContext): RecitationPlayer {
     playbackLoadId = id;
     playback = audioPlayer.play(track, (event) => {
       const session = getState();
-      if (id === loadId && session) handleEvent(event, session);
+      if (id === loadId && session) handleEvent(event, session, reciter.id);
     });
 
     const nextPosition = getNextAyahPosition(position, getState()?.plan ?? CONTINUOUS_PLAN);
@@ -114,10 +129,7 @@ export function createRecitationPlayer(context: TaskContext): RecitationPlayer {
   function playPosition(position: PlaybackPosition): void {
     const id = ++loadId;
     updateSession({ status: 'loading', failure: null, position });
-    loadPosition(position, id).catch((error: unknown) => {
-      errorReporter.reportError(error);
-      if (id === loadId) handleFailure('offline');
-    });
+    loadPosition(position, id).catch(handleUnexpectedError);
   }
 
   function runInSession(action: (session: RecitationSession) => void): void {
@@ -144,7 +156,7 @@ export function createRecitationPlayer(context: TaskContext): RecitationPlayer {
     pause() {
       if (playbackLoadId === loadId) playback?.pause();
       else releasePlayback();
-      updateSession({ status: 'paused' });
+      updateSession({ status: 'paused', failure: null });
     },
     resume: () =>
       runInSession(({ position, sleepTimer }) => {

@@ -1,4 +1,3 @@
-import { getSurah } from '../../domain/quran';
 import {
   BASMALA_AYAH,
   getReciterName,
@@ -8,11 +7,13 @@ import {
 } from '../../domain/recitation';
 import { createLocalization } from '../../i18n';
 import type { AudioTrack } from '../../services/quran';
-import { getLanguage, recitationSettingsValue } from '../../store';
+import { getLanguage, recitationSettingsValue, recitersValue } from '../../store';
 import type { TaskContext } from '../task-context';
 import { findAudioSource, getSelectedReciter, refreshReciters } from './audio-sources';
+import type { AudioFailure } from './diagnose-failure';
+import { formatTrackTitle } from './track-title';
 
-export type PlaybackFailure = 'offline' | 'noReciter' | 'notRecorded';
+export type PlaybackFailure = AudioFailure | 'noReciter' | 'notRecorded';
 
 export interface ResolvedTrack {
   track: AudioTrack;
@@ -36,7 +37,9 @@ export async function resolveTrack(
     }
   }
   const reciter = getSelectedReciter(context);
-  if (!reciter) return { failure: 'noReciter' };
+  if (!reciter) {
+    return { failure: store.getValue(recitersValue).length > 0 ? 'premiumRequired' : 'noReciter' };
+  }
   if (!reciter.surahs.includes(surah)) return { failure: 'notRecorded' };
 
   const skipsBasmala =
@@ -45,13 +48,10 @@ export async function resolveTrack(
   const source = await findAudioSource(context, reciter, position);
 
   const language = getLanguage(store, services.device);
-  const { t } = createLocalization(language, services.device.uses24HourClock());
+  const localization = createLocalization(language, services.device.uses24HourClock());
   const track = {
     source,
-    title: t('recitation.trackTitle', {
-      surah: getSurah(surah).names[language],
-      ayah: Math.max(position.ayah, 1),
-    }),
+    title: formatTrackTitle(position, localization),
     artist: getReciterName(reciter, language),
     rate: store.getValue(recitationSettingsValue).playbackRate,
   };
