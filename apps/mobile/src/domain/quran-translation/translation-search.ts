@@ -20,7 +20,8 @@ const searchIndexes = new WeakMap<Translation, LineIndex>();
 function getSearchIndex(translation: Translation): LineIndex {
   let index = searchIndexes.get(translation);
   if (!index) {
-    const text = removeFootnoteMarkers(translation.texts.join(` ${AYAH_SEPARATOR} `));
+    const texts = translation.texts.map((text) => text.replaceAll(AYAH_SEPARATOR, ''));
+    const text = removeFootnoteMarkers(texts.join(` ${AYAH_SEPARATOR} `));
     index = createLineIndex(` ${normalizeSearchText(text)}`.split(AYAH_SEPARATOR));
     searchIndexes.set(translation, index);
   }

@@ -21,6 +21,15 @@ export const translationSchema = translationSummarySchema.extend({
 });
 export type Translation = z.infer<typeof translationSchema>;
 
+/** Returns null unless `json` is a complete translation. */
+export function parseTranslationFile(json: string): Translation | null {
+  try {
+    return translationSchema.safeParse(JSON.parse(json)).data ?? null;
+  } catch {
+    return null;
+  }
+}
+
 const RIGHT_TO_LEFT_LANGUAGES = [
   'ar',
   'ckb',

@@ -1,3 +1,5 @@
+import { normalizeDigits } from '../language';
+
 export const SURAH_COUNT = 114;
 export const AYAH_COUNT = 6236;
 export const JUZ_COUNT = 30;
@@ -23,4 +25,11 @@ export function formatAyahReference({ surah, ayah }: AyahReference): string {
 
 export function isSameAyah(first: AyahReference, second: AyahReference): boolean {
   return first.surah === second.surah && first.ayah === second.ayah;
+}
+
+/** Returns the number that `text` holds in any digits, or null unless it is from 1 to `ayahCount`. */
+export function parseAyahNumber(text: string, ayahCount: number): number | null {
+  const digits = normalizeDigits(text).trim();
+  const ayah = Number(digits);
+  return /^\d+$/.test(digits) && ayah >= 1 && ayah <= ayahCount ? ayah : null;
 }

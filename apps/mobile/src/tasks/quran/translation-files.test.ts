@@ -39,10 +39,13 @@ test.each([
   expect(context.store.getRows(downloadedTranslationsTable).size).toBe(0);
 });
 
-test('deselects and unlists a translation whose file is gone', async () => {
+test.each([
+  ['missing', (files) => files.clear()],
+  ['truncated', (files) => files.set('translation-sample.json', '{"id":"sample"')],
+])('deselects and unlists a translation whose file is %s', async (_, damageFiles) => {
   const context = await createContext();
   await downloadTranslation(context, 'sample');
-  context.files.clear();
+  damageFiles(context.files);
 
   await loadTranslation(context, 'sample');
 

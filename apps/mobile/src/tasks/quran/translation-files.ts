@@ -1,10 +1,13 @@
+import { ApiError } from '@islamic-all-one/api-client';
 import {
+  parseTranslationFile,
   type Translation,
-  translationSchema,
   translationSummarySchema,
 } from '../../domain/quran-translation';
 import { downloadedTranslationsTable, selectedTranslationIdValue } from '../../store';
 import type { TaskContext } from '../task-context';
+
+export type TranslationFailure = 'offline' | 'saveFailed';
 
 function getFileName(translationId: string): string {
   return `translation-${translationId}.json`;
@@ -29,12 +32,13 @@ async function saveTranslation(
 export async function downloadTranslation(
   context: TaskContext,
   translationId: string,
-): Promise<'offline' | 'saveFailed' | null> {
+): Promise<TranslationFailure | null> {
   const { quranCatalog, errorReporter } = context.services;
   let translation: Translation;
   try {
     translation = await quranCatalog.getTranslation(translationId);
-  } catch {
+  } catch (error) {
+    if (!(error instanceof ApiError)) errorReporter.reportError(error);
     return 'offline';
   }
   try {
@@ -60,15 +64,22 @@ export async function deleteTranslation(
 }
 
 /**
- * Resolves to null if the file is gone, as after an OS backup is restored. The translation is then
- * offered for download again.
+ * Resolves to null if the file is invalid, or missing as after an OS backup is restored. The
+ * translation is then offered for download again.
  */
 export async function loadTranslation(
   context: TaskContext,
   translationId: string,
 ): Promise<Translation | null> {
   const json = await context.services.textFileStore.readText(getFileName(translationId));
-  if (json !== null) return translationSchema.parse(JSON.parse(json));
+  const translation = json === null ? null : parseTranslationFile(json);
+  if (translation) return translation;
+
+  if (json !== null) {
+    context.services.errorReporter.reportError(
+      new Error(`file of translation ${translationId} is invalid, length ${json.length}`),
+    );
+  }
   await deleteTranslation(context, translationId);
   return null;
 }

@@ -93,14 +93,29 @@ describe('highlightAyah', () => {
 });
 
 describe('searchDestinations', () => {
-  test.each(['2:255', '2 255', ' 2 : 255 ', '২:২৫৫', '২ঃ২৫৫', '٢:٢٥٥', '2.255', 'baqara 255'])(
-    'reads "%s" as 2:255',
-    (query) => {
-      expect(searchDestinations(query)).toEqual([
-        { kind: 'ayah', reference: { surah: 2, ayah: 255 } },
-      ]);
-    },
-  );
+  test.each([
+    '2:255',
+    '2 255',
+    ' 2 : 255 ',
+    '২:২৫৫',
+    '২ঃ২৫৫',
+    '٢:٢٥٥',
+    '2.255',
+    'baqara 255',
+    'Al-Baqarah 2:255',
+    '(2:255-257)',
+    'baqara 255-257',
+    'surah 2 verse 255',
+    '\u200f٢:٢٥٥',
+    'surah baqarah verse 255',
+    'سورة البقرة الآية ٢٥٥',
+    'বাকারা আয়াত ২৫৫',
+    'Bakara 255. âyet',
+  ])('reads "%s" as 2:255', (query) => {
+    expect(searchDestinations(query)).toEqual([
+      { kind: 'ayah', reference: { surah: 2, ayah: 255 } },
+    ]);
+  });
 
   test.each(['2:300', '2:0'])('reports the ayah count for "%s"', (query) => {
     expect(searchDestinations(query)).toEqual([{ kind: 'unknownAyah', surah: 2, ayahCount: 286 }]);
@@ -112,6 +127,18 @@ describe('searchDestinations', () => {
 
   test('offers the surah, the juz and the page for a number', () => {
     expect(searchDestinations('30').map(({ kind }) => kind)).toEqual(['surah', 'juz', 'page']);
+  });
+
+  test.each([
+    ['surah 18', { kind: 'surah', surah: 18 }],
+    ['سورة ١٨', { kind: 'surah', surah: 18 }],
+    ['juz 30', { kind: 'juz', number: 30 }],
+    ['30. cüz', { kind: 'juz', number: 30 }],
+    ['পারা ৩০', { kind: 'juz', number: 30 }],
+    ['صفحة ٥٠', { kind: 'page', number: 50 }],
+    ['Şûrâ 18', { kind: 'ayah', reference: { surah: 42, ayah: 18 } }],
+  ])('reads "%s" as %j', (query, expectedDestination) => {
+    expect(searchDestinations(query)).toMatchObject([expectedDestination]);
   });
 
   test.each([

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { normalizeDigits } from '../../../domain/language';
+import { parseAyahNumber } from '../../../domain/quran';
 import { useLocalization } from '../../../i18n';
 import { Button, TextField, useRunAction } from '../../../ui';
 
@@ -16,8 +16,8 @@ export function JumpForm({ ayahCount, onSubmit }: JumpFormProps): ReactNode {
   const runAction = useRunAction();
   const ayahSchema = z
     .string()
-    .transform((text) => Number(normalizeDigits(text)))
-    .pipe(z.int().min(1).max(ayahCount));
+    .transform((text) => parseAyahNumber(text, ayahCount))
+    .pipe(z.int());
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ ayah: ayahSchema })),
     defaultValues: { ayah: '' },
