@@ -14,6 +14,8 @@ interface ReferenceFormatter {
   formatNamedReference(reference: AyahReference): string;
   /** "Juz 3 · Page 42". */
   formatLocation(reference: AyahReference): string;
+  /** "Al-Baqarah has 286 verses." */
+  formatAyahLimit(surah: number): string;
 }
 
 export function useReferenceFormatter(): ReferenceFormatter {
@@ -26,5 +28,10 @@ export function useReferenceFormatter(): ReferenceFormatter {
       `${getSurah(reference.surah).names[language]} ${formatReference(reference)}`,
     formatLocation: (reference) =>
       t('quran.location', { juz: getJuzNumber(reference), page: getPageNumber(reference) }),
+    formatAyahLimit(surah) {
+      const { names, ayahCount } = getSurah(surah);
+      const ayahs = t('quran.ayahCount', { count: ayahCount });
+      return t('quran.unknownAyah', { name: names[language], ayahs });
+    },
   };
 }

@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createAyahExcerpt, getSurah, highlightAyah } from '../../../domain/quran';
+import { createAyahExcerpt, highlightAyah } from '../../../domain/quran';
 import { highlightTranslation } from '../../../domain/quran-translation';
 import { useLocalization } from '../../../i18n';
 import { Banner, SectionTitle, SPACING } from '../../../ui';
+import { useReferenceFormatter } from '../use-reference-formatter';
 import { ExcerptRow } from './excerpt-row';
 import type { SearchItem } from './search-items';
 import { SectionRow } from './section-row';
 import { SurahRow } from './surah-row';
 
 export function SearchResultRow({ item, query }: { item: SearchItem; query: string }): ReactNode {
-  const { t, language } = useLocalization();
+  const { t } = useLocalization();
+  const { formatAyahLimit } = useReferenceFormatter();
   switch (item.kind) {
     case 'surah':
       return <SurahRow surah={item.surah} />;
@@ -50,12 +52,7 @@ export function SearchResultRow({ item, query }: { item: SearchItem; query: stri
       return (
         <>
           <View role="alert" style={styles.banner}>
-            <Banner
-              message={t('quran.unknownAyah', {
-                name: getSurah(item.surah).names[language],
-                ayahs: t('quran.ayahCount', { count: item.ayahCount }),
-              })}
-            />
+            <Banner message={formatAyahLimit(item.surah)} />
           </View>
           <SurahRow surah={item.surah} />
         </>

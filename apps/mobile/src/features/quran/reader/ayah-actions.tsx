@@ -19,7 +19,7 @@ interface AyahActionsProps {
   onDone(): void;
 }
 
-/** What can be done with one ayah, above its translation and footnotes. */
+/** The actions of one ayah, above its translation and footnotes. */
 export function AyahActions({ reference, translation, onDone }: AyahActionsProps): ReactNode {
   const { t, joinDetails } = useLocalization();
   const { copyText, shareText } = useTextActions();

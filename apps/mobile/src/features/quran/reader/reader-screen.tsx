@@ -1,13 +1,14 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { type ReactNode, useCallback, useMemo } from 'react';
-import { getSurah, isValidAyahReference } from '../../../domain/quran';
+import { isValidAyahReference } from '../../../domain/quran';
 import { useLocalization } from '../../../i18n';
 import { useServices } from '../../../services';
 import { useStore } from '../../../store';
 import { createReadingTracker } from '../../../tasks/quran/reading-tracker';
 import { Screen, StateView } from '../../../ui';
 import { useRecitationPlayer } from '../../recitation';
+import { useReferenceFormatter } from '../use-reference-formatter';
 import { SurahReader } from './surah-reader';
 
 function showSurah(surah: number): void {
@@ -16,7 +17,8 @@ function showSurah(surah: number): void {
 
 /** The route `/surah/[surah]?ayah=`. */
 export function ReaderScreen(): ReactNode {
-  const { t, language } = useLocalization();
+  const { t } = useLocalization();
+  const { formatAyahLimit } = useReferenceFormatter();
   const services = useServices();
   const store = useStore();
   const player = useRecitationPlayer();
@@ -35,8 +37,9 @@ export function ReaderScreen(): ReactNode {
       return player.addListener(() => {
         const previousSurah = recitedSurah;
         recitedSurah = player.getState()?.position.surah;
-        if (previousSurah === surah && recitedSurah && recitedSurah !== surah)
+        if (previousSurah === surah && recitedSurah && recitedSurah !== surah) {
           showSurah(recitedSurah);
+        }
       });
     }, [player, surah]),
   );
@@ -53,21 +56,17 @@ export function ReaderScreen(): ReactNode {
     );
   }
 
-  const details = isValidAyahReference({ surah, ayah: 1 }) ? getSurah(surah) : null;
+  const isValidSurah = isValidAyahReference({ surah, ayah: 1 });
   return (
     <Screen title={t('common.tabs.quran')}>
       <StateView
         icon={BookOpenIcon}
         title={t('quran.reader.notFound')}
-        message={
-          details
-            ? t('quran.unknownAyah', {
-                name: details.names[language],
-                ayahs: t('quran.ayahCount', { count: details.ayahCount }),
-              })
-            : t('quran.unknownSurah')
-        }
-        action={{ label: t('quran.startReading'), onPress: () => showSurah(details?.number ?? 1) }}
+        message={isValidSurah ? formatAyahLimit(surah) : t('quran.unknownSurah')}
+        action={{
+          label: t('quran.startReading'),
+          onPress: () => showSurah(isValidSurah ? surah : 1),
+        }}
       />
     </Screen>
   );

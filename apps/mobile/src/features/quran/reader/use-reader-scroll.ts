@@ -2,7 +2,7 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import { type RefObject, useEffect, useEffectEvent, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { estimateAyahOffset, findPassageIndex, type Passage } from '../../../domain/quran';
-import { BASMALA_AYAH } from '../../../domain/recitation';
+import { BASMALA_AYAH, getDisplayedAyah } from '../../../domain/recitation';
 import { SECOND_MS } from '../../../domain/time';
 import { useServices } from '../../../services';
 
@@ -45,7 +45,7 @@ export function useReaderScroll({
     if (!list || !passage || elapsedMs < FOLLOW_DELAY_MS) return;
 
     lastGestureMsRef.current = null;
-    onChangeAyah(Math.max(ayah, 1));
+    onChangeAyah(getDisplayedAyah(ayah));
     const animated = !isMotionReduced;
     const rowHeight = list.getState().sizeAtIndex(index);
     if (ayah === BASMALA_AYAH) {

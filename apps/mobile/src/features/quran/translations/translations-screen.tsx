@@ -1,18 +1,25 @@
+import { LegendList } from '@legendapp/list/react-native';
 import { useQuery } from '@tanstack/react-query';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../../i18n';
 import { useServices } from '../../../services';
 import { downloadedTranslationsTable, useRows } from '../../../store';
-import { Banner, ListCard, ListSkeleton, Screen, SectionTitle, StateView, Text } from '../../../ui';
+import { Banner, ListSkeleton, Screen, SectionTitle, SPACING, StateView, Text } from '../../../ui';
 import { AvailableTranslationRow } from './available-translation-row';
 import { DownloadedTranslations } from './downloaded-translations';
+import { useTranslationDownloads } from './use-translation-downloads';
+
+const ESTIMATED_ROW_HEIGHT = 100;
 
 export function TranslationsScreen(): ReactNode {
-  const { t, language } = useLocalization();
+  const { t, language, direction } = useLocalization();
   const { quranCatalog } = useServices();
   const downloaded = useRows(downloadedTranslationsTable);
+  const { statusById, startDownload } = useTranslationDownloads();
+  const extraData = useMemo(() => ({ statusById, downloaded }), [statusById, downloaded]);
   const catalog = useQuery({
     queryKey: ['translations'],
     queryFn: () => quranCatalog.listTranslations(),
@@ -41,33 +48,50 @@ export function TranslationsScreen(): ReactNode {
   }
 
   return (
-    <Screen title={t('quran.translations.title')}>
-      {downloaded.size > 0 && <DownloadedTranslations summaries={[...downloaded.values()]} />}
-      {!catalog.data && catalog.isFetching && <ListSkeleton rowCount={3} />}
-      {isUnreachable && (
-        <Banner
-          icon={WifiSlashIcon}
-          message={t('quran.translations.offline.message')}
-          actions={[retryAction]}
-        />
-      )}
-      {available.length > 0 && (
-        <>
-          <SectionTitle>{t('quran.translations.available')}</SectionTitle>
-          <ListCard>
-            {available.map((summary) => (
-              <AvailableTranslationRow
-                key={summary.id}
-                summary={summary}
-                isUpdate={downloaded.has(summary.id)}
+    <Screen title={t('quran.translations.title')} isScrollable={false}>
+      <LegendList
+        testID="translation-list"
+        rtl={direction === 'rtl'}
+        data={available}
+        extraData={extraData}
+        keyExtractor={({ id }) => id}
+        recycleItems
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {downloaded.size > 0 && <DownloadedTranslations summaries={[...downloaded.values()]} />}
+            {!catalog.data && catalog.isFetching && <ListSkeleton rowCount={3} />}
+            {isUnreachable && (
+              <Banner
+                icon={WifiSlashIcon}
+                message={t('quran.translations.offline.message')}
+                actions={[retryAction]}
               />
-            ))}
-          </ListCard>
-        </>
-      )}
-      <Text variant="label" color="textMuted" align="center">
-        {t('quran.translations.note')}
-      </Text>
+            )}
+            {available.length > 0 && (
+              <SectionTitle>{t('quran.translations.available')}</SectionTitle>
+            )}
+          </View>
+        }
+        renderItem={({ item: summary }) => (
+          <AvailableTranslationRow
+            summary={summary}
+            isUpdate={downloaded.has(summary.id)}
+            status={statusById[summary.id] ?? null}
+            onDownload={startDownload}
+          />
+        )}
+        ListFooterComponent={
+          <Text variant="label" color="textMuted" align="center" style={styles.note}>
+            {t('quran.translations.note')}
+          </Text>
+        }
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  note: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
+});
