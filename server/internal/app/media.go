@@ -10,6 +10,6 @@ func (app *App) NewMediaService() *media.Service {
 func wireMedia(app *App) {
 	service := app.NewMediaService()
 	service.RegisterRoutes(app.Router, app.API)
-	service.RegisterJobs(app.Jobs)
+	service.RegisterJobs(app.Jobs, app.NewShopService().ListImagePaths, app.NewContentService().ListClipURLs)
 	app.Account.OnErasure(service.DeleteUserData)
 }

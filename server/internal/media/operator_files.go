@@ -4,6 +4,7 @@ import (
 	"context"
 	"io"
 	"path"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -12,6 +13,8 @@ import (
 
 // The directories of the operator's files, which are public and never change.
 const productDirectory, clipDirectory = "products", "clips"
+
+var operatorDirectories = []string{productDirectory, clipDirectory}
 
 // OperatorFile is a product image or an audio clip.
 type OperatorFile struct {
@@ -61,4 +64,12 @@ func (service *Service) commitOperatorFile(received receivedMedia, directory, ex
 	defer received.discard()
 	key := path.Join(directory, uuid.NewString()+extension)
 	return formatURL(key), service.commitMedia(received, key)
+}
+
+// parseOperatorFileName returns the key of fileName if it is a UUID with a known extension.
+func parseOperatorFileName(directory, fileName string) (key string, isValid bool) {
+	extension := path.Ext(fileName)
+	fileID, err := uuid.Parse(strings.TrimSuffix(fileName, extension))
+	_, isKnownType := contentTypeByExtension[extension]
+	return path.Join(directory, fileID.String()+extension), err == nil && isKnownType
 }

@@ -67,7 +67,7 @@ func (service *Service) receiveLimitedFile(content io.Reader, maxBytes int64) (i
 }
 
 func (service *Service) receiveImage(ctx context.Context, content io.Reader) (receivedMedia, error) {
-	// The original waits on disk, so that slow and queued uploads hold no memory.
+	// The original is buffered on disk, so that slow and queued uploads hold no memory.
 	original, err := service.receiveLimitedFile(content, maxImageBytes)
 	if err != nil {
 		return receivedMedia{}, err

@@ -38,7 +38,7 @@ func (service *Service) RegisterRoutes(router chi.Router, api huma.API) {
 
 	service.registerFileRoutes(router, "/media/posts/{userId}/{id}", service.newUploadFinder(false))
 	service.registerFileRoutes(router.With(operatorGuard.Middleware), "/admin/media/posts/{userId}/{id}", service.newUploadFinder(true))
-	for _, directory := range []string{productDirectory, clipDirectory} {
+	for _, directory := range operatorDirectories {
 		service.registerFileRoutes(router, formatURL(directory)+"/{fileName}", newOperatorFileFinder(directory))
 	}
 

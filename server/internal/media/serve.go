@@ -7,7 +7,6 @@ import (
 	"net/http"
 	"os"
 	"path"
-	"strings"
 
 	"github.com/go-chi/chi/v5"
 	"github.com/google/uuid"
@@ -93,13 +92,10 @@ func (service *Service) newUploadFinder(isForOperator bool) fileFinder {
 
 func newOperatorFileFinder(directory string) fileFinder {
 	return func(r *http.Request) (servedFile, error) {
-		fileName := chi.URLParam(r, "fileName")
-		extension := path.Ext(fileName)
-		fileID, err := uuid.Parse(strings.TrimSuffix(fileName, extension))
-		contentType, isKnownType := contentTypeByExtension[extension]
-		if err != nil || !isKnownType {
+		key, isValid := parseOperatorFileName(directory, chi.URLParam(r, "fileName"))
+		if !isValid {
 			return servedFile{}, errNotFound
 		}
-		return servedFile{path.Join(directory, fileID.String()+extension), contentType, operatorFileCacheControl}, nil
+		return servedFile{key, contentTypeByExtension[path.Ext(key)], operatorFileCacheControl}, nil
 	}
 }

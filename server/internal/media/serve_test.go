@@ -58,7 +58,7 @@ func TestReplacedAvatarIsNoLongerServed(t *testing.T) {
 	guest.Get(secondURL).RequireStatus(http.StatusOK)
 }
 
-func TestDeletedAvatarLeavesProfile(t *testing.T) {
+func TestDeletedAvatarIsRemovedFromProfile(t *testing.T) {
 	t.Parallel()
 	owner := apptest.NewServer(t).SignInMember()
 	setAvatar(owner, uploadFixture(t, owner, imageFixture))

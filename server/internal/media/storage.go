@@ -14,6 +14,7 @@ import (
 )
 
 const (
+	urlPrefix         = "/media/"
 	incomingDirectory = "incoming"
 	directoryMode     = 0o750
 	// A thumbnail's URL and file name are those of its image, plus these.
@@ -36,7 +37,7 @@ func formatUploadKey(userID, mediaID uuid.UUID) string {
 }
 
 func formatURL(key string) string {
-	return "/media/" + key
+	return urlPrefix + key
 }
 
 func (store storage) resolvePath(key string) string {
@@ -90,6 +91,19 @@ func (store storage) commitFile(file incomingFile, key string) error {
 		return fmt.Errorf("create directory of %s: %w", key, err)
 	}
 	return os.Rename(file.Name(), targetPath)
+}
+
+// listFileNames returns no names if directory does not exist yet.
+func (store storage) listFileNames(directory string) ([]string, error) {
+	entries, err := os.ReadDir(store.resolvePath(directory))
+	if err != nil && !errors.Is(err, fs.ErrNotExist) {
+		return nil, fmt.Errorf("list directory %s: %w", directory, err)
+	}
+	fileNames := make([]string, len(entries))
+	for index, entry := range entries {
+		fileNames[index] = entry.Name()
+	}
+	return fileNames, nil
 }
 
 // deleteFiles deletes the file or directory at key, and its thumbnail. A missing one is no error.

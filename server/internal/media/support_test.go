@@ -48,8 +48,8 @@ func setAvatar(owner *apptest.Client, upload media.Upload) auth.User {
 	return apptest.Decode[auth.User](owner.Put("/me/avatar", apptest.JSON{"mediaId": upload.ID}), http.StatusOK)
 }
 
-func resolveFilePath(server *apptest.Server, upload media.Upload) string {
-	return filepath.Join(server.Config.MediaDirectory, strings.TrimPrefix(upload.URL, "/media/"))
+func resolveFilePath(server *apptest.Server, url string) string {
+	return filepath.Join(server.Config.MediaDirectory, strings.TrimPrefix(url, "/media/"))
 }
 
 func listIncomingFiles(t *testing.T, server *apptest.Server) []string {

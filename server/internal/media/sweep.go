@@ -2,6 +2,7 @@ package media
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -12,18 +13,20 @@ import (
 	"islamicallone/server/internal/platform/jobs"
 )
 
-// SweepJob deletes the uploads that no post or profile uses.
+// SweepJob deletes the files that nothing uses.
 const SweepJob = "media:sweep"
 
 const (
-	// unusedLifetime is how long an upload waits for its post.
+	// unusedLifetime is how long an upload is kept while no post or profile uses it.
 	unusedLifetime = 24 * time.Hour
 	sweepBatchSize = 500
 )
 
-// RegisterJobs adds the sweep.
-func (service *Service) RegisterJobs(registry *jobs.Registry) {
-	registry.HandlePeriodic(SweepJob, time.Hour, service.sweepUnusedMedia)
+// RegisterJobs adds the sweep, which deletes each operator file that none of listers returns.
+func (service *Service) RegisterJobs(registry *jobs.Registry, listers ...UsedURLLister) {
+	registry.HandlePeriodic(SweepJob, time.Hour, func(ctx context.Context) error {
+		return errors.Join(service.sweepUploads(ctx), service.sweepOperatorFiles(ctx, listers))
+	})
 }
 
 // DeleteUserData erases a user's uploads.
@@ -34,7 +37,7 @@ func (service *Service) DeleteUserData(ctx context.Context, request auth.Deletio
 	return service.queries.DeleteUserMedia(ctx, request.UserID)
 }
 
-func (service *Service) sweepUnusedMedia(ctx context.Context) error {
+func (service *Service) sweepUploads(ctx context.Context) error {
 	cutoffTime := service.now().Add(-unusedLifetime)
 	for {
 		deletedCount, err := service.deleteUnusedBatch(ctx, cutoffTime)

@@ -25,10 +25,10 @@ func TestSweepDeletesOnlyUnusedUploadsOlderThanOneDay(t *testing.T) {
 
 	server.RunPeriodicJob(media.SweepJob)
 
-	assert.NoFileExists(t, resolveFilePath(server, oldUpload))
-	assert.NoFileExists(t, resolveFilePath(server, oldUpload)+".thumbnail")
+	assert.NoFileExists(t, resolveFilePath(server, oldUpload.URL))
+	assert.NoFileExists(t, resolveFilePath(server, oldUpload.URL)+".thumbnail")
 	for _, upload := range []media.Upload{avatar, video, poster, newUpload} {
-		assert.FileExists(t, resolveFilePath(server, upload))
+		assert.FileExists(t, resolveFilePath(server, upload.URL))
 	}
 	assert.Equal(t, 4, server.CountRows("media"))
 }

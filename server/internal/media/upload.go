@@ -25,7 +25,7 @@ type Upload struct {
 
 // SaveUpload stores a member's image or video under posts/{userID}/{id}, without its metadata.
 func (service *Service) SaveUpload(ctx context.Context, userID uuid.UUID, content io.Reader) (Upload, error) {
-	// This first check only spares a user whose quota is used up the transfer.
+	// This check avoids the transfer if the quota is already used up. insertUpload checks the real size.
 	if err := service.checkQuota(ctx, service.queries, userID, 1); err != nil {
 		return Upload{}, err
 	}
