@@ -14,12 +14,12 @@ import (
 func TestNoUserChangesAnotherUsersPostCommentOrMedia(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
-	owner, stranger := joinCommunity(server), joinCommunity(server)
+	owner, otherUser := joinCommunity(server), joinCommunity(server)
 	post := createPost(owner, "post", uploadImage(t, owner).ID)
-	strangerPost := createPost(stranger, "other post")
-	comment := createComment(owner, strangerPost, "comment")
+	otherUserPost := createPost(otherUser, "other post")
+	comment := createComment(owner, otherUserPost, "comment")
 	ownerImage, ownerVideo := uploadImage(t, owner), uploadVideo(t, owner)
-	strangerImage, strangerVideo := uploadImage(t, stranger), uploadVideo(t, stranger)
+	otherUserImage, otherUserVideo := uploadImage(t, otherUser), uploadVideo(t, otherUser)
 	newVideoPost := func(videoID, posterID uuid.UUID) feed.PostSubmission {
 		return feed.PostSubmission{IdempotencyKey: uuid.New(), Video: &feed.VideoSubmission{ID: videoID, PosterID: posterID}}
 	}
@@ -35,17 +35,17 @@ func TestNoUserChangesAnotherUsersPostCommentOrMedia(t *testing.T) {
 		{"edit comment", http.MethodPatch, formatCommentPath(comment), apptest.JSON{"text": "changed"}, http.StatusNotFound, "not_found"},
 		{"delete comment", http.MethodDelete, formatCommentPath(comment), nil, http.StatusNotFound, "not_found"},
 		{"attach image", http.MethodPost, "/posts", feed.PostSubmission{IdempotencyKey: uuid.New(), ImageIDs: []uuid.UUID{ownerImage.ID}}, http.StatusBadRequest, "media_unavailable"},
-		{"attach video", http.MethodPost, "/posts", newVideoPost(ownerVideo.ID, strangerImage.ID), http.StatusBadRequest, "media_unavailable"},
-		{"attach poster", http.MethodPost, "/posts", newVideoPost(strangerVideo.ID, ownerImage.ID), http.StatusBadRequest, "media_unavailable"},
+		{"attach video", http.MethodPost, "/posts", newVideoPost(ownerVideo.ID, otherUserImage.ID), http.StatusBadRequest, "media_unavailable"},
+		{"attach poster", http.MethodPost, "/posts", newVideoPost(otherUserVideo.ID, ownerImage.ID), http.StatusBadRequest, "media_unavailable"},
 		{"use image as avatar", http.MethodPut, "/me/avatar", apptest.JSON{"mediaId": ownerImage.ID}, http.StatusBadRequest, "media_unavailable"},
 	} {
 		t.Log(testCase.name)
 		server.NewGuest().Send(testCase.method, testCase.path, testCase.body).RequireError(http.StatusUnauthorized, "unauthorized")
-		stranger.Send(testCase.method, testCase.path, testCase.body).RequireError(testCase.expectedStatus, testCase.expectedCode)
+		otherUser.Send(testCase.method, testCase.path, testCase.body).RequireError(testCase.expectedStatus, testCase.expectedCode)
 	}
 
 	assert.Equal(t, post, getPost(owner, post))
-	assert.Equal(t, []string{"comment"}, listTexts(owner, formatPostPath(strangerPost)+"/comments"))
+	assert.Equal(t, []string{"comment"}, listTexts(owner, formatPostPath(otherUserPost)+"/comments"))
 	assert.Equal(t, 4, server.CountRows("media WHERE post_id IS NULL AND NOT is_avatar"))
 }
 

@@ -78,7 +78,7 @@ func (service *Service) notifyPostAuthor(ctx context.Context, commentID uuid.UUI
 	return nil
 }
 
-// notifyModerators sends no user's text, so that none outlives its account in a mailbox.
+// notifyModerators sends no user's text, because account deletion cannot erase an email.
 func (service *Service) notifyModerators(ctx context.Context, payload reportPayload) error {
 	reasons, err := service.queries.ListOpenReasons(ctx, payload.TargetID)
 	if err != nil {

@@ -86,7 +86,7 @@ func TestRestoreShowsAndCountsCommentAgain(t *testing.T) {
 	assert.EqualValues(t, 1, getPost(author, post).CommentCount)
 }
 
-func TestRemovedPostIsShownToItsAuthorOnlyAndCannotBeEdited(t *testing.T) {
+func TestRemovedPostIsShownToItsAuthorOnly(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
 	author := joinCommunity(server)
@@ -98,6 +98,17 @@ func TestRemovedPostIsShownToItsAuthorOnlyAndCannotBeEdited(t *testing.T) {
 	assert.Empty(t, listTexts(server.NewGuest(), "/posts"))
 	assert.Equal(t, []string{"violence"}, getPost(author, post).HiddenReasons)
 	assert.Empty(t, getPost(author, post).Media)
+}
+
+func TestRemovedPostCannotBeEdited(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	author := joinCommunity(server)
+	post := createPost(author, "text")
+	createReport(server.SignInMember(), post.ID, "violence")
+
+	reviewTarget(server.SignInOperator(), post.ID, "remove").RequireStatus(http.StatusNoContent)
+
 	author.Patch(formatPostPath(post), apptest.JSON{"text": "edited"}).RequireError(http.StatusConflict, "content_removed")
 }
 

@@ -30,7 +30,7 @@ type PostSubmission struct {
 	Video          *VideoSubmission `json:"video,omitempty"`
 }
 
-// VideoSubmission names an uploaded video and the uploaded image that stands for it until it plays.
+// VideoSubmission names an uploaded video and its uploaded poster image.
 type VideoSubmission struct {
 	ID       uuid.UUID `json:"id"`
 	PosterID uuid.UUID `json:"posterId"`

@@ -14,7 +14,7 @@ import (
 	"islamicallone/server/internal/feed"
 )
 
-func TestFeedPagesNewestFirstWithoutGapsWhenPostsArrive(t *testing.T) {
+func TestFeedPagesNewestFirstWithoutGapsAfterNewPost(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
 	author, guest := joinCommunity(server), server.NewGuest()
@@ -127,10 +127,10 @@ func TestPostingAndCommentingRequireAcceptedRules(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
 	post := createPost(joinCommunity(server), "text")
-	newcomer := server.SignInMember()
+	newMember := server.SignInMember()
 
 	for _, path := range []string{"/posts", formatPostPath(post) + "/comments"} {
-		newcomer.Post(path, newSubmission("text")).RequireError(http.StatusForbidden, "rules_not_accepted")
+		newMember.Post(path, newSubmission("text")).RequireError(http.StatusForbidden, "rules_not_accepted")
 	}
 }
 

@@ -14,7 +14,7 @@ import (
 
 var errRulesNotAccepted = httpapi.NewError(http.StatusForbidden, "rules_not_accepted", "caller must accept the community rules first")
 
-// Community is what the caller needs to know before taking part.
+// Community holds the moderators' address and the caller's acceptance of the rules.
 type Community struct {
 	ContactEmail     string `json:"contactEmail"`
 	HasAcceptedRules bool   `json:"hasAcceptedRules"`
