@@ -4,19 +4,18 @@ import type { Language } from '../domain/language';
 import {
   codeRequestValue,
   pendingCheckoutValue,
-  postDraftValue,
   profileValue,
   recipientValue,
   type TableDefinition,
   type ValueDefinition,
 } from '../store';
+import { archiveDraft, deleteUnusedFiles, discardDraft, restoreDraft } from './feed/post-draft';
 import { enqueueRevocation } from './session-revocation';
 import type { TaskContext } from './task-context';
 
 /** The stored data that belongs to the account. It is reset when the session ends. */
 const ACCOUNT_DATA: (TableDefinition<unknown> | ValueDefinition<unknown>)[] = [
   profileValue,
-  postDraftValue,
   pendingCheckoutValue,
   recipientValue,
 ];
@@ -38,6 +37,7 @@ export async function signIn(
   store.runTransaction(() => {
     store.setValue(profileValue, user);
     store.reset(codeRequestValue);
+    restoreDraft({ services, store }, user.id);
   });
   return user;
 }
@@ -45,8 +45,11 @@ export async function signIn(
 /** Makes the user a guest on this phone, without telling the server. */
 export async function clearSession({ services, store }: TaskContext): Promise<void> {
   const tokenDeletion = services.sessionTokenStore.clearToken();
-  store.runTransaction(() => ACCOUNT_DATA.forEach((definition) => store.reset(definition)));
-  await Promise.all([tokenDeletion, services.mediaStore.deleteFilesExcept([])]);
+  store.runTransaction(() => {
+    archiveDraft({ services, store });
+    ACCOUNT_DATA.forEach((definition) => store.reset(definition));
+  });
+  await Promise.all([tokenDeletion, deleteUnusedFiles({ services, store })]);
 }
 
 /** Works offline: it queues the token, and `revokeQueuedSessions` ends its session on the server. */
@@ -61,7 +64,7 @@ export async function signOut(context: TaskContext): Promise<void> {
 
 export async function deleteAccount(context: TaskContext): Promise<void> {
   await readData(context.services.api.DELETE('/me'));
-  await clearSession(context);
+  await Promise.all([discardDraft(context), clearSession(context)]);
 }
 
 /** Ends a session that has only one of its halves: a restored backup has no token, and iOS keeps one after a reinstall. */

@@ -24,7 +24,7 @@ export function createFakeMediaStore(environment: FakeEnvironment, base: BaseSer
   const { storage } = environment;
   const listFileNames = (): string[] => JSON.parse(storage.getItem(FILE_NAMES_KEY) ?? '[]');
 
-  async function keepFile(uri: string): Promise<StoredMedia> {
+  async function storeFile(uri: string): Promise<StoredMedia> {
     const fileName = base.device.createId();
     const blob = await readBlob(uri);
     await base.textFileStore.writeText(fileName, await encodeDataUri(blob));
@@ -40,10 +40,10 @@ export function createFakeMediaStore(environment: FakeEnvironment, base: BaseSer
 
   return {
     resolveUri,
-    importImage: keepFile,
+    importImage: storeFile,
     importVideo: async (uri) => ({
-      video: await keepFile(uri),
-      poster: await keepFile(await capturePoster(uri)),
+      video: await storeFile(uri),
+      poster: await storeFile(await capturePoster(uri)),
     }),
     async uploadFile(fileName, { signal, onProgress }) {
       const body = await readBlob(await resolveUri(fileName));

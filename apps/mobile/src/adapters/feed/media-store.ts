@@ -38,22 +38,22 @@ function compressVideo(uri: string, { signal, onProgress }: TransferOptions): Pr
 }
 
 export function createMediaStore(services: BaseServices): MediaStore {
-  async function keepFile(path: string, extension: string): Promise<StoredMedia> {
+  async function storeFile(path: string, extension: string): Promise<StoredMedia> {
     const fileName = `${services.device.createId()}.${extension}`;
-    const keptFile = new File(DRAFTS_DIRECTORY, fileName);
+    const storedFile = new File(DRAFTS_DIRECTORY, fileName);
     DRAFTS_DIRECTORY.create({ idempotent: true });
-    await new File(convertToFileUri(path)).copy(keptFile);
-    return { fileName, byteSize: keptFile.size };
+    await new File(convertToFileUri(path)).copy(storedFile);
+    return { fileName, byteSize: storedFile.size };
   }
 
   return {
-    importImage: async (uri) => keepFile(await compressImage(uri), 'jpg'),
+    importImage: async (uri) => storeFile(await compressImage(uri), 'jpg'),
     async importVideo(uri, options) {
       const videoPath = await compressVideo(uri, options);
       const poster = await createVideoThumbnail(convertToFileUri(videoPath));
       return {
-        video: await keepFile(videoPath, 'mp4'),
-        poster: await keepFile(poster.path, 'jpg'),
+        video: await storeFile(videoPath, 'mp4'),
+        poster: await storeFile(poster.path, 'jpg'),
       };
     },
     // iOS moves the app's container on an update, so only the name of a file is stored.

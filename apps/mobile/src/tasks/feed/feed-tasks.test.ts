@@ -1,6 +1,7 @@
 import { ApiError, createApiClient } from '@islamic-all-one/api-client';
 import { openEnvironmentStore } from '../../../test/scenario';
-import { postDraftValue } from '../../store';
+import { TEST_SESSION } from '../../../test/session';
+import { postDraftValue, profileValue } from '../../store';
 import {
   addDraftImages,
   addDraftVideo,
@@ -17,7 +18,7 @@ const createOptions = (signal = new AbortController().signal) => ({
   signal,
   onProgress: jest.fn(),
 });
-const createPicked = (uri, byteSize = MEGABYTE, durationMs = null) => ({
+const createPickedMedia = (uri, byteSize = MEGABYTE, durationMs = null) => ({
   uri,
   byteSize,
   durationMs,
@@ -52,13 +53,18 @@ async function createContext(responses = []) {
     device: { createId: () => crypto.randomUUID() },
     errorReporter: {},
   };
-  return { services, store: await openEnvironmentStore(), mediaStore, requests };
+  const store = await openEnvironmentStore();
+  store.setValue(profileValue, TEST_SESSION.user);
+  return { services, store, mediaStore, requests };
 }
 
 describe('adding media', () => {
   test('keeps the images within 10 MB and reports the one above', async () => {
     const context = await createContext();
-    const images = [createPicked('large', 10 * MEGABYTE + 1), createPicked('limit', 10 * MEGABYTE)];
+    const images = [
+      createPickedMedia('large', 10 * MEGABYTE + 1),
+      createPickedMedia('limit', 10 * MEGABYTE),
+    ];
 
     await expect(addDraftImages(context, images, createOptions())).rejects.toMatchObject({
       rejection: 'imageTooLarge',
@@ -71,7 +77,11 @@ describe('adding media', () => {
     const context = await createContext();
     updateDraft(context, { files: ['a', 'b', 'c'].map((name) => createFile(name)) });
 
-    await addDraftImages(context, [createPicked('d'), createPicked('e')], createOptions());
+    await addDraftImages(
+      context,
+      [createPickedMedia('d'), createPickedMedia('e')],
+      createOptions(),
+    );
 
     expect(listFileNames(context)).toEqual(['a', 'b', 'c', 'd']);
   });
@@ -80,7 +90,7 @@ describe('adding media', () => {
     const context = await createContext();
 
     await expect(
-      addDraftVideo(context, createPicked('v', 51 * MEGABYTE, 61_000), createOptions()),
+      addDraftVideo(context, createPickedMedia('v', 51 * MEGABYTE, 61_000), createOptions()),
     ).rejects.toMatchObject({ rejection: 'videoTooLarge' });
 
     expect(context.mediaStore.importVideo).not.toHaveBeenCalled();
@@ -91,13 +101,13 @@ describe('adding media', () => {
     context.mediaStore.importVideo.mockResolvedValue({ video: { byteSize: 51 * MEGABYTE } });
 
     await expect(
-      addDraftVideo(context, createPicked('v', 400 * MEGABYTE, 60_000), createOptions()),
+      addDraftVideo(context, createPickedMedia('v', 400 * MEGABYTE, 60_000), createOptions()),
     ).rejects.toMatchObject({ rejection: 'compressedVideoTooLarge' });
   });
 
   test('removing a poster deletes its video too', async () => {
     const context = await createContext();
-    await addDraftVideo(context, createPicked('v'), createOptions());
+    await addDraftVideo(context, createPickedMedia('v'), createOptions());
 
     await removeDraftFile(context, 'poster');
 

@@ -1,4 +1,5 @@
 import {
+  isDraftEmpty,
   isVideoAccepted,
   MAX_IMAGE_BYTES,
   MAX_IMAGE_COUNT,
@@ -7,7 +8,7 @@ import {
   type PostDraft,
 } from '../../domain/feed';
 import type { PickedMedia, TransferOptions } from '../../services/feed';
-import { postDraftValue } from '../../store';
+import { archivedPostDraftsTable, postDraftValue, profileValue } from '../../store';
 import type { TaskContext } from '../task-context';
 
 /** Returns the stored draft, or a new one. */
@@ -22,12 +23,31 @@ export function getDraft({ services, store }: TaskContext): PostDraft {
   );
 }
 
+/** Does nothing for a guest: a transfer can outlast its session, and the next user must not get its file. */
 export function updateDraft(context: TaskContext, changes: Partial<PostDraft>): void {
+  if (!context.store.getValue(profileValue)) return;
   context.store.setValue(postDraftValue, { ...getDraft(context), ...changes });
 }
 
+/** Moves the signed-in user's draft out of the composer. Call it before the profile is reset. */
+export function archiveDraft({ store }: TaskContext): void {
+  const userId = store.getValue(profileValue)?.id;
+  const draft = store.getValue(postDraftValue);
+  if (userId && draft && !isDraftEmpty(draft)) store.setRow(archivedPostDraftsTable, userId, draft);
+  store.reset(postDraftValue);
+}
+
+/** Moves the archived draft of `userId`, if there is one, back into the composer. */
+export function restoreDraft({ store }: TaskContext, userId: string): void {
+  const draft = store.getRow(archivedPostDraftsTable, userId);
+  if (!draft) return;
+  store.setValue(postDraftValue, draft);
+  store.deleteRow(archivedPostDraftsTable, userId);
+}
+
 export function deleteUnusedFiles(context: TaskContext): Promise<void> {
-  const usedFileNames = getDraft(context).files.map((file) => file.fileName);
+  const drafts = [getDraft(context), ...context.store.getRows(archivedPostDraftsTable).values()];
+  const usedFileNames = drafts.flatMap(({ files }) => files.map((file) => file.fileName));
   return context.services.mediaStore.deleteFilesExcept(usedFileNames);
 }
 
