@@ -2,20 +2,21 @@ import { DAY_MS, MINUTE_MS } from '../../../src/domain/time';
 import type { BaseServices } from '../../../src/services/services';
 import type { WellbeingPermission, WellbeingServices } from '../../../src/services/wellbeing';
 import type { FakeEnvironment } from '../environment';
-import { DEMO_APPS } from './demo-apps';
+import { listDemoApps } from './demo-apps';
 
 const DAILY_FACTORS = [1, 1.3, 0.8, 1.45, 1.1, 0.9, 1.2];
 
 /**
  * Options: `wellbeingPermissions` (the granted ones), `wellbeingLastOffMs`, `hasAdultDomainList`,
- * `wellbeingFails` and `uptime`. Opening a permission's settings grants it.
+ * `extraAppCount`, `wellbeingFails` and `uptime`. Opening a permission's settings grants it.
  */
 export function createWellbeingFakes(
   { getOption, setOption, recordEvent }: FakeEnvironment,
   { device, clock }: BaseServices,
 ): WellbeingServices {
   if (device.platform !== 'android') return { wellbeing: null };
-  const getGranted = (): WellbeingPermission[] => getOption('wellbeingPermissions', []);
+  const apps = listDemoApps(getOption('extraAppCount', 0));
+  const listGrantedPermissions = (): WellbeingPermission[] => getOption('wellbeingPermissions', []);
   const throwIfFailing = (): void => {
     if (getOption('wellbeingFails', false)) throw new Error('simulated native failure');
   };
@@ -28,7 +29,7 @@ export function createWellbeingFakes(
       },
       async getStatus() {
         throwIfFailing();
-        const granted = getGranted();
+        const granted = listGrantedPermissions();
         return {
           permissions: {
             accessibility: granted.includes('accessibility'),
@@ -40,19 +41,19 @@ export function createWellbeingFakes(
         };
       },
       openPermissionSettings: async (permission) =>
-        setOption('wellbeingPermissions', [...getGranted(), permission]),
+        setOption('wellbeingPermissions', [...listGrantedPermissions(), permission]),
       async disableService() {
         setOption(
           'wellbeingPermissions',
-          getGranted().filter((permission) => permission !== 'accessibility'),
+          listGrantedPermissions().filter((permission) => permission !== 'accessibility'),
         );
         setOption('wellbeingLastOffMs', clock.getNow().getTime());
       },
-      listApps: async () => DEMO_APPS,
+      listApps: async () => apps,
       async measureUsage(startMs) {
         const factor = DAILY_FACTORS[Math.floor(startMs / DAY_MS) % DAILY_FACTORS.length] ?? 1;
         return Object.fromEntries(
-          DEMO_APPS.map((app) => [app.packageName, app.typicalMinutes * factor * MINUTE_MS]),
+          apps.map((app) => [app.packageName, app.typicalMinutes * factor * MINUTE_MS]),
         );
       },
       // The real hash is in Kotlin, under test there.

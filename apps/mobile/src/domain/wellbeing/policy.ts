@@ -17,7 +17,7 @@ export interface Period {
   endMs: number;
 }
 
-/** What crosses the bridge. `Policy.kt` is its other half, and both are tested on one fixture. */
+/** The JSON that `Policy.kt` parses. Both sides are tested against one fixture. */
 export interface Policy {
   blockedPackages: string[];
   blockedDomains: string[];
@@ -37,6 +37,7 @@ export function buildBlockingPolicy(
 ): Omit<Policy, 'silentPeriods' | 'blockScreen'> {
   const isEnabled = (type: BlockRule['type']): boolean => listEnabledValues(rules, type).length > 0;
   const socialMedia = isEnabled('socialMedia') ? SOCIAL_MEDIA : [];
+  const allowedDomains = listEnabledValues(rules, 'allowedDomain');
   const limits = rules.flatMap(({ enabled, value, dailyLimitMinutes }) =>
     enabled && dailyLimitMinutes ? [[value, dailyLimitMinutes] as const] : [],
   );
@@ -47,9 +48,11 @@ export function buildBlockingPolicy(
     ],
     blockedDomains: [
       ...listEnabledValues(rules, 'domain'),
-      ...socialMedia.flatMap(({ domains }) => domains),
+      ...socialMedia
+        .flatMap(({ domains }) => domains)
+        .filter((domain) => !allowedDomains.includes(domain)),
     ],
-    allowedDomains: listEnabledValues(rules, 'allowedDomain'),
+    allowedDomains,
     blocksAdultContent: isEnabled('adult'),
     blocksOtherBrowsers: isEnabled('otherBrowsers'),
     dailyLimitMinutes: Object.fromEntries(limits),

@@ -7,6 +7,8 @@ export const MAX_SILENT_DELAY_MINUTES = 120;
 export const DAILY_LIMIT_STEP_MINUTES = 5;
 export const MAX_DAILY_LIMIT_MINUTES = 480;
 export const SILENCED_PRAYERS = [...PRAYERS, 'jumuah'] as const;
+export const WEBSITE_RULE_TYPES = ['domain', 'allowedDomain'] as const;
+export type WebsiteRuleType = (typeof WEBSITE_RULE_TYPES)[number];
 
 export const blockRuleSchema = z.object({
   type: z.enum([

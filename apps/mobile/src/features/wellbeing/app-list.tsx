@@ -8,29 +8,31 @@ import type { InstalledApp } from '../../services/wellbeing';
 import { ErrorState, ListSkeleton, SearchField, SPACING, StateView } from '../../ui';
 import { useInstalledApps } from './queries';
 
-// On Hermes, localeCompare constructs a native collator for each comparison.
-const compareNames = new Intl.Collator().compare;
+const ESTIMATED_ROW_HEIGHT = 60;
 
 interface AppListProps {
   /** Scrolls with the list. */
   header: ReactNode;
   /** These come first. */
-  ruledPackages: string[];
+  pinnedPackages: string[];
   renderApp(app: InstalledApp): ReactNode;
 }
 
 /** The installed apps by name, with a search field. */
-export function AppList({ header, ruledPackages, renderApp }: AppListProps): ReactNode {
+export function AppList({ header, pinnedPackages, renderApp }: AppListProps): ReactNode {
   const { t, direction } = useLocalization();
   const { data: apps, isError, refetch } = useInstalledApps();
   const [query, setQuery] = useState('');
   if (isError) return <ErrorState onRetry={() => void refetch()} />;
   if (!apps) return <ListSkeleton rowCount={8} />;
 
-  const getRank = (app: InstalledApp): number => (ruledPackages.includes(app.packageName) ? 0 : 1);
-  const matchingApps = apps
-    .filter((app) => normalizeSearchText(app.name).includes(normalizeSearchText(query)))
-    .sort((a, b) => getRank(a) - getRank(b) || compareNames(a.name, b.name));
+  const searchText = normalizeSearchText(query);
+  const isPinned = (app: InstalledApp): boolean => pinnedPackages.includes(app.packageName);
+  const matchingApps = apps.filter((app) => app.searchText.includes(searchText));
+  const listedApps = [
+    ...matchingApps.filter(isPinned),
+    ...matchingApps.filter((app) => !isPinned(app)),
+  ];
 
   return (
     <>
@@ -39,10 +41,11 @@ export function AppList({ header, ruledPackages, renderApp }: AppListProps): Rea
       </View>
       <LegendList
         testID="app-list"
-        data={matchingApps}
+        data={listedApps}
         extraData={renderApp}
         rtl={direction === 'rtl'}
         recycleItems
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         keyboardShouldPersistTaps="handled"
         keyExtractor={(app) => app.packageName}
         renderItem={({ item }) => renderApp(item)}

@@ -5,12 +5,13 @@ import { Button, navigateBack, Screen, SwitchRow, useDiscardGuard } from '../../
 import { AppIcon } from './app-icon';
 import { AppList } from './app-list';
 import { PermissionBanner } from './permission-banner';
-import { useRules } from './use-rules';
+import { useChangeRules, useRules } from './use-rules';
 
 /** Collects the changes, so that one PIN entry covers them all. */
 export function BlockedAppsScreen(): ReactNode {
   const { t } = useLocalization();
-  const { rules, changeRules } = useRules();
+  const rules = useRules();
+  const changeRules = useChangeRules();
   const savedPackages = listEnabledValues(rules, 'app');
   const [selectedPackages, setSelectedPackages] = useState(savedPackages);
   const hasChanges = [...selectedPackages].sort().join() !== savedPackages.join();
@@ -36,7 +37,7 @@ export function BlockedAppsScreen(): ReactNode {
     >
       <AppList
         header={<PermissionBanner permission="accessibility" />}
-        ruledPackages={savedPackages}
+        pinnedPackages={savedPackages}
         renderApp={({ packageName, name, iconUri }) => (
           <SwitchRow
             leading={<AppIcon uri={iconUri} />}

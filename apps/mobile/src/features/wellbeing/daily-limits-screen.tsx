@@ -7,19 +7,20 @@ import { AppIcon } from './app-icon';
 import { AppList } from './app-list';
 import { DailyLimitSheet } from './daily-limit-sheet';
 import { PermissionBanner } from './permission-banner';
-import { useRules } from './use-rules';
+import { useChangeRules, useRules } from './use-rules';
 import { useScreenTime } from './use-screen-time';
 
 export function DailyLimitsScreen(): ReactNode {
   const { t, formatDuration } = useLocalization();
-  const { rules, changeRules } = useRules();
+  const rules = useRules();
+  const changeRules = useChangeRules();
   const { dailyLimitMinutes } = buildBlockingPolicy(rules);
-  const todayMinutes = useScreenTime().days.at(-1)?.minutesByPackage ?? {};
-  const [openApp, setOpenApp] = useState<InstalledApp | null>(null);
+  const todayUsages = useScreenTime().days.at(-1)?.appUsages ?? [];
+  const [editedApp, setEditedApp] = useState<InstalledApp | null>(null);
 
   const saveLimit = (app: InstalledApp, minutes: number | null): void => {
     const rule = { type: 'dailyLimit', value: app.packageName, enabled: true } as const;
-    setOpenApp(null);
+    setEditedApp(null);
     changeRules(
       minutes === null ? { deleted: [rule] } : { saved: [{ ...rule, dailyLimitMinutes: minutes }] },
     );
@@ -27,7 +28,9 @@ export function DailyLimitsScreen(): ReactNode {
 
   const renderApp = (app: InstalledApp): ReactNode => {
     const limitMinutes = dailyLimitMinutes[app.packageName];
-    const usedMinutes = todayMinutes[app.packageName];
+    const usedMinutes = todayUsages.find(
+      (usage) => usage.app.packageName === app.packageName,
+    )?.minutes;
     return (
       <ListRow
         leading={<AppIcon uri={app.iconUri} />}
@@ -38,7 +41,7 @@ export function DailyLimitsScreen(): ReactNode {
             : undefined
         }
         value={limitMinutes ? formatDuration(limitMinutes) : t('wellbeing.limits.none')}
-        onPress={() => setOpenApp(app)}
+        onPress={() => setEditedApp(app)}
       />
     );
   };
@@ -56,15 +59,15 @@ export function DailyLimitsScreen(): ReactNode {
             <PermissionBanner permission="usage" />
           </>
         }
-        ruledPackages={Object.keys(dailyLimitMinutes)}
+        pinnedPackages={Object.keys(dailyLimitMinutes)}
         renderApp={renderApp}
       />
-      {openApp && (
+      {editedApp && (
         <DailyLimitSheet
-          appName={openApp.name}
-          savedMinutes={dailyLimitMinutes[openApp.packageName]}
-          onSave={(minutes) => saveLimit(openApp, minutes)}
-          onClose={() => setOpenApp(null)}
+          appName={editedApp.name}
+          savedMinutes={dailyLimitMinutes[editedApp.packageName]}
+          onSave={(minutes) => saveLimit(editedApp, minutes)}
+          onClose={() => setEditedApp(null)}
         />
       )}
     </Screen>

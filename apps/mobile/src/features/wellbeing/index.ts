@@ -1,3 +1,4 @@
+export { AppUsageScreen } from './app-usage-screen';
 export { AutoSilentScreen } from './auto-silent-screen';
 export { BlockedAppsScreen } from './blocked-apps-screen';
 export { ConsentScreen } from './consent-screen';

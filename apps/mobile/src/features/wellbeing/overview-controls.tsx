@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
+import { BrowsersIcon } from 'phosphor-react-native/src/icons/Browsers';
 import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { GlobeIcon } from 'phosphor-react-native/src/icons/Globe';
@@ -15,7 +16,7 @@ import type { WellbeingStatus } from '../../services/wellbeing';
 import { autoSilentSettingsValue, isFeedHiddenValue, useStore, useValue } from '../../store';
 import { ListCard, ListRow, SwitchRow, useRunAction } from '../../ui';
 import { usePinGuard } from './pin/pin-context';
-import { useHasPin, useWellbeingServices, useWellbeingStatus } from './queries';
+import { usePinRecord, useWellbeingServices, useWellbeingStatus } from './queries';
 import { RuleSwitchRow } from './rule-switch-row';
 import { useRules } from './use-rules';
 
@@ -26,8 +27,8 @@ export function OverviewControls({ status }: { status: WellbeingStatus }): React
   const runAction = useRunAction();
   const { refetch } = useWellbeingStatus();
   const { requirePin, changePin } = usePinGuard();
-  const { rules } = useRules();
-  const hasPin = useHasPin().data;
+  const rules = useRules();
+  const hasPin = Boolean(usePinRecord().data);
   const isFeedHidden = useValue(isFeedHiddenValue);
   const isAutoSilentOn =
     useValue(autoSilentSettingsValue).autoSilent && status.permissions.doNotDisturb;
@@ -75,6 +76,11 @@ export function OverviewControls({ status }: { status: WellbeingStatus }): React
           type="socialMedia"
           icon={ChatsCircleIcon}
           subtitle={SOCIAL_MEDIA.map(({ name }) => name).join(', ')}
+        />
+        <RuleSwitchRow
+          type="otherBrowsers"
+          icon={BrowsersIcon}
+          subtitle={t('wellbeing.otherBrowsersNote')}
         />
         <SwitchRow
           icon={UsersThreeIcon}

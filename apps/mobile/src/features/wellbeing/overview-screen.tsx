@@ -6,13 +6,13 @@ import { Badge, ErrorState, ListSkeleton, Screen, SPACING } from '../../ui';
 import { OverviewControls } from './overview-controls';
 import { PermissionBanner } from './permission-banner';
 import { ProtectionCard } from './protection-card';
-import { useHasPin, useWellbeingStatus } from './queries';
+import { usePinRecord, useWellbeingStatus } from './queries';
 import { ScreenTimeCard } from './screen-time-card';
 
 export function OverviewScreen(): ReactNode {
   const { t } = useLocalization();
   const { data: status, isError, refetch } = useWellbeingStatus();
-  const hasPin = useHasPin().data;
+  const hasPin = Boolean(usePinRecord().data);
   return (
     <Screen
       title={t('wellbeing.title')}

@@ -1,4 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { normalizeSearchText } from '../../domain/search-text';
+import type { PinRecord } from '../../domain/wellbeing';
 import { useServices } from '../../services';
 import type { InstalledApp, WellbeingStatus } from '../../services/wellbeing';
 import { readPinRecord, type PinServices } from '../../tasks/wellbeing-pin';
@@ -20,15 +22,29 @@ export function useWellbeingStatus(): UseQueryResult<WellbeingStatus> {
   });
 }
 
-export function useInstalledApps(): UseQueryResult<InstalledApp[]> {
-  const { wellbeing } = useWellbeingServices();
-  return useQuery({ queryKey: ['wellbeing', 'apps'], queryFn: () => wellbeing.listApps() });
+export interface SearchableApp extends InstalledApp {
+  /** The name after `normalizeSearchText`. */
+  searchText: string;
 }
 
-export function useHasPin(): UseQueryResult<boolean> {
-  const services = useWellbeingServices();
+/** Sorts by the search text, because each comparison of `Intl.Collator` is a native call on Hermes. */
+function indexApps(apps: InstalledApp[]): SearchableApp[] {
+  return apps
+    .map((app) => ({ ...app, searchText: normalizeSearchText(app.name) }))
+    .sort((first, second) => (first.searchText < second.searchText ? -1 : 1));
+}
+
+/** Returns the apps in order of name. */
+export function useInstalledApps(): UseQueryResult<SearchableApp[]> {
+  const { wellbeing } = useWellbeingServices();
   return useQuery({
-    queryKey: ['wellbeing', 'hasPin'],
-    queryFn: async () => (await readPinRecord(services)) !== null,
+    queryKey: ['wellbeing', 'apps'],
+    queryFn: async () => indexApps(await wellbeing.listApps()),
   });
+}
+
+/** The data is null until a PIN is set. */
+export function usePinRecord(): UseQueryResult<PinRecord | null> {
+  const services = useWellbeingServices();
+  return useQuery({ queryKey: ['wellbeing', 'pinRecord'], queryFn: () => readPinRecord(services) });
 }

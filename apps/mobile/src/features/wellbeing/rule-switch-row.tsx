@@ -2,17 +2,18 @@ import type { ReactNode } from 'react';
 import { listEnabledValues } from '../../domain/wellbeing';
 import { useLocalization } from '../../i18n';
 import { type IconSource, SwitchRow } from '../../ui';
-import { useRules } from './use-rules';
+import { useChangeRules, useRules } from './use-rules';
 
 interface RuleSwitchRowProps {
   type: 'adult' | 'socialMedia' | 'otherBrowsers';
-  icon?: IconSource;
+  icon: IconSource;
   subtitle?: string;
 }
 
 export function RuleSwitchRow({ type, ...rowProps }: RuleSwitchRowProps): ReactNode {
   const { t } = useLocalization();
-  const { rules, changeRules } = useRules();
+  const rules = useRules();
+  const changeRules = useChangeRules();
   return (
     <SwitchRow
       {...rowProps}

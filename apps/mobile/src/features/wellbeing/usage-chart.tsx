@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { getWeekday, type IsoDate } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { RADIUS, Row, SPACING, Text, Touchable, useTheme } from '../../ui';
+import type { ScreenTimeDay } from './use-screen-time';
 
 const CHART_HEIGHT = 104;
 const MIN_BAR_HEIGHT = 4;
 
 interface UsageChartProps {
-  days: { date: IsoDate; totalMinutes: number }[];
+  days: ScreenTimeDay[];
   selectedDate: IsoDate;
   onSelect(date: IsoDate): void;
 }

@@ -1,106 +1,82 @@
+import { LegendList } from '@legendapp/list/react-native';
 import { GlobeIcon } from 'phosphor-react-native/src/icons/Globe';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { parseDomain } from '../../domain/wellbeing';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getRuleId, WEBSITE_RULE_TYPES, type WebsiteRuleType } from '../../domain/wellbeing';
 import { useLocalization } from '../../i18n';
-import {
-  Button,
-  ChipGroup,
-  IconButton,
-  ListCard,
-  Row,
-  Screen,
-  SPACING,
-  StateView,
-  SwitchRow,
-  TextField,
-} from '../../ui';
+import { ChipGroup, Screen, SPACING, StateView, Text } from '../../ui';
 import { PermissionBanner } from './permission-banner';
-import { RuleSwitchRow } from './rule-switch-row';
 import { useRules } from './use-rules';
+import { WebsiteForm } from './website-form';
+import { WebsiteRow } from './website-row';
 
-const RULE_TYPES = ['domain', 'allowedDomain'] as const;
-const MAX_URL_LENGTH = 2048;
+const ESTIMATED_ROW_HEIGHT = 66;
 
 export function WebsitesScreen(): ReactNode {
-  const { t } = useLocalization();
-  const { rules, changeRules } = useRules();
-  const [type, setType] = useState<(typeof RULE_TYPES)[number]>('domain');
-  const [text, setText] = useState('');
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const domain = parseDomain(text);
-  const listedRules = rules.filter((rule) => rule.type === type);
-
-  const addRule = (): void => {
-    setHasSubmitted(!domain);
-    if (domain) changeRules({ saved: [{ type, value: domain, enabled: true }] }, () => setText(''));
-  };
+  const { t, direction } = useLocalization();
+  const rules = useRules();
+  const [type, setType] = useState<WebsiteRuleType>('domain');
+  const listedRules = useMemo(
+    () =>
+      rules
+        .filter((rule) => rule.type === type)
+        .sort((first, second) => (first.value < second.value ? -1 : 1)),
+    [rules, type],
+  );
+  const title = t('wellbeing.websites.title');
 
   return (
-    <Screen title={t('wellbeing.websites.title')}>
-      <PermissionBanner permission="accessibility" />
-      <ChipGroup
-        label={t('wellbeing.websites.title')}
-        options={RULE_TYPES.map((value) => ({
-          value,
-          label: t(`wellbeing.websites.${value}.name`),
-        }))}
-        value={type}
-        onChange={(value) => setType(value)}
+    <Screen title={title} isScrollable={false}>
+      <LegendList
+        testID="website-list"
+        data={listedRules}
+        rtl={direction === 'rtl'}
+        recycleItems={false}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        keyboardShouldPersistTaps="handled"
+        keyExtractor={getRuleId}
+        renderItem={({ item }) => <WebsiteRow rule={item} />}
+        ListHeaderComponent={
+          <View style={styles.section}>
+            <PermissionBanner permission="accessibility" />
+            <ChipGroup<WebsiteRuleType>
+              label={title}
+              options={WEBSITE_RULE_TYPES.map((value) => ({
+                value,
+                label: t(`wellbeing.websites.${value}.name`),
+              }))}
+              value={type}
+              onChange={setType}
+            />
+            <WebsiteForm type={type} />
+          </View>
+        }
+        ListEmptyComponent={
+          <StateView
+            icon={GlobeIcon}
+            title={t('wellbeing.websites.empty')}
+            message={t(`wellbeing.websites.${type}.emptyMessage`)}
+          />
+        }
+        ListFooterComponent={
+          <View style={styles.section}>
+            <Text variant="label" color="textMuted">
+              {t('wellbeing.websites.supportedBrowsers')}
+            </Text>
+          </View>
+        }
+        style={styles.list}
       />
-      <TextField
-        label={t('wellbeing.websites.field')}
-        placeholder="example.com"
-        hint={domain ? t('wellbeing.websites.covers', { domain }) : undefined}
-        error={hasSubmitted && !domain ? t('wellbeing.websites.invalid') : undefined}
-        direction="ltr"
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-        maxLength={MAX_URL_LENGTH}
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={addRule}
-      />
-      <Button
-        variant="secondary"
-        icon={PlusIcon}
-        label={t(`wellbeing.websites.${type}.add`)}
-        onPress={addRule}
-      />
-      {listedRules.length === 0 ? (
-        <StateView
-          icon={GlobeIcon}
-          title={t('wellbeing.websites.empty')}
-          message={t(`wellbeing.websites.${type}.emptyMessage`)}
-        />
-      ) : (
-        <ListCard>
-          {listedRules.map((rule) => (
-            <Row key={rule.value} gap={0}>
-              <View style={{ flex: 1, marginEnd: -SPACING.sm }}>
-                <SwitchRow
-                  title={rule.value}
-                  isOn={rule.enabled}
-                  onChange={(enabled) => changeRules({ saved: [{ ...rule, enabled }] })}
-                />
-              </View>
-              <IconButton
-                icon={TrashIcon}
-                size={20}
-                color="textMuted"
-                label={t('wellbeing.websites.remove', { domain: rule.value })}
-                onPress={() => changeRules({ deleted: [rule] })}
-              />
-            </Row>
-          ))}
-        </ListCard>
-      )}
-      <ListCard>
-        <RuleSwitchRow type="otherBrowsers" subtitle={t('wellbeing.websites.supportedBrowsers')} />
-      </ListCard>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  section: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.lg,
+  },
+});

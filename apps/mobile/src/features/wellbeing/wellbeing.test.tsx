@@ -8,12 +8,16 @@ import {
   screen,
 } from '../../../test/render-app';
 import { ALL_PERMISSIONS, PIN, seedPin, seedRules } from '../../../test/wellbeing';
+import { MINUTE_MS } from '../../domain/time';
 import {
   autoSilentSettingsValue,
   blockRulesTable,
   isFeedHiddenValue,
   screenTimeValue,
 } from '../../store';
+
+/** A list of 700 dp shows 12 rows. */
+const THREE_SCREENS_ROW_COUNT = 36;
 
 const PROTECTED_PHONE = {
   options: { wellbeingPermissions: ALL_PERMISSIONS },
@@ -24,6 +28,10 @@ async function submitFields(fields) {
   for (const [label, text] of Object.entries(fields))
     fireEvent.changeText(await screen.findByLabelText(label), text);
   await pressControl('Continue');
+}
+
+async function enterWrongPins(count) {
+  for (let attempt = 0; attempt < count; attempt += 1) await submitFields({ PIN: '0000' });
 }
 
 const getPolicy = (app) => app.getEvents('wellbeingPolicy').at(-1);
@@ -95,6 +103,73 @@ test.each([
   await submitFields({ PIN: pin });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a locked PIN says so before anything is typed', async () => {
+  await renderApp('/wellbeing', PROTECTED_PHONE);
+  await pressControl('Turn protection off');
+  await enterWrongPins(5);
+  await pressControl('Close');
+
+  await pressControl('Change the PIN');
+
+  expect(await screen.findByText(/Try again in 5 min/)).toBeOnTheScreen();
+});
+
+test('the PIN field returns when the lock ends', async () => {
+  await renderApp('/wellbeing', PROTECTED_PHONE);
+  await pressControl('Turn protection off');
+  await enterWrongPins(5);
+  await advanceTime(4 * MINUTE_MS);
+  expect(screen.queryByLabelText('PIN')).not.toBeOnTheScreen();
+
+  await advanceTime(MINUTE_MS);
+
+  expect(screen.getByLabelText('PIN')).toBeOnTheScreen();
+});
+
+test('allowing a blocked website replaces its block', async () => {
+  const app = await renderApp('/wellbeing/websites', {
+    async seed(store, environment) {
+      await seedPin(environment);
+      seedRules(store, [{ type: 'domain', value: 'example.com' }]);
+    },
+  });
+  await layOutList('website-list');
+
+  await pressControl('Always allowed', 'radio');
+  fireEvent.changeText(screen.getByLabelText('Website or link'), 'example.com');
+  await pressControl('Allow this website');
+  await submitFields({ PIN });
+
+  expect(getPolicy(app)).toMatchObject({ blockedDomains: [], allowedDomains: ['example.com'] });
+});
+
+test.each([
+  ['1,000 websites', '/wellbeing/websites', 'website-list'],
+  ['500 apps', '/wellbeing/apps', 'app-list'],
+])('a list of %s mounts at most three screens of rows', async (_, path, testId) => {
+  const rules = Array.from({ length: 1000 }, (_, index) => ({
+    type: 'domain',
+    value: `site-${index}.example`,
+  }));
+  await renderApp(path, {
+    options: { extraAppCount: 500 },
+    seed: (store) => seedRules(store, rules),
+  });
+
+  await layOutList(testId);
+
+  expect(screen.getAllByRole('switch').length).toBeLessThanOrEqual(THREE_SCREENS_ROW_COUNT);
+});
+
+test('"Show all apps" lists the apps beyond the three most used', async () => {
+  await renderApp('/wellbeing', PROTECTED_PHONE);
+
+  await pressControl('Show all apps');
+  await layOutList('usage-list');
+
+  expect(screen.getByText('Chrome')).toBeOnTheScreen();
 });
 
 test('the recovery code replaces a forgotten PIN', async () => {

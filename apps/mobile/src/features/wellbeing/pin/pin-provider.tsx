@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useLocalization } from '../../../i18n';
-import { readPinRecord } from '../../../tasks/wellbeing-pin';
 import { Button, Sheet, useRunAction } from '../../../ui';
-import { useHasPin, useWellbeingServices } from '../queries';
+import { usePinRecord } from '../queries';
 import { NewPinForm } from './new-pin-form';
 import { PinContext } from './pin-context';
 import { SecretForm } from './secret-form';
@@ -16,20 +15,21 @@ interface PinRequest {
 /** Each change asks again: a parent may hand the phone back at any moment. */
 export function PinProvider({ children }: { children: ReactNode }): ReactNode {
   const { t } = useLocalization();
-  const services = useWellbeingServices();
-  const hasPinQuery = useHasPin();
+  const { refetch: reloadRecord } = usePinRecord();
   const runAction = useRunAction();
   const [request, setRequest] = useState<PinRequest | null>(null);
 
   const openRequest = (action: PinRequest['action']): void =>
-    runAction(async () =>
-      setRequest({ step: (await readPinRecord(services)) ? 'enter' : 'create', action }),
-    );
+    runAction(async () => {
+      // A failed read must not count as "no PIN", or anyone could set a new one.
+      const { data: record } = await reloadRecord({ throwOnError: true });
+      setRequest({ step: record === null ? 'create' : 'enter', action });
+    });
   const goToStep = (step: PinRequest['step']): void =>
     setRequest((current) => current && { ...current, step });
   const finishRequest = (): void => {
     setRequest(null);
-    void hasPinQuery.refetch();
+    void reloadRecord();
     request?.action?.();
   };
 

@@ -1,12 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
+import { LockIcon } from 'phosphor-react-native/src/icons/Lock';
 import { type ReactNode, useState } from 'react';
-import { MINUTE_MS } from '../../../domain/time';
 import { normalizeRecoveryCode, parsePin } from '../../../domain/wellbeing';
 import { useLocalization } from '../../../i18n';
 import { verifySecret } from '../../../tasks/wellbeing-pin';
-import { Button, TextField, useRunAction } from '../../../ui';
-import { useWellbeingServices } from '../queries';
+import { Banner, Button, TextField, useRunAction } from '../../../ui';
+import { usePinRecord, useWellbeingServices } from '../queries';
 import { PIN_INPUT_PROPS } from './pin-input-props';
+import { useRemainingLockMinutes } from './use-remaining-lock-minutes';
 
 const RECOVERY_INPUT_PROPS = {
   autoCapitalize: 'characters',
@@ -24,6 +25,8 @@ export function SecretForm({ kind, onAccepted }: SecretFormProps): ReactNode {
   const { t } = useLocalization();
   const services = useWellbeingServices();
   const runAction = useRunAction();
+  const { refetch: reloadRecord } = usePinRecord();
+  const lockMinutes = useRemainingLockMinutes();
   const [text, setText] = useState('');
   const secret = kind === 'pin' ? parsePin(text) : normalizeRecoveryCode(text);
   const {
@@ -32,6 +35,7 @@ export function SecretForm({ kind, onAccepted }: SecretFormProps): ReactNode {
     mutateAsync,
   } = useMutation({
     mutationFn: (typedSecret: string) => verifySecret(services, `${kind}Hash`, typedSecret),
+    onSettled: () => reloadRecord(),
   });
 
   const submitSecret = (): void => {
@@ -43,13 +47,14 @@ export function SecretForm({ kind, onAccepted }: SecretFormProps): ReactNode {
     );
   };
 
-  const describeFailure = (): string | undefined => {
-    if (result?.kind === 'rejected')
-      return t('wellbeing.pin.wrong', { attempts: result.remainingAttemptCount });
-    if (result?.kind === 'locked')
-      return t('wellbeing.pin.locked', { minutes: Math.ceil(result.remainingMs / MINUTE_MS) });
-    return undefined;
-  };
+  if (lockMinutes > 0) {
+    const message = t('wellbeing.pin.locked', { minutes: lockMinutes });
+    return <Banner tone="danger" icon={LockIcon} message={message} />;
+  }
+  const error =
+    result?.kind === 'rejected'
+      ? t('wellbeing.pin.wrong', { attempts: result.remainingAttemptCount })
+      : undefined;
 
   return (
     <>
@@ -58,7 +63,7 @@ export function SecretForm({ kind, onAccepted }: SecretFormProps): ReactNode {
         autoFocus
         label={t(`wellbeing.pin.labels.${kind}`)}
         hint={kind === 'recoveryCode' ? t('wellbeing.pin.recoveryHint') : undefined}
-        error={describeFailure()}
+        error={error}
         value={text}
         onChangeText={setText}
         onSubmitEditing={submitSecret}

@@ -1,0 +1,1 @@
+export { AppUsageScreen as default } from '../../features/wellbeing';

@@ -1,0 +1,40 @@
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { BlockRule } from '../../domain/wellbeing';
+import { useLocalization } from '../../i18n';
+import { Card, IconButton, SPACING, SwitchRow } from '../../ui';
+import { useChangeRules } from './use-rules';
+
+export function WebsiteRow({ rule }: { rule: BlockRule }): ReactNode {
+  const { t } = useLocalization();
+  const changeRules = useChangeRules();
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <View style={styles.switch}>
+        <SwitchRow
+          title={rule.value}
+          isOn={rule.enabled}
+          onChange={(enabled) => changeRules({ saved: [{ ...rule, enabled }] })}
+        />
+      </View>
+      <IconButton
+        icon={TrashIcon}
+        size={20}
+        color="textMuted"
+        label={t('wellbeing.websites.remove', { domain: rule.value })}
+        onPress={() => changeRules({ deleted: [rule] })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.sm,
+  },
+  switch: { flex: 1, marginEnd: -SPACING.sm },
+});
