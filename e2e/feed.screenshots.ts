@@ -165,6 +165,18 @@ defineScreenshots('feed', [
     path: '/posts/00000000-0000-4000-8000-000000000000',
     prepare: ({ page, t }) => page.getByText(t('feed.post.missingTitle')).waitFor(),
   },
+  {
+    name: 'guest-post',
+    path: '/feed',
+    scenario: async (context) => ({
+      now: (await showOwnPost(context, 'Who is coming to the class?')).now,
+    }),
+    async prepare({ page, t }) {
+      await findButton(page, t('feed.post.commentCount', { count: 0 })).click();
+      await page.getByText(t('feed.comment.empty')).waitFor();
+    },
+  },
+  defineComposerState('composer-signed-out', undefined, {}),
   defineComposerState('composer-empty'),
   defineComposerState('composer-images', writeImagePost),
   defineComposerState('composer-uploading', async ({ page, t }) => {

@@ -26,7 +26,7 @@ function confirmDialog(page, label) {
 }
 
 /** Drags from a point at the right of the screen to `end`. */
-async function swipe(page, end) {
+async function dragPointer(page, end) {
   await page.mouse.move(300, 400);
   await page.mouse.down();
   await page.mouse.move(end.x, end.y, { steps: 10 });
@@ -122,9 +122,9 @@ test('images open full screen, where swipes page through them and close them', a
   await findButton(page, 'Photo 1 of 2').first().click();
   await findButton(page, 'Next photo').waitFor();
 
-  await swipe(page, { x: 100, y: 400 });
+  await dragPointer(page, { x: 100, y: 400 });
   await expect(page.getByText('Photo 2 of 2')).toBeVisible();
-  await swipe(page, { x: 300, y: 600 });
+  await dragPointer(page, { x: 300, y: 600 });
 
   await expect(page.getByText('Photo 2 of 2')).toBeHidden();
 });
@@ -172,6 +172,17 @@ test('a comment is added, edited and deleted, and the count follows', async ({ p
   await findButton(page, 'Delete comment').click();
   await confirmDialog(page, 'Delete');
   await expect(findButton(page, 'Comment, 0 comments')).toBeVisible();
+});
+
+test('a comment on a post that fills the screen is scrolled into view', async ({ page }) => {
+  const member = await joinCommunity();
+  const post = await createPost(member, 'A long reminder.\n'.repeat(60));
+  await openApp(page, `/posts/${post.id}`, { seed: member.seed });
+
+  await page.getByRole('textbox', { name: 'Write a comment' }).fill('An answer');
+  await findButton(page, 'Send comment').click();
+
+  await expect(findButton(page, 'Comment options')).toBeInViewport();
 });
 
 test('the third report hides a post', async ({ page }) => {

@@ -24,7 +24,7 @@ export function AvatarEditor(): ReactNode {
   const queryClient = useQueryClient();
   const runRequest = useRunRequest();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const saving = useMutation({
+  const saveMutation = useMutation({
     mutationFn: (pickedUri: string | null) =>
       pickedUri ? replaceAvatar({ services, store }, pickedUri) : removeAvatar({ services, store }),
     onMutate: () => setIsMenuOpen(false),
@@ -36,7 +36,7 @@ export function AvatarEditor(): ReactNode {
   const pickAvatar = (): void =>
     runRequest(async () => {
       const [image] = await services.mediaPicker.pickMedia('avatar', 1);
-      if (image) saving.mutate(image.uri);
+      if (image) saveMutation.mutate(image.uri);
     });
 
   const confirmRemoval = (): void =>
@@ -47,7 +47,7 @@ export function AvatarEditor(): ReactNode {
         cancelLabel: t('common.cancel'),
         isDestructive: true,
       });
-      if (isConfirmed) saving.mutate(null);
+      if (isConfirmed) saveMutation.mutate(null);
     });
 
   if (!user) return null;
@@ -55,13 +55,13 @@ export function AvatarEditor(): ReactNode {
     <>
       <Touchable
         label={t(user.avatarUrl ? 'feed.avatar.change' : 'feed.avatar.add')}
-        disabled={saving.isPending}
-        aria-busy={saving.isPending}
+        disabled={saveMutation.isPending}
+        aria-busy={saveMutation.isPending}
         onPress={user.avatarUrl ? () => setIsMenuOpen(true) : pickAvatar}
       >
         <Avatar author={user} size={72} />
         <View style={[styles.badge, { backgroundColor: colors.surface }]}>
-          {saving.isPending ? (
+          {saveMutation.isPending ? (
             <ActivityIndicator aria-hidden color={colors.primary} />
           ) : (
             <Icon icon={PencilSimpleIcon} size={16} color="primary" weight="fill" />

@@ -16,11 +16,6 @@ export const FEED_KEYS = {
   community: ['feed', 'community'],
 } as const;
 
-export const PAGING_OPTIONS = {
-  initialPageParam: undefined as string | undefined,
-  getNextPageParam: (page: Page<unknown>): string | undefined => page.nextCursor,
-};
-
 export function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }
@@ -40,6 +35,13 @@ function updatePages<Item>(
           items: updateItems(page.items, index),
         })),
       },
+  );
+}
+
+export function deleteLaterPages(queryClient: QueryClient, queryKey: QueryKey): void {
+  queryClient.setQueryData<InfiniteData<unknown>>(
+    queryKey,
+    (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
   );
 }
 

@@ -1,6 +1,6 @@
 import { readData } from '@islamic-all-one/api-client';
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { type ReactNode, useRef } from 'react';
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { type TextInput, View } from 'react-native';
 import { useLocalization } from '../../../i18n';
 import { useServices } from '../../../services';
@@ -15,17 +15,20 @@ import {
   useDiscardGuard,
 } from '../../../ui';
 import { useRequireSignIn, useSession } from '../../account';
-import { PageFooter, usePagedList } from '../../api';
+import { PageFooter } from '../../api';
 import { ContentList } from '../content/content-list';
 import { PostCard } from '../posts/post-card';
-import { FEED_KEYS, flattenPages, PAGING_OPTIONS } from '../query-cache';
+import { FEED_KEYS } from '../query-cache';
 import { useRulesPrompt } from '../safety/use-rules-prompt';
-import { type Comment, type Content, isComment, type Post } from '../types';
+import { type Content, isComment, type Post } from '../types';
+import { usePagedQuery } from '../use-paged-query';
 import { CommentField } from './comment-field';
 import { CommentRow } from './comment-row';
 import { useCommentForm } from './use-comment-form';
 
 const ESTIMATED_COMMENT_HEIGHT = 100;
+/** The post is the first row. */
+const NEWEST_COMMENT_INDEX = 1;
 
 /** A post, its comments from the newest, and the comment field. */
 export function PostThread({ post }: { post: Post }): ReactNode {
@@ -37,22 +40,34 @@ export function PostThread({ post }: { post: Post }): ReactNode {
   const form = useCommentForm(post.id, ensureRulesAccepted);
   const allowLeaving = useDiscardGuard(form.hasUnsavedText);
   const inputRef = useRef<TextInput>(null);
-  const query = useInfiniteQuery({
-    ...PAGING_OPTIONS,
+  const { query, listProps } = usePagedQuery({
     queryKey: FEED_KEYS.comments(post.id),
-    queryFn: ({ pageParam, signal }) =>
+    fetchPage: (cursor, signal) =>
       readData(
         api.GET('/posts/{id}/comments', {
-          params: { path: { id: post.id }, query: { cursor: pageParam } },
+          params: { path: { id: post.id }, query: { cursor } },
           signal,
         }),
       ),
-    select: flattenPages<Comment>,
-    staleTime: 0,
+    // Each visit starts from the first page.
+    gcTime: 0,
   });
-  const pagedListProps = usePagedList(query);
+  // Each keystroke in the comment field renders this component.
+  const items = useMemo(() => [post, ...(query.data ?? [])], [post, query.data]);
   const isOpenForComments = post.status === 'visible';
   const focusField = (): void => requireSignIn(() => inputRef.current?.focus());
+
+  const listRef = useRef<LegendListRef>(null);
+  const isSentCommentListed = items[NEWEST_COMMENT_INDEX]?.id === form.sentCommentId;
+  useEffect(() => {
+    if (isSentCommentListed) {
+      void listRef.current?.scrollToIndex({
+        index: NEWEST_COMMENT_INDEX,
+        viewPosition: 0.5,
+        animated: false,
+      });
+    }
+  }, [isSentCommentListed, form.sentCommentId]);
 
   function renderContent(content: Content): ReactNode {
     if (isComment(content)) return <CommentRow comment={content} />;
@@ -66,7 +81,7 @@ export function PostThread({ post }: { post: Post }): ReactNode {
     );
   }
 
-  function renderListEnd(): ReactNode {
+  function renderListFooter(): ReactNode {
     if (query.isPending) return <ListSkeleton rowCount={2} />;
     if (query.isLoadingError) {
       const retryAction = { label: t('common.retry'), onPress: () => void query.refetch() };
@@ -89,13 +104,14 @@ export function PostThread({ post }: { post: Post }): ReactNode {
       footer={(isOpenForComments || form.isEditing) && footer}
     >
       <ContentList<Content>
-        {...pagedListProps}
-        items={[post, ...(query.data ?? [])]}
+        {...listProps}
+        ref={listRef}
+        items={items}
         renderContent={renderContent}
         estimatedItemSize={ESTIMATED_COMMENT_HEIGHT}
-        ListFooterComponent={<>{renderListEnd()}</>}
+        ListFooterComponent={<>{renderListFooter()}</>}
         onEditComment={form.startEditing}
-        onPostGone={() => {
+        onPostRemoved={() => {
           allowLeaving();
           navigateBack();
         }}

@@ -15,6 +15,8 @@ export interface CommentForm {
   hasUnsavedText: boolean;
   /** Why the last attempt failed. */
   error: string | undefined;
+  /** The comment that this form created last. */
+  sentCommentId: string | null;
   setText(text: string): void;
   startEditing(comment: Comment): void;
   cancelEditing(): void;
@@ -36,6 +38,7 @@ export function useCommentForm(
   });
   const [draft, setDraft] = useState(createDraft);
   const [edit, setEdit] = useState<{ comment: Comment; text: string } | null>(null);
+  const [sentCommentId, setSentCommentId] = useState<string | null>(null);
 
   const sendEdit = (id: string, text: string): Promise<Comment> =>
     readData(api.PATCH('/comments/{id}', { params: { path: { id } }, body: { text } }));
@@ -54,6 +57,7 @@ export function useCommentForm(
       comment.text === text ? comment : await sendEdit(comment.id, text),
     );
     setDraft(createDraft());
+    setSentCommentId(comment.id);
     Keyboard.dismiss();
     toaster.showSuccess(t('feed.comment.sent'));
   }
@@ -64,25 +68,26 @@ export function useCommentForm(
     Keyboard.dismiss();
   }
 
-  const saving = useMutation({
+  const saveMutation = useMutation({
     mutationFn: () =>
       edit ? editComment(edit.comment.id, edit.text.trim()) : createComment(draft.text.trim()),
   });
 
   function changeEdit(nextEdit: typeof edit): void {
-    saving.reset();
+    saveMutation.reset();
     setEdit(nextEdit);
   }
 
   return {
     text: (edit ?? draft).text,
     isEditing: edit !== null,
-    isSaving: saving.isPending,
+    isSaving: saveMutation.isPending,
     hasUnsavedText: draft.text.trim() !== '' || edit?.text !== edit?.comment.text,
-    error: saving.isError ? describeError(saving.error) : undefined,
+    error: saveMutation.isError ? describeError(saveMutation.error) : undefined,
+    sentCommentId,
     setText: (text) => (edit ? setEdit({ ...edit, text }) : setDraft({ ...draft, text })),
     startEditing: (comment) => changeEdit({ comment, text: comment.text }),
     cancelEditing: () => changeEdit(null),
-    submitText: () => saving.mutate(),
+    submitText: () => saveMutation.mutate(),
   };
 }

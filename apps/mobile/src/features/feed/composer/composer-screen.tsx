@@ -42,6 +42,12 @@ export function ComposerScreen(): ReactNode {
     if (!options.signal.aborted) navigateBack();
   }
 
+  function changeText(text: string): void {
+    // Above an open keyboard, the failure would cover the field on a small phone.
+    transfer.clearFailure();
+    updateDraft(context, { text });
+  }
+
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await dialogs.requestConfirmation({
       title: t('feed.composer.discardTitle'),
@@ -93,7 +99,7 @@ export function ComposerScreen(): ReactNode {
       <PostTextField
         text={draft.text}
         isReadOnly={activity?.phase === 'uploading'}
-        onChange={(text) => updateDraft(context, { text })}
+        onChange={changeText}
       />
       <DraftMedia files={draft.files} hasVideo={draft.hasVideo} transfer={transfer} />
       {rulesSheet}

@@ -20,7 +20,7 @@ export function EditPostForm({ post }: { post: Post }): ReactNode {
   const text = editedText ?? post.text;
   const isChanged = text.trim() !== post.text;
   const allowLeaving = useDiscardGuard(isChanged);
-  const saving = useMutation({
+  const saveMutation = useMutation({
     mutationFn: () =>
       readData(
         api.PATCH('/posts/{id}', {
@@ -44,17 +44,19 @@ export function EditPostForm({ post }: { post: Post }): ReactNode {
       title={t('feed.post.edit')}
       footer={
         <>
-          {saving.isError && <Banner tone="danger" message={describeError(saving.error)} />}
+          {saveMutation.isError && (
+            <Banner tone="danger" message={describeError(saveMutation.error)} />
+          )}
           <Button
             label={t('common.save')}
             isDisabled={!isChanged || !isValid}
-            isLoading={saving.isPending}
-            onPress={() => saving.mutate(undefined, { onSuccess: leaveForm })}
+            isLoading={saveMutation.isPending}
+            onPress={() => saveMutation.mutate(undefined, { onSuccess: leaveForm })}
           />
         </>
       }
     >
-      <PostTextField text={text} isReadOnly={saving.isPending} onChange={setEditedText} />
+      <PostTextField text={text} isReadOnly={saveMutation.isPending} onChange={setEditedText} />
       {post.status === 'visible' && post.mediaType === 'image' && <ImageGrid images={post.media} />}
     </Screen>
   );

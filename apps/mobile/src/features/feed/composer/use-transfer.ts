@@ -14,6 +14,7 @@ export interface Transfer {
     operation: (options: TransferOptions) => Promise<void>,
   ): Promise<void>;
   cancelTransfer(): void;
+  clearFailure(): void;
 }
 
 /** Runs one cancellable operation at a time, and cancels it when the screen closes. */
@@ -28,6 +29,7 @@ export function useTransfer(): Transfer {
     activity,
     failure,
     cancelTransfer: () => controllerRef.current?.abort(),
+    clearFailure: () => setFailure(null),
     async runTransfer(phase, operation) {
       if (controllerRef.current) return;
       const controller = new AbortController();

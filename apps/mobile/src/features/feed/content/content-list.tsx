@@ -10,6 +10,8 @@ import type { Content } from '../types';
 import { ContentOptionsSheet, type ContentOptionsHandlers } from './content-options-sheet';
 import { type Interactions, InteractionsContext } from './interactions-context';
 
+/** How far beyond the screen rows are mounted, in dp. */
+const DRAW_DISTANCE = 100;
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10 };
 
 type ContentListProps<Item> = ReturnType<typeof usePagedList> &
@@ -28,7 +30,7 @@ export function ContentList<Item extends Content>({
   items,
   renderContent,
   onEditComment,
-  onPostGone,
+  onPostRemoved,
   ...listProps
 }: ContentListProps<Item>): ReactNode {
   const requireSignIn = useRequireSignIn();
@@ -58,6 +60,7 @@ export function ContentList<Item extends Content>({
         keyExtractor={(content) => content.id}
         renderItem={({ item }) => <View style={styles.item}>{renderContent(item)}</View>}
         recycleItems={false}
+        drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         viewabilityConfig={VIEWABILITY_CONFIG}
@@ -72,7 +75,7 @@ export function ContentList<Item extends Content>({
         content={optionsTarget}
         onClose={() => setOptionsTarget(null)}
         onEditComment={onEditComment}
-        onPostGone={onPostGone}
+        onPostRemoved={onPostRemoved}
       />
     </InteractionsContext>
   );

@@ -16,7 +16,7 @@ import { useContentRemoval } from './use-content-removal';
 export interface ContentOptionsHandlers {
   onEditComment?(comment: Comment): void;
   /** Called after the user deletes a post or blocks its author. */
-  onPostGone?(): void;
+  onPostRemoved?(): void;
 }
 
 interface ContentOptionsSheetProps extends ContentOptionsHandlers {
@@ -31,14 +31,14 @@ export function ContentOptionsSheet({
   content,
   onClose,
   onEditComment,
-  onPostGone,
+  onPostRemoved,
 }: ContentOptionsSheetProps): ReactNode {
   const { t } = useLocalization();
   const user = useSession();
   const requireSignIn = useRequireSignIn();
   const runRequest = useRunRequest();
   const { copyText } = useTextActions();
-  const { deleteContent, blockAuthor } = useContentRemoval(onPostGone);
+  const { deleteContent, blockAuthor } = useContentRemoval(onPostRemoved);
   if (!content) return null;
 
   const type = isComment(content) ? 'comment' : 'post';

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import type { Content } from '../types';
 
-/** What the rows of a `ContentList` ask of it. */
+/** The state and the actions that the rows of a `ContentList` share. */
 export interface Interactions {
   openOptions(content: Content): void;
   setLike(postId: string, isLiked: boolean): void;

@@ -11,8 +11,8 @@ interface ContentRemoval {
   blockAuthor(content: Content): Promise<void>;
 }
 
-/** The two ways in which a user takes a post or a comment out of their feed. */
-export function useContentRemoval(onPostGone?: () => void): ContentRemoval {
+/** Removes a post or a comment from the user's feed, by deleting it or by blocking its author. */
+export function useContentRemoval(onPostRemoved?: () => void): ContentRemoval {
   const { t } = useLocalization();
   const { api, dialogs, toaster } = useServices();
   const queryClient = useQueryClient();
@@ -20,7 +20,7 @@ export function useContentRemoval(onPostGone?: () => void): ContentRemoval {
   function finishRemoval(content: Content, message: string): void {
     removeCachedContent(queryClient, content);
     toaster.showSuccess(message);
-    if (!isComment(content)) onPostGone?.();
+    if (!isComment(content)) onPostRemoved?.();
   }
 
   return {

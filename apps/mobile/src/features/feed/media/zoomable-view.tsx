@@ -28,7 +28,7 @@ export function ZoomableView({ onSwipe, children }: ZoomableViewProps): ReactNod
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
 
-  function settleAtScale(targetScale: number): void {
+  function animateToScale(targetScale: number): void {
     'worklet';
     const overflowRatio = (targetScale - 1) / 2;
     scale.set(withTiming(targetScale));
@@ -38,10 +38,10 @@ export function ZoomableView({ onSwipe, children }: ZoomableViewProps): ReactNod
 
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)))
-    .onEnd(() => settleAtScale(scale.get()));
+    .onEnd(() => animateToScale(scale.get()));
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
-    .onEnd(() => settleAtScale(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
+    .onEnd(() => animateToScale(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
   const drag = Gesture.Pan()
     .maxPointers(1)
     .onChange(({ changeX, changeY }) => {
@@ -56,7 +56,7 @@ export function ZoomableView({ onSwipe, children }: ZoomableViewProps): ReactNod
       const side = translationX < 0 ? 'left' : 'right';
       const isVertical = Math.abs(translationY) > Math.abs(translationX);
       if (isSwipe) scheduleOnRN(onSwipe, isVertical ? 'vertical' : side);
-      settleAtScale(scale.get());
+      animateToScale(scale.get());
     });
 
   const animatedStyle = useAnimatedStyle(() => ({

@@ -8,7 +8,9 @@ import { ChipGroup, IconButton, Screen, SPACING } from '../../../ui';
 import { useRequireSignIn } from '../../account';
 import { openComposer } from '../navigation';
 import type { FeedFilter } from '../types';
+import { EmptyFeed } from './empty-feed';
 import { PostList } from './post-list';
+import { usePosts } from './use-posts';
 
 const FILTERS = ['all', 'videos'] as const;
 
@@ -16,6 +18,9 @@ export function FeedScreen(): ReactNode {
   const { t } = useLocalization();
   const requireSignIn = useRequireSignIn();
   const [filter, setFilter] = useState<FeedFilter>('all');
+  const posts = usePosts(filter);
+  const isEmpty = !posts.query.isPending && !posts.query.data?.length;
+  const hasFilters = !isEmpty || filter !== 'all';
   const startPost = (): void => requireSignIn(openComposer);
   return (
     <Screen
@@ -33,15 +38,21 @@ export function FeedScreen(): ReactNode {
         </>
       }
     >
-      <View style={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs }}>
-        <ChipGroup<FeedFilter>
-          label={t('feed.filter.label')}
-          options={FILTERS.map((value) => ({ value, label: t(`feed.filter.${value}`) }))}
-          value={filter}
-          onChange={setFilter}
-        />
-      </View>
-      <PostList key={filter} filter={filter} onCompose={startPost} />
+      {hasFilters && (
+        <View style={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs }}>
+          <ChipGroup<FeedFilter>
+            label={t('feed.filter.label')}
+            options={FILTERS.map((value) => ({ value, label: t(`feed.filter.${value}`) }))}
+            value={filter}
+            onChange={setFilter}
+          />
+        </View>
+      )}
+      {isEmpty ? (
+        <EmptyFeed {...posts} filter={filter} onCompose={startPost} />
+      ) : (
+        <PostList {...posts} key={filter} onCompose={startPost} />
+      )}
     </Screen>
   );
 }

@@ -1,46 +1,23 @@
-import { readData } from '@islamic-all-one/api-client';
 import type { LegendListRef } from '@legendapp/list/react-native';
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
-import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { MINUTE_MS } from '../../../domain/time';
-import { useLocalization } from '../../../i18n';
-import { useServices } from '../../../services';
-import { StateView } from '../../../ui';
 import { useSession } from '../../account';
-import { ApiErrorState, PageFooter, usePagedList } from '../../api';
+import { PageFooter } from '../../api';
 import { ContentList } from '../content/content-list';
 import { openPost } from '../navigation';
-import { FEED_KEYS, flattenPages, PAGING_OPTIONS } from '../query-cache';
-import type { FeedFilter, Post } from '../types';
+import type { Post } from '../types';
+import type { PagedQuery } from '../use-paged-query';
 import { ComposerPrompt } from './composer-prompt';
 import { PostCard } from './post-card';
 import { PostsSkeleton } from './posts-skeleton';
 
 const ESTIMATED_POST_HEIGHT = 320;
-/** A reload moves the posts, so a short visit to another app causes none. */
-const STALE_TIME_MS = 10 * MINUTE_MS;
 
-export function PostList({
-  filter,
-  onCompose,
-}: {
-  filter: FeedFilter;
+interface PostListProps extends PagedQuery<Post> {
   onCompose(): void;
-}): ReactNode {
-  const { t } = useLocalization();
-  const { api } = useServices();
-  const query = useInfiniteQuery({
-    ...PAGING_OPTIONS,
-    queryKey: FEED_KEYS.postList(filter),
-    queryFn: ({ pageParam, signal }) =>
-      readData(api.GET('/posts', { params: { query: { filter, cursor: pageParam } }, signal })),
-    select: flattenPages<Post>,
-    staleTime: STALE_TIME_MS,
-  });
-  const pagedListProps = usePagedList(query);
+}
 
+/** Shows a skeleton until `query` has posts. */
+export function PostList({ query, listProps, onCompose }: PostListProps): ReactNode {
   // Shows the user the post that they have just published.
   const listRef = useRef<LegendListRef>(null);
   const userId = useSession()?.id;
@@ -50,40 +27,15 @@ export function PostList({
     if (ownNewestPostId) void listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [ownNewestPostId]);
 
-  function renderEmptyState(): ReactNode {
-    if (query.isPending) return <PostsSkeleton postCount={3} />;
-    if (query.isError) {
-      return (
-        <ApiErrorState
-          error={query.error}
-          offlineMessage={t('feed.offlineMessage')}
-          onRetry={() => void query.refetch()}
-        />
-      );
-    }
-    return (
-      <StateView
-        icon={filter === 'videos' ? VideoCameraIcon : UsersThreeIcon}
-        title={t(filter === 'videos' ? 'feed.empty.videosTitle' : 'feed.empty.title')}
-        message={t('feed.empty.message')}
-        action={{ label: t('feed.composer.title'), onPress: onCompose }}
-      />
-    );
-  }
-
   return (
     <ContentList
-      {...pagedListProps}
+      {...listProps}
       ref={listRef}
       items={query.data ?? []}
-      renderContent={(content) => (
-        <PostCard post={content} onComment={() => openPost(content.id)} />
-      )}
+      renderContent={(post) => <PostCard post={post} onComment={() => openPost(post.id)} />}
       estimatedItemSize={ESTIMATED_POST_HEIGHT}
-      ListHeaderComponent={
-        query.isPending || newestPost ? <ComposerPrompt onPress={onCompose} /> : null
-      }
-      ListEmptyComponent={<>{renderEmptyState()}</>}
+      ListHeaderComponent={<ComposerPrompt onPress={onCompose} />}
+      ListEmptyComponent={<PostsSkeleton postCount={2} />}
       ListFooterComponent={<PageFooter query={query} />}
     />
   );

@@ -15,14 +15,14 @@ export function BlockedUserCard({ user }: { user: Author }): ReactNode {
   const { t } = useLocalization();
   const { api } = useServices();
   const queryClient = useQueryClient();
-  const unblocking = useMutation({
+  const unblockMutation = useMutation({
     mutationFn: () => readData(api.DELETE('/blocks/{id}', { params: { path: { id: user.id } } })),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: FEED_KEYS.all }),
     onError: useShowError(),
   });
   return (
     <Card style={styles.card}>
-      <Row gap={SPACING.md}>
+      <Row gap={SPACING.md} style={styles.row}>
         <Avatar author={user} />
         <View style={styles.name}>
           <AuthorName author={user} />
@@ -30,9 +30,8 @@ export function BlockedUserCard({ user }: { user: Author }): ReactNode {
         <Button
           variant="secondary"
           label={t('feed.block.unblock')}
-          isLoading={unblocking.isPending}
-          onPress={() => unblocking.mutate()}
-          style={styles.button}
+          isLoading={unblockMutation.isPending}
+          onPress={() => unblockMutation.mutate()}
         />
       </Row>
     </Card>
@@ -41,6 +40,7 @@ export function BlockedUserCard({ user }: { user: Author }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.md, paddingVertical: SPACING.md },
-  name: { flex: 1 },
-  button: { maxWidth: '50%' },
+  // The button wraps under the name if the name would have less than its basis.
+  row: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

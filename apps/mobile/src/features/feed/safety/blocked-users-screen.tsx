@@ -1,30 +1,26 @@
 import { readData } from '@islamic-all-one/api-client';
 import { LegendList } from '@legendapp/list/react-native';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { HandHeartIcon } from 'phosphor-react-native/src/icons/HandHeart';
 import type { ReactNode } from 'react';
 import { useLocalization } from '../../../i18n';
 import { useServices } from '../../../services';
 import { ListSkeleton, Screen, SPACING, StateView } from '../../../ui';
 import { SignInNeeded, useSession } from '../../account';
-import { ApiErrorState, PageFooter, usePagedList } from '../../api';
-import { FEED_KEYS, flattenPages, PAGING_OPTIONS } from '../query-cache';
-import type { Author } from '../types';
+import { ApiErrorState, PageFooter } from '../../api';
+import { FEED_KEYS } from '../query-cache';
+import { usePagedQuery } from '../use-paged-query';
 import { BlockedUserCard } from './blocked-user-card';
 
 export function BlockedUsersScreen(): ReactNode {
   const { t } = useLocalization();
   const { api } = useServices();
   const user = useSession();
-  const query = useInfiniteQuery({
-    ...PAGING_OPTIONS,
+  const { query, listProps } = usePagedQuery({
     queryKey: FEED_KEYS.blocks,
-    queryFn: ({ pageParam, signal }) =>
-      readData(api.GET('/blocks', { params: { query: { cursor: pageParam } }, signal })),
-    select: flattenPages<Author>,
+    fetchPage: (cursor, signal) =>
+      readData(api.GET('/blocks', { params: { query: { cursor } }, signal })),
     enabled: user !== null,
   });
-  const pagedListProps = usePagedList(query);
   const title = t('feed.block.listTitle');
 
   function renderEmptyState(): ReactNode {
@@ -45,7 +41,7 @@ export function BlockedUsersScreen(): ReactNode {
   return (
     <Screen title={title} isScrollable={false}>
       <LegendList
-        {...pagedListProps}
+        {...listProps}
         data={query.data}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <BlockedUserCard user={item} />}

@@ -25,7 +25,7 @@ export function ReportScreen(): ReactNode {
   const { targetId } = useLocalSearchParams<{ targetId: string }>();
   const describeError = useDescribeError();
   const [selectedReason, setSelectedReason] = useState<ReportReason | null>(null);
-  const sending = useMutation({
+  const reportMutation = useMutation({
     mutationFn: (reason: ReportReason) =>
       readData(api.POST('/reports', { body: { targetId, reason } })),
     onSuccess: () => toaster.showSuccess(t('feed.report.sent')),
@@ -35,13 +35,15 @@ export function ReportScreen(): ReactNode {
       title={t('feed.report.title')}
       footer={
         <>
-          {sending.isError && <Banner tone="danger" message={describeError(sending.error)} />}
+          {reportMutation.isError && (
+            <Banner tone="danger" message={describeError(reportMutation.error)} />
+          )}
           <Button
             label={t('feed.report.send')}
             isDisabled={selectedReason === null}
-            isLoading={sending.isPending}
+            isLoading={reportMutation.isPending}
             onPress={() =>
-              selectedReason && sending.mutate(selectedReason, { onSuccess: navigateBack })
+              selectedReason && reportMutation.mutate(selectedReason, { onSuccess: navigateBack })
             }
           />
         </>

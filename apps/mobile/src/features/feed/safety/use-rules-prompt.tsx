@@ -38,9 +38,9 @@ export function useRulesPrompt(): RulesPrompt {
         title={t('feed.rules.title')}
         isOpen={prompt !== null}
         onClose={() => prompt?.resolve(false)}
+        footer={<Button label={t('feed.rules.accept')} onPress={() => prompt?.resolve(true)} />}
       >
         <RulesList />
-        <Button label={t('feed.rules.accept')} onPress={() => prompt?.resolve(true)} />
       </Sheet>
     ),
   };
