@@ -6,6 +6,7 @@ import {
   test,
   waitUntilLoaded,
 } from './support/admin';
+import { generateEmail } from './support/api';
 import { joinCommunity } from './support/feed';
 
 async function getOrderPath(operator) {
@@ -34,6 +35,16 @@ const LONG_IMPORT_FILE = createCsvFile(
 const STATES = [
   { name: 'sign-in', path: '', setUp: (page) => page.context().clearCookies() },
   {
+    name: 'sign-in-code',
+    path: '',
+    setUp: (page) => page.context().clearCookies(),
+    async prepare(page) {
+      await findField(page, 'Email address').fill(generateEmail());
+      await findButton(page, 'Send code').click();
+      await findButton(page, 'Sign in').click();
+    },
+  },
+  {
     name: 'overview',
     path: '',
     prepare: (page) => page.locator('.recharts-rectangle').first().waitFor(),
@@ -55,6 +66,14 @@ const STATES = [
     setUp: (page) => page.route('**/admin/orders?*', (route) => route.abort()),
   },
   { name: 'order', path: getOrderPath },
+  {
+    name: 'order-confirmation',
+    path: getOrderPath,
+    async prepare(page) {
+      await findButton(page, 'Cancel order').click();
+      await findButton(page, 'Keep order').waitFor();
+    },
+  },
   {
     name: 'packing-slip',
     path: async (operator) => `${await getOrderPath(operator)}/packing-slip`,
@@ -89,7 +108,7 @@ const STATES = [
     path: 'delivery',
     async prepare(page, operator) {
       const settings = await operator.call('GET', '/admin/shop/settings');
-      await operator.call('PUT', '/admin/shop/settings', settings);
+      await operator.call('PUT', '/admin/shop/settings', { ...settings, version: undefined });
       await findField(page, 'Delivery fee').fill('60');
       await findButton(page, 'Save settings').click();
       await findButton(page, 'Save mine over theirs').waitFor();
@@ -111,6 +130,7 @@ const STATES = [
   { name: 'hadith-list', path: 'content/hadith?view=built-in' },
   { name: 'course-list-empty', path: 'content/course' },
   { name: 'hadith', path: 'content/hadith/intentions' },
+  { name: 'dua', path: 'content/dua/dua-new' },
   {
     name: 'dua-preview',
     path: 'content/dua/ayat-al-kursi',

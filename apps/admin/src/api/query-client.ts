@@ -5,7 +5,7 @@ import { describeError } from './describe-error';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    mutationMeta: { showsErrorInline?: boolean };
+    mutationMeta: { showsErrorInline?: boolean; showsConflictInline?: boolean };
   }
 }
 
@@ -28,9 +28,11 @@ export const queryClient: QueryClient = new QueryClient({
   }),
   mutationCache: new MutationCache({
     async onError(error, _variables, _context, mutation) {
-      if (!mutation.meta?.showsErrorInline) showFailure(describeError(error));
+      const { showsErrorInline, showsConflictInline } = mutation.meta ?? {};
+      const isConflict = hasErrorCode(error, 'version_conflict');
+      if (!showsErrorInline && !(isConflict && showsConflictInline)) showFailure(describeError(error));
       // The mutation stays pending until the other version is loaded, because its form then offers it.
-      if (hasErrorCode(error, 'version_conflict')) await queryClient.invalidateQueries();
+      if (isConflict) await queryClient.invalidateQueries();
     },
     // Any change can affect a list, a count and the audit log, and a conflict means that the cache is stale.
     onSettled: () => void queryClient.invalidateQueries(),

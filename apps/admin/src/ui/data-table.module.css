@@ -33,6 +33,11 @@
     grid-column: 2;
   }
 
+  .table td[data-narrow-display='full-width'] {
+    grid-column: 1 / -1;
+    text-align: start;
+  }
+
   .table td[data-narrow-display='labelled']::before {
     content: attr(data-header) ' ';
     color: var(--mantine-color-dimmed);

@@ -9,8 +9,8 @@ export interface Column<Row> {
   header: string;
   isRightAligned?: boolean;
   width?: number | string;
-  /** A phone shows no headers, so a cell can carry its own or be left out. */
-  narrowDisplay?: 'labelled' | 'hidden';
+  /** A phone shows no headers, so a cell can carry its own, be left out or take a whole line. */
+  narrowDisplay?: 'labelled' | 'hidden' | 'full-width';
   render(row: Row): ReactNode;
 }
 

@@ -29,7 +29,12 @@ export function createValidator(schema: z.ZodType): (values: unknown) => FieldEr
 
 export function focusFirstInvalidField(): void {
   // The errors render before the next frame.
-  requestAnimationFrame(() =>
-    document.querySelector<HTMLElement>('[aria-invalid="true"], [data-has-errors="true"]')?.focus(),
-  );
+  requestAnimationFrame(() => {
+    const field = document.querySelector<HTMLElement>(
+      '[aria-invalid="true"], [data-has-errors="true"]',
+    );
+    field?.focus({ preventScroll: true });
+    // A browser does not scroll to a field that is in view, even if the save bar covers its error.
+    field?.scrollIntoView({ block: 'center' });
+  });
 }

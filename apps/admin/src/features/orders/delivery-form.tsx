@@ -58,6 +58,7 @@ export function DeliveryForm({ latest }: { latest: Settings }): ReactNode {
   const save = useMutation({
     mutationFn: (values: Settings) =>
       readData(api.PUT('/admin/shop/settings', { body: convertToSettings(values) })),
+    meta: { showsConflictInline: true },
     onSuccess(savedSettings) {
       loadSettings(savedSettings);
       showSuccess('The delivery settings are saved.');

@@ -33,6 +33,7 @@ export function ProductEditor({ latest }: { latest: Product }): ReactNode {
         api.PUT('/admin/products/{id}', { params: { path: { id: loaded.id } }, body }),
       );
     },
+    meta: { showsConflictInline: true },
     onSuccess(product) {
       loadProduct(product);
       showSuccess('The product is saved.');

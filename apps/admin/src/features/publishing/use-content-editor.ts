@@ -63,6 +63,7 @@ export function useContentEditor(kind: EditableKind, latest: ContentItem): Conte
   const mutation = useMutation({
     mutationFn: ({ action, baseItem }: { action: EditorAction; baseItem: ContentItem }) =>
       applyAction(action, baseItem),
+    meta: { showsConflictInline: true },
     onSuccess: (_, { action }) => showSuccess(SUCCESS_MESSAGES[action]),
   });
 

@@ -24,6 +24,8 @@ export function Shell(): ReactNode {
     <AppShell
       header={{ height: { base: 60, sm: 0 } }}
       navbar={{ width: 244, breakpoint: 'sm', collapsed: { mobile: !isMenuOpen } }}
+      // A text area measures its height when the window resizes, so the page must have its final width.
+      transitionDuration={0}
       padding={{ base: 'md', md: 'xl' }}
     >
       <Button className={classes.skipLink} onClick={() => mainRef.current?.focus()}>

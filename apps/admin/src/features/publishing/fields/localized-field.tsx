@@ -1,7 +1,9 @@
 import type { LocalizedText } from '@islamic-all-one/content';
-import { SimpleGrid, Text, Textarea } from '@mantine/core';
+import { SimpleGrid, Text } from '@mantine/core';
+import { useCallbackRef } from '@mantine/hooks';
 import type { ReactNode } from 'react';
-import { LANGUAGES } from '../../../ui/languages';
+import { type Language, LANGUAGES } from '../../../ui/languages';
+import { LanguageInput } from './language-input';
 import { useField } from './use-field';
 
 interface LocalizedFieldProps {
@@ -21,6 +23,9 @@ export function LocalizedField({
   minRows = 1,
 }: LocalizedFieldProps): ReactNode {
   const { value, setValue, getError } = useField<Partial<LocalizedText>>(path, isOptional);
+  const setText = useCallbackRef((code: Language['code'], text: string) =>
+    setValue({ ...value, [code]: text }),
+  );
   const note = [isOptional && 'Optional: all four languages, or none.', hint]
     .filter(Boolean)
     .join(' ');
@@ -33,18 +38,14 @@ export function LocalizedField({
         </Text>
       </Text>
       <SimpleGrid cols={{ base: 1, sm: 2, lg: 4 }} spacing="sm">
-        {LANGUAGES.map(({ code, name, direction }) => (
-          <Textarea
-            key={code}
-            label={name}
-            labelProps={{ c: 'dimmed', fz: 'xs', fw: 400, mb: 2 }}
-            lang={code}
-            dir={direction}
-            autosize
+        {LANGUAGES.map((language) => (
+          <LanguageInput
+            key={language.code}
+            language={language}
             minRows={minRows}
-            value={value?.[code] ?? ''}
-            error={getError(code)}
-            onChange={({ target }) => setValue({ ...value, [code]: target.value })}
+            value={value?.[language.code] ?? ''}
+            error={getError(language.code)}
+            onChange={setText}
           />
         ))}
       </SimpleGrid>
