@@ -46,9 +46,9 @@ export function findRamadanDay(date: IsoDate, settings: HijriSettings): RamadanD
   return isMoonDependent ? { year, day: RAMADAN_DAY_COUNT, date, isMoonDependent } : null;
 }
 
-/** Returns the Hijri year of the Ramadan that contains `date`, or else of the next one. */
+/** Returns the Hijri year of the current or next Ramadan. The day after day 30, Eid, is included. */
 export function getRamadanYear(date: IsoDate, settings: HijriSettings): number {
   const { year } = convertToHijriDate(date, settings);
-  const lastDate = addDays(getRamadanStart(year, settings), RAMADAN_DAY_COUNT - 1);
+  const lastDate = addDays(getRamadanStart(year, settings), RAMADAN_DAY_COUNT);
   return date <= lastDate ? year : year + 1;
 }

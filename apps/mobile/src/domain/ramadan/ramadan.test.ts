@@ -46,11 +46,11 @@ describe('findRamadanDay', () => {
 });
 
 test.each([
-  ['2026-03-19', 1447],
-  ['2026-03-20', 1448],
+  ['2026-03-20', 1447],
+  ['2026-03-21', 1448],
   ['2027-01-10', 1448],
-  ['2027-03-09', 1448],
-  ['2027-03-10', 1449],
+  ['2027-03-10', 1448],
+  ['2027-03-11', 1449],
 ])('the current or coming Ramadan on %s is that of %d', (date, expectedYear) => {
   expect(getRamadanYear(date, UMM_AL_QURA)).toBe(expectedYear);
 });

@@ -56,7 +56,8 @@ export function FastDayCell({ ramadanDay, fastDay, today, onPress }: FastDayCell
 }
 
 const styles = StyleSheet.create({
-  target: { width: '16.66%', padding: 3 },
+  // Six columns, or five where six would be narrower than a touch target.
+  target: { flexGrow: 1, flexBasis: '16.66%', minWidth: MIN_TOUCH_SIZE, padding: 3 },
   cell: {
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,

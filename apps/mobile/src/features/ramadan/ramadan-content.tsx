@@ -3,7 +3,7 @@ import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { LocationSetting } from '../../domain/location';
-import { findRamadanDay, getRamadanYear } from '../../domain/ramadan';
+import { getRamadanStart, getRamadanYear } from '../../domain/ramadan';
 import { useLocalization } from '../../i18n';
 import { hijriSettingsValue, useToday, useValue } from '../../store';
 import {
@@ -36,9 +36,9 @@ export function RamadanContent({ location }: { location: LocationSetting }): Rea
   const { phase, prayerDay, ramadanDay } = useFastCountdown(location);
   const year = getRamadanYear(today, hijriSettings);
   const [tab, setTab] = useState<Tab>(
-    findRamadanDay(today, hijriSettings) ? 'tracker' : 'timetable',
+    today >= getRamadanStart(year, hijriSettings) ? 'tracker' : 'timetable',
   );
-  const skyPeriod = ramadanDay && phase !== 'beforeSehriEnd' ? 'dusk' : 'night';
+  const skyPeriod = ramadanDay && phase === 'beforeIftar' ? 'dusk' : 'night';
 
   return (
     <View style={{ flex: 1, backgroundColor: colors.background, paddingBottom: bottomInset }}>

@@ -49,7 +49,7 @@ export function RamadanHero({ year, location }: RamadanHeroProps): ReactNode {
       </View>
     );
   }
-  // Between the last iftar and midnight, `year` is still that of the Ramadan that has ended.
+  // From the last iftar until the end of Eid, `year` is still that of the Ramadan that has ended.
   if (daysLeft < 0) {
     return (
       <View style={styles.hero}>

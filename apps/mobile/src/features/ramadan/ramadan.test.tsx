@@ -28,6 +28,12 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('shows the greeting on the day of Eid', async () => {
+  await renderApp('/ramadan', { now: '2027-03-11T09:00:00+06:00' });
+
+  expect(screen.getByText('Eid Mubarak')).toBeOnTheScreen();
+});
+
 test('Home has no fasting countdown outside Ramadan', async () => {
   await renderApp('/');
 
@@ -100,7 +106,7 @@ describe('the tracker', () => {
 describe('the routine', () => {
   test('stores a completed item under the selected day', async () => {
     const app = await renderApp('/ramadan', DAY_12);
-    await pressControl('Daily routine', 'radio');
+    await pressControl('Routine', 'radio');
     await pressControl('Previous day');
 
     await pressControl('Taraweeh', 'checkbox');
