@@ -1,4 +1,5 @@
-import { API_URL, createMember, generateEmail, readCode } from './support/api';
+import { createSessionSeed, TEST_SESSION } from '../apps/mobile/test/session';
+import { API_URL, createMember, disconnectApi, generateEmail, readCode } from './support/api';
 import { defineScreenshots } from './support/screenshots';
 
 const signInMember = async () => ({ seed: (await createMember()).seed });
@@ -41,6 +42,15 @@ defineScreenshots('account', [
   },
   { name: 'guest', path: '/account' },
   { name: 'profile', path: '/account', scenario: signInMember },
+  {
+    name: 'suspended',
+    path: '/account',
+    async scenario({ page }) {
+      await disconnectApi(page);
+      const user = { ...TEST_SESSION.user, isSuspended: true };
+      return { seed: createSessionSeed({ ...TEST_SESSION, user }) };
+    },
+  },
   { name: 'delete', path: '/account/delete', scenario: signInMember },
   {
     name: 'deleted',
@@ -52,9 +62,11 @@ defineScreenshots('account', [
       await page.getByText(t('account.deletion.doneTitle')).waitFor();
     },
   },
-  {
-    name: 'web-deletion',
-    path: '/account',
-    prepare: ({ page, language }) => page.goto(`${API_URL}/delete-account?lang=${language}`),
-  },
+  ...Object.entries({ deletion: 'delete-account', privacy: 'privacy', terms: 'terms' }).map(
+    ([name, pagePath]) => ({
+      name: `web-${name}`,
+      path: '/account',
+      prepare: ({ page, language }) => page.goto(`${API_URL}/${pagePath}?lang=${language}`),
+    }),
+  ),
 ]);

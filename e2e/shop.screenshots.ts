@@ -71,6 +71,13 @@ function pressPlaceOrder({ page, t }) {
 }
 
 const rememberRecipient = (store) => store.setValue(recipientValue, RECIPIENT);
+const seedPendingCheckout = (store) =>
+  store.setValue(pendingCheckoutValue, {
+    recipient: RECIPIENT,
+    currency: 'BDT',
+    deliveryFee: '0.00',
+  });
+const signInMember = async () => ({ seed: (await createMember()).seed });
 
 defineScreenshots('shop', [
   {
@@ -90,6 +97,12 @@ defineScreenshots('shop', [
       await page.getByText(t('shop.product.lowStock', { stock: 3 })).waitFor();
       await waitForImages({ page });
     },
+  },
+  {
+    name: 'catalog-pending',
+    path: '/shop',
+    scenario: createCartScenario(seedPendingCheckout),
+    prepare: waitForImages,
   },
   {
     name: 'loading',
@@ -121,11 +134,31 @@ defineScreenshots('shop', [
     },
   },
   {
+    name: 'product-sold-out',
+    path: '/shop',
+    async prepare({ page, t }) {
+      await page.getByRole('searchbox').fill('premium-panel');
+      await page.getByRole('button', { name: t('shop.product.soldOut') }).click();
+      await waitForText('shop.delivery.free')({ page, t });
+      await waitForImages({ page });
+    },
+  },
+  {
     name: 'product-gone',
     path: '/products/unknown',
     prepare: waitForText('shop.product.goneTitle'),
   },
   { name: 'cart', path: '/cart', scenario: createCartScenario(), prepare: waitForImages },
+  {
+    name: 'cart-undo',
+    path: '/cart',
+    scenario: createCartScenario(),
+    async prepare({ page, t }) {
+      const name = t('shop.cart.remove', { name: '' }).trim();
+      await page.getByRole('button', { name }).first().click();
+      await waitForImages({ page });
+    },
+  },
   { name: 'cart-empty', path: '/cart' },
   {
     name: 'cart-problems',
@@ -139,13 +172,7 @@ defineScreenshots('shop', [
   {
     name: 'pending',
     path: '/cart',
-    scenario: createCartScenario((store) =>
-      store.setValue(pendingCheckoutValue, {
-        recipient: RECIPIENT,
-        currency: 'BDT',
-        deliveryFee: '0.00',
-      }),
-    ),
+    scenario: createCartScenario(seedPendingCheckout),
     prepare: waitForImages,
   },
   {
@@ -161,6 +188,19 @@ defineScreenshots('shop', [
     prepare: pressPlaceOrder,
   },
   {
+    name: 'checkout-refused',
+    path: '/checkout',
+    scenario: createCartScenario(rememberRecipient),
+    async prepare({ page, t }) {
+      const json = { error: 'deliveryFee differs', code: 'delivery_fee_changed' };
+      await page.route(`${API_URL}/orders`, (route) => route.fulfill({ status: 409, json }));
+      await pressPlaceOrder({ page, t });
+      await page.getByRole('alert').waitFor();
+      await page.getByText(t('shop.totals.total'), { exact: true }).scrollIntoViewIfNeeded();
+      await waitForImages({ page });
+    },
+  },
+  {
     name: 'confirmation',
     path: '/checkout',
     scenario: createCartScenario(rememberRecipient),
@@ -174,10 +214,16 @@ defineScreenshots('shop', [
   {
     name: 'orders-empty',
     path: '/orders',
-    scenario: async () => ({ seed: (await createMember()).seed }),
+    scenario: signInMember,
     prepare: waitForText('shop.orders.emptyTitle'),
   },
   { name: 'orders-guest', path: '/orders' },
+  {
+    name: 'order-not-found',
+    path: '/orders/unknown',
+    scenario: signInMember,
+    prepare: waitForText('shop.orders.notFoundTitle'),
+  },
   ...['placed', 'shipped', 'cancelled'].map((status) => ({
     name: `order-${status}`,
     path: '/orders',

@@ -10,6 +10,8 @@ export interface CartProblem {
 
 /** An item of the cart, with what the shop's current product says about it. */
 export interface CartLine {
+  /** The product's id. */
+  id: string;
   item: CartItem;
   problem: CartProblem | null;
   quantityLimit: number;
@@ -29,6 +31,7 @@ export function findCartProblem(item: CartItem, product: Product | null): CartPr
 /** `product` is undefined until it has loaded. The server then checks the item with the order. */
 export function createCartLine(item: CartItem, product: Product | null | undefined): CartLine {
   return {
+    id: item.productId,
     item,
     problem: product === undefined ? null : findCartProblem(item, product),
     quantityLimit: product ? getQuantityLimit(product) : MAX_QUANTITY,

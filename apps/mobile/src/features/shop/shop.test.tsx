@@ -80,7 +80,7 @@ function renderShop(path, routes = {}, seedMore) {
 
 test('a removed item can be restored', async () => {
   const app = await renderShop('/cart');
-  await layOutList('cart-list');
+  await layOutList('item-list');
   await pressControl('Remove Oud attar');
   expect(screen.getByText('Your cart is empty')).toBeOnTheScreen();
 
@@ -93,7 +93,7 @@ test('a changed price blocks the checkout until it is accepted', async () => {
   await renderShop('/cart', {
     'GET /products': () => Response.json({ items: [{ ...PRODUCT, price: '1400.00' }] }),
   });
-  await layOutList('cart-list');
+  await layOutList('item-list');
   await screen.findByText('The price is now ৳ 1,400');
   expect(screen.getByRole('button', { name: 'Checkout' })).toBeDisabled();
 
@@ -104,7 +104,7 @@ test('a changed price blocks the checkout until it is accepted', async () => {
 
 test('the cart shows its subtotal offline', async () => {
   await renderShop('/cart', { 'GET /shop/settings': null, 'GET /products': null });
-  await layOutList('cart-list');
+  await layOutList('item-list');
 
   expect(await screen.findByText('Subtotal')).toBeOnTheScreen();
   expect(screen.queryByText('No longer sold')).toBeNull();
@@ -222,4 +222,10 @@ test.each([
   await advanceTime(45_000);
 
   expect(listOrders).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('a screen reader hears that a step is still to come', async () => {
+  await renderShop('/orders/order-1', { 'GET /orders/order-1': () => Response.json(ORDER) });
+
+  expect(await screen.findByLabelText('Delivered: not yet')).toBeOnTheScreen();
 });

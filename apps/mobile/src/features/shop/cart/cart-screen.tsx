@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { HandbagIcon } from 'phosphor-react-native/src/icons/Handbag';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import {
   type CartItem,
   countUnits,
@@ -9,13 +10,16 @@ import {
   getQuantity,
 } from '../../../domain/shop';
 import { useLocalization } from '../../../i18n';
-import { Banner, Button, Screen, StateView } from '../../../ui';
+import { Banner, Button, ItemList, Screen, SPACING, StateView } from '../../../ui';
 import { useRequireSignIn } from '../../account';
 import { returnToShop } from '../navigation';
 import { useCurrentProducts } from '../queries';
-import { CartItemList } from './cart-item-list';
+import { CartItemCard } from './cart-item-card';
+import { CartTotals } from './cart-totals';
 import { PendingOrderScreen } from './pending-order-screen';
 import { useCart } from './use-cart';
+
+const ESTIMATED_ROW_HEIGHT = 126;
 
 export function CartScreen(): ReactNode {
   const { t, language } = useLocalization();
@@ -49,6 +53,12 @@ export function CartScreen(): ReactNode {
     />
   );
 
+  const changeBanner = (
+    <View style={{ paddingBottom: SPACING.md }}>
+      <Banner title={t('shop.cart.changedTitle')} message={t('shop.cart.changedMessage')} />
+    </View>
+  );
+
   if (lines.length === 0) {
     return (
       <Screen title={t('shop.cart.title')} footer={undoBanner}>
@@ -77,7 +87,15 @@ export function CartScreen(): ReactNode {
         </>
       }
     >
-      <CartItemList lines={lines} hasProblems={hasProblems} onChangeItem={changeItem} />
+      <ItemList
+        items={lines}
+        estimatedItemHeight={ESTIMATED_ROW_HEIGHT}
+        renderItem={(line) => (
+          <CartItemCard {...line} onChange={(changes) => changeItem(line.item, changes)} />
+        )}
+        header={hasProblems ? changeBanner : undefined}
+        footer={<CartTotals items={cart.items} />}
+      />
     </Screen>
   );
 }

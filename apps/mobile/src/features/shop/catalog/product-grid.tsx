@@ -15,6 +15,8 @@ import { ProductCard } from './product-card';
 import { ProductGridSkeleton } from './product-grid-skeleton';
 
 const ESTIMATED_ROW_HEIGHT = 270;
+/** How far beyond the screen rows are mounted, in dp. */
+const DRAW_DISTANCE = 100;
 const COLUMN_COUNT = 2;
 
 /** A flex row mirrors in Arabic and gives its cards one height; LegendList's columns do neither. */
@@ -67,6 +69,7 @@ export function ProductGrid({ filter, onClearFilter }: ProductGridProps): ReactN
       testID="product-grid"
       data={rows}
       recycleItems
+      drawDistance={DRAW_DISTANCE}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       keyExtractor={(row) => row.map((product) => product.id).join()}
       renderItem={({ item: row }) => (

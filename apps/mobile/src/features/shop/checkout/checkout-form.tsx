@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { calculateTotals } from '../../../domain/shop';
 import { useLocalization } from '../../../i18n';
 import { cartValue, useValue } from '../../../store';
-import { Banner, Button, Screen, SectionTitle, useRunAction } from '../../../ui';
+import { Banner, Button, Deferred, Screen, SectionTitle, useRunAction } from '../../../ui';
 import { DeliveryCard } from '../delivery-card';
 import { OrderSummary } from '../order-summary';
 import type { ShopSettings } from '../queries';
@@ -46,8 +46,10 @@ export function CheckoutForm({ settings }: { settings: ShopSettings }): ReactNod
       <RecipientFields form={form} />
       <SectionTitle>{t('shop.checkout.payment')}</SectionTitle>
       <DeliveryCard />
-      <SectionTitle>{t('shop.checkout.summary')}</SectionTitle>
-      <OrderSummary items={items} totals={totals} currency={currency} />
+      <Deferred>
+        <SectionTitle>{t('shop.checkout.summary')}</SectionTitle>
+        <OrderSummary items={items} totals={totals} currency={currency} />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { countUnits } from '../../../domain/shop';
+import { countUnits, getProductName } from '../../../domain/shop';
 import { useLocalization } from '../../../i18n';
 import { Badge, Card, RADIUS, Row, SPACING, Text, Touchable } from '../../../ui';
 import { ProductImage } from '../product-image';
@@ -13,19 +13,20 @@ import { useFormatInstant } from './use-format-instant';
 const MAX_IMAGE_COUNT = 3;
 
 export function OrderCard({ order }: { order: Order }): ReactNode {
-  const { t } = useLocalization();
+  const { t, language } = useLocalization();
   const title = t('shop.orders.number', { number: order.number });
   const status = t(`shop.statuses.${order.status}`);
   const total = useFormatPrice()(order.total, order.currency);
   const placedAt = useFormatInstant()(order.createdAt);
+  const productNames = order.items.map((item) => getProductName(item, language)).join(' · ');
   return (
     <Touchable
-      label={[title, status, total, placedAt].join(', ')}
+      label={[title, status, total, placedAt, productNames].join(', ')}
       onPress={() => router.push(`/orders/${order.id}`)}
     >
       <Card style={styles.card}>
         <View>
-          <Row style={styles.header}>
+          <Row style={styles.wrappingRow}>
             <Text weight="semibold">{title}</Text>
             <Badge label={status} {...STATUS_STYLES[order.status]} />
           </Row>
@@ -33,7 +34,10 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
             {placedAt}
           </Text>
         </View>
-        <Row>
+        <Text variant="label" weight="medium" numberOfLines={1}>
+          {productNames}
+        </Text>
+        <Row style={styles.wrappingRow}>
           {order.items.slice(0, MAX_IMAGE_COUNT).map((item) => (
             <ProductImage key={item.productId} path={item.image} style={styles.image} />
           ))}
@@ -52,8 +56,8 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
-  header: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  card: { gap: SPACING.sm },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
   image: { width: 48, borderRadius: RADIUS.small },
-  amounts: { flex: 1 },
+  amounts: { flexGrow: 1 },
 });

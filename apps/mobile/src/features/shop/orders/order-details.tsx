@@ -3,6 +3,7 @@ import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import type { ReactNode } from 'react';
 import { useLocalization } from '../../../i18n';
 import { IconButton, ListCard, ListRow, SectionTitle, useTextActions } from '../../../ui';
+import { markLeftToRight } from '../mark-left-to-right';
 import { OrderSummary } from '../order-summary';
 import type { Order } from '../queries';
 import { OrderTimeline } from './order-timeline';
@@ -19,7 +20,7 @@ export function OrderDetails({ order }: { order: Order }): ReactNode {
           <ListRow
             icon={BarcodeIcon}
             title={t('shop.orders.tracking')}
-            subtitle={order.trackingNumber}
+            subtitle={markLeftToRight(order.trackingNumber)}
             trailing={
               <IconButton
                 icon={CopyIcon}

@@ -10,7 +10,7 @@ import { returnToShop } from '../navigation';
 import { useOrders } from '../queries';
 import { OrderCard } from './order-card';
 
-const ESTIMATED_ROW_HEIGHT = 152;
+const ESTIMATED_ROW_HEIGHT = 176;
 
 export function OrderList(): ReactNode {
   const { t } = useLocalization();

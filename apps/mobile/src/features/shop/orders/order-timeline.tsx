@@ -18,6 +18,7 @@ export function OrderTimeline({ order }: { order: Order }): ReactNode {
     <Card role="list" style={styles.card}>
       {steps.map(({ status, occurredAt }, index) => {
         const nextStep = steps[index + 1];
+        const title = t(`shop.statuses.${status}`);
         const isCancellation = status === 'cancelled';
         const reachedColor = isCancellation ? colors.danger : colors.primary;
         return (
@@ -48,8 +49,9 @@ export function OrderTimeline({ order }: { order: Order }): ReactNode {
               <Text
                 weight={occurredAt ? 'semibold' : 'regular'}
                 color={occurredAt ? 'text' : 'textMuted'}
+                aria-label={occurredAt ? undefined : t('shop.orders.futureStep', { step: title })}
               >
-                {t(`shop.statuses.${status}`)}
+                {title}
               </Text>
               {occurredAt && (
                 <Text variant="label" color="textMuted">
