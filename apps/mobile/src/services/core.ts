@@ -23,6 +23,8 @@ export interface Device {
   openAppSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
   hideSplashScreen(): void;
+  /** Themes the system's dialogs, pickers and keyboard inside the app. */
+  setNativeTheme(theme: 'system' | 'light' | 'dark'): void;
   addAppStateListener(listener: (state: 'foreground' | 'background') => void): Unsubscribe;
 }
 

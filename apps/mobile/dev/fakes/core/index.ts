@@ -20,6 +20,7 @@ export function createFakeDevice(
     openAppSettings: async () => recordEvent('openAppSettings'),
     openUrl: async (url) => recordEvent('openUrl', url),
     hideSplashScreen: () => undefined,
+    setNativeTheme: (theme) => recordEvent('nativeTheme', theme),
     addAppStateListener,
   };
 }

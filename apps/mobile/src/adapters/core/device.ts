@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { AppState, Linking, Platform } from 'react-native';
+import { Appearance, AppState, Linking, Platform } from 'react-native';
 import type { Device } from '../../services';
 
 export const device: Device = {
@@ -16,6 +16,7 @@ export const device: Device = {
     await Linking.openURL(url);
   },
   hideSplashScreen: () => SplashScreen.hide(),
+  setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   addAppStateListener(listener) {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') listener('foreground');

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useMemo, useSyncExternalStore } from 'react';
+import { type ReactNode, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useColorScheme } from 'react-native';
 import { type Language, selectLanguage } from '../../domain/language';
 import { createLocalization, LocalizationContext } from '../../i18n';
@@ -30,6 +30,7 @@ export function AppearanceProvider({
     [language, phoneLanguage, uses24HourClock],
   );
 
+  useEffect(() => device.setNativeTheme(theme), [device, theme]);
   const systemScheme = useColorScheme();
   const activeTheme =
     (theme === 'system' ? systemScheme : theme) === 'dark' ? DARK_THEME : LIGHT_THEME;
