@@ -39,6 +39,7 @@ export * from './illustrations/sky';
 export * from './illustrations/skyline';
 export * from './illustrations/star-pattern';
 export * from './illustrations/star';
+export * from './layout/card-slice';
 export * from './layout/deferred';
 export * from './layout/item-list';
 export * from './layout/light-status-bar';
