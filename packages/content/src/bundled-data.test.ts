@@ -1,9 +1,20 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import { z } from 'zod';
-import duas from '../data/duas.json';
-import hadith from '../data/hadith.json';
 import kalimas from '../data/kalimas.json';
 import names from '../data/names.json';
 import { divineNameSchema, DUA_OCCASIONS, duaSchema, hadithSchema, kalimaSchema } from '.';
+
+/** Returns the items of every file in `data/<directoryName>`. */
+function readDataDirectory(directoryName) {
+  const directory = path.join(__dirname, '../data', directoryName);
+  return readdirSync(directory).flatMap((fileName) =>
+    JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')),
+  );
+}
+
+const hadith = readDataDirectory('hadith');
+const duas = readDataDirectory('duas');
 
 const SCRIPT_PATTERNS = {
   en: /^[^\u0600-\u06ff\u0980-\u09ff]+$/,
@@ -26,16 +37,16 @@ describe.each([
   ['duas', duas, duaSchema, 70],
   ['names', names, divineNameSchema, 99],
   ['kalimas', kalimas, kalimaSchema, 6],
-])('%s.json', (_name, items, schema, minItemCount) => {
-  test('matches its schema, without unknown fields', () => {
+])('the bundled %s', (_name, items, schema, minItemCount) => {
+  test('match their schema, without unknown fields', () => {
     expect(z.array(schema).min(minItemCount).parse(items)).toEqual(items);
   });
 
-  test('has unique ids', () => {
+  test('have unique ids', () => {
     expect(new Set(items.map(({ id }) => id)).size).toBe(items.length);
   });
 
-  test('writes each language in its own script', () => {
+  test('write each language in its own script', () => {
     const invalidFields = listFields(items).filter(
       ({ key, text }) => key in SCRIPT_PATTERNS && !SCRIPT_PATTERNS[key].test(text),
     );

@@ -1,6 +1,4 @@
 import type { Course, Dua, Hadith, Source } from '@islamic-all-one/content';
-import duas from '@islamic-all-one/content/data/duas.json';
-import hadith from '@islamic-all-one/content/data/hadith.json';
 import foundations from '@islamic-all-one/content/data/learning/courses/foundations.json';
 import learningToPray from '@islamic-all-one/content/data/learning/courses/learning-to-pray.json';
 import readingQuran from '@islamic-all-one/content/data/learning/courses/reading-quran.json';
@@ -12,6 +10,7 @@ import {
 } from '@phosphor-icons/react';
 import { formatCount } from '../../ui/format';
 import type { Language } from '../../ui/languages';
+import { BUNDLED_DUAS, BUNDLED_HADITH } from './bundled-items';
 import type { ContentItem } from './content-api';
 import { type ContentDocument, createContentId, type Incomplete } from './document';
 import { COLLECTION_LABELS, OCCASION_LABELS } from './labels';
@@ -51,7 +50,7 @@ export const CONTENT_KINDS: Record<EditableKind, KindDefinition> = {
     listTitle: 'Hadith',
     icon: BookOpenTextIcon,
     detailHeader: 'Source',
-    bundledDocuments: hadith,
+    bundledDocuments: BUNDLED_HADITH,
     createFields: () => ({ topic: 'general', source: createSource() }),
     summarize: ({ title, meaning, source }: Incomplete<Hadith>) => ({
       title: title?.en || meaning?.en,
@@ -62,7 +61,7 @@ export const CONTENT_KINDS: Record<EditableKind, KindDefinition> = {
     listTitle: 'Duas',
     icon: HandsPrayingIcon,
     detailHeader: 'Occasions',
-    bundledDocuments: duas,
+    bundledDocuments: BUNDLED_DUAS,
     createFields: () => ({
       occasions: [],
       repeatCount: 1,
