@@ -4,7 +4,7 @@ import {
   type ContentManifest,
   contentManifestSchema,
   EMPTY_MANIFEST,
-  findSegmentIndex,
+  findSegmentIndexes,
   listSegmentIds,
   listSegmentIndexes,
   type PublishedContent,
@@ -77,28 +77,19 @@ export async function deleteContentFiles(files: TextFileStore): Promise<void> {
   }
 }
 
+/** With `ids`, reads only the segments that hold those items, and returns no other item. */
 export async function readPublishedContent<Kind extends PublishedKind>(
   files: TextFileStore,
+  manifest: ContentManifest,
   kind: Kind,
+  ids: readonly string[] = manifest.kinds[kind].ids,
 ): Promise<PublishedContent<PublishedItem<Kind>>> {
-  const manifest = await readManifest(files);
+  const idSet = new Set(ids);
   const items: PublishedItem<Kind>[] = [];
   // One file at a time, so that the screen can draw between them.
-  for (const segmentIndex of listSegmentIndexes(manifest.kinds[kind])) {
-    items.push(...(await readSegment(files, manifest, kind, segmentIndex)));
+  for (const segmentIndex of findSegmentIndexes(manifest.kinds[kind], ids)) {
+    const segmentItems = await readSegment(files, manifest, kind, segmentIndex);
+    items.push(...segmentItems.filter(({ id }) => idSet.has(id)));
   }
   return { items, withdrawnIds: manifest.kinds[kind].withdrawnIds };
-}
-
-/** Like `readPublishedContent`, but `items` holds at most the item `id`, which needs one segment. */
-export async function readPublishedItem<Kind extends PublishedKind>(
-  files: TextFileStore,
-  kind: Kind,
-  id: string,
-): Promise<PublishedContent<PublishedItem<Kind>>> {
-  const manifest = await readManifest(files);
-  const segmentIndex = findSegmentIndex(manifest.kinds[kind], id);
-  const items = segmentIndex === null ? [] : await readSegment(files, manifest, kind, segmentIndex);
-  const { withdrawnIds } = manifest.kinds[kind];
-  return { items: items.filter((item) => item.id === id), withdrawnIds };
 }

@@ -1,8 +1,12 @@
 import { createApiClient } from '@islamic-all-one/api-client';
-import { createContentFetch, createHadithChange } from '../../test/content-server';
+import {
+  createContentFetch,
+  createHadithChange,
+  createImportedChanges,
+} from '../../test/content-server';
 import { loadBundledDuas, mergeContent } from '../domain/library';
-import { readPublishedContent, readPublishedItem } from './content-files';
-import { syncContent } from './sync-content';
+import { readManifest, readPublishedContent } from './content-files';
+import { fetchImportSummary, removeImportedHadith, syncContent } from './sync-content';
 
 function createSyncClient(changes) {
   const files = new Map();
@@ -13,20 +17,23 @@ function createSyncClient(changes) {
     deleteFile: async (name) => void files.delete(name),
   };
   const reportError = jest.fn();
-  const onChange = jest.fn();
+  const onPageStored = jest.fn();
   const downloadApi = createApiClient({ baseUrl: 'https://api.example.test', fetch });
-  const services = { downloadApi, textFileStore, errorReporter: { reportError } };
+  const services = { api: downloadApi, downloadApi, textFileStore, errorReporter: { reportError } };
   return {
     files,
     fetch,
     textFileStore,
     reportError,
-    onChange,
-    syncContent: () => syncContent(services, onChange),
+    onPageStored,
+    syncContent: () => syncContent(services, { onPageStored }),
+    downloadImports: () => syncContent(services, { includesImports: true }),
+    countMissingImports: async () => (await fetchImportSummary(services)).hadithCount,
     async readMeanings(bundledChanges = []) {
       const bundledItems = bundledChanges.map(({ document }) => document);
-      const items = mergeContent(bundledItems, await readPublishedContent(textFileStore, 'hadith'));
-      return items.map(({ meaning }) => meaning.en);
+      const manifest = await readManifest(textFileStore);
+      const published = await readPublishedContent(textFileStore, manifest, 'hadith');
+      return mergeContent(bundledItems, published).map(({ meaning }) => meaning.en);
     },
   };
 }
@@ -144,7 +151,7 @@ test('keeps and announces the pages that arrived before the network failed', asy
   await expect(client.syncContent()).rejects.toMatchObject({ code: 'offline' });
 
   expect(await client.readMeanings()).toHaveLength(100);
-  expect(client.onChange).toHaveBeenCalledTimes(1);
+  expect(client.onPageStored).toHaveBeenCalledTimes(1);
 });
 
 test('requests a page again after a write failed', async () => {
@@ -180,12 +187,81 @@ test('downloads everything again after finding a damaged file', async () => {
   expect(await client.readMeanings()).toEqual(['0', '1']);
 });
 
-test('reads one item from the manifest and a single segment', async () => {
+test('reads one item from a single segment', async () => {
   const { textFileStore } = await createSyncedClient(createChanges(230));
+  const manifest = await readManifest(textFileStore);
   textFileStore.readText.mockClear();
 
-  const { items } = await readPublishedItem(textFileStore, 'hadith', 'item-120');
+  const { items } = await readPublishedContent(textFileStore, manifest, 'hadith', ['item-120']);
 
   expect(items.map(({ id }) => id)).toEqual(['item-120']);
-  expect(textFileStore.readText).toHaveBeenCalledTimes(2);
+  expect(textFileStore.readText).toHaveBeenCalledTimes(1);
+});
+
+describe('imported hadith', () => {
+  const operatorChange = createHadithChange('added', 'added');
+
+  test('are left out of the automatic sync', async () => {
+    const client = await createSyncedClient([...createImportedChanges(2), operatorChange]);
+
+    expect(await client.readMeanings()).toEqual(['added']);
+  });
+
+  test('are downloaded on request, although the sync has passed their revisions', async () => {
+    const client = await createSyncedClient([...createImportedChanges(2), operatorChange]);
+
+    await client.downloadImports();
+
+    expect(await client.readMeanings()).toEqual(['added', 'Imported 0', 'Imported 1']);
+  });
+
+  test('count as missing from where an interrupted download stopped', async () => {
+    const changes = createImportedChanges(130);
+    const client = createSyncClient(changes);
+    client.fetch
+      .mockImplementationOnce(createContentFetch(changes))
+      .mockRejectedValueOnce(new TypeError());
+
+    await expect(client.downloadImports()).rejects.toMatchObject({ code: 'offline' });
+
+    expect(await client.countMissingImports()).toBe(30);
+  });
+
+  test('survive an automatic sync that overlaps their download', async () => {
+    const client = createSyncClient([...createImportedChanges(130), operatorChange]);
+
+    await Promise.all([client.downloadImports(), client.syncContent()]);
+
+    expect(await client.readMeanings()).toHaveLength(131);
+  });
+
+  test('are removed without the operator’s items', async () => {
+    const client = createSyncClient([...createImportedChanges(2), operatorChange]);
+    await client.downloadImports();
+
+    await removeImportedHadith(client.textFileStore);
+
+    expect(await client.readMeanings()).toEqual(['added']);
+  });
+
+  test('can be downloaded again after their removal', async () => {
+    const client = createSyncClient(createImportedChanges(2));
+    await client.downloadImports();
+    await removeImportedHadith(client.textFileStore);
+
+    await client.downloadImports();
+
+    expect(await client.readMeanings()).toEqual(['Imported 0', 'Imported 1']);
+  });
+
+  test('stay downloaded under a manifest that has no importRevision', async () => {
+    const client = createSyncClient(createImportedChanges(2));
+    await client.downloadImports();
+    const manifest = { ...(await readManifest(client.textFileStore)), importRevision: undefined };
+
+    client.files.set('content-manifest.json', JSON.stringify(manifest));
+
+    expect(await client.readMeanings()).toHaveLength(2);
+    expect(await client.countMissingImports()).toBe(0);
+  });
 });

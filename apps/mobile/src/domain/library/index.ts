@@ -3,6 +3,7 @@ export * from './bundled-content';
 export * from './content-change';
 export * from './content-manifest';
 export * from './daily-content';
+export * from './imported-hadith';
 export * from './merge-content';
 export * from './recitation-text';
 export * from './search-index';

@@ -16,6 +16,9 @@ import {
 } from '../../ui';
 import { CardBar } from './card-bar';
 
+/** An operator's correction can be pages long. The card opens the whole text. */
+const MAX_LINE_COUNT = 12;
+
 interface DailyCardProps {
   badge: { label: string; icon: IconSource; tone: Tone };
   title?: string;
@@ -60,8 +63,10 @@ export function DailyCard({
         style={{ gap: SPACING.xs }}
       >
         {title ? <Text weight="semibold">{title}</Text> : null}
-        <ScriptureText size={26}>{arabic}</ScriptureText>
-        <Text>{meaning}</Text>
+        <ScriptureText size={26} numberOfLines={MAX_LINE_COUNT}>
+          {arabic}
+        </ScriptureText>
+        <Text numberOfLines={MAX_LINE_COUNT}>{meaning}</Text>
         <Text variant="label" color="textMuted">
           {source}
         </Text>

@@ -1,4 +1,8 @@
-import { createContentFetch, createHadithChange } from '../../../test/content-server';
+import {
+  createContentFetch,
+  createHadithChange,
+  createImportedChanges,
+} from '../../../test/content-server';
 import {
   advanceTime,
   fireEvent,
@@ -7,11 +11,11 @@ import {
   renderApp,
   screen,
 } from '../../../test/render-app';
-import { loadBundledHadith, selectDailyItem } from '../../domain/library';
+import { DAILY_HADITH_LOADERS, loadBundledHadith, selectDailyItem } from '../../domain/library';
 import { MINUTE_MS } from '../../domain/time';
 import { libraryFavouritesTable } from '../../store';
 
-const getDailyHadith = (date) => selectDailyItem(loadBundledHadith(), date, []);
+const getDailyHadith = (date) => selectDailyItem(DAILY_HADITH_LOADERS, date, []);
 
 async function typeQuery(query) {
   fireEvent.changeText(await screen.findByRole('searchbox'), query);
@@ -41,7 +45,7 @@ test('search finds a published hadith', async () => {
   });
 
   await typeQuery('zamzam');
-  await layOutList('library-list');
+  await layOutList('item-list');
 
   expect(screen.getByRole('button', { name: 'Zamzam water' })).toBeOnTheScreen();
 });
@@ -91,4 +95,81 @@ test('steps from one Name to the next', async () => {
   await pressControl('Next');
 
   expect(screen.getByRole('heading', { name: 'Ar-Rahim' })).toBeOnTheScreen();
+});
+
+describe('imported hadith', () => {
+  const OFFER_LABEL = '200 more hadith, Download to read offline · 2 MB';
+  const importFetch = createContentFetch(createImportedChanges(200));
+
+  async function renderHadithList({ fetch = importFetch, isConfirmed = true } = {}) {
+    const dialogs = { requestConfirmation: async () => isConfirmed };
+    const app = await renderApp('/hadith', { fetch, services: { dialogs } });
+    await layOutList('item-list');
+    return app;
+  }
+
+  /** Answers the download's second page with `answerRequest`. */
+  function replaceSecondPage(answerRequest) {
+    return (request, options) =>
+      request.url.includes('/changes?after=100&excludeImported=false')
+        ? answerRequest(options)
+        : importFetch(request);
+  }
+
+  function waitForAbort({ signal }) {
+    return new Promise((_, reject) => signal.addEventListener('abort', () => reject(new Error())));
+  }
+
+  test('are not downloaded if the user declines', async () => {
+    await renderHadithList({ isConfirmed: false });
+
+    await pressControl(OFFER_LABEL);
+
+    expect(screen.getByText('92 hadith')).toBeOnTheScreen();
+  });
+
+  test('join the list after the user confirms', async () => {
+    await renderHadithList();
+
+    await pressControl(OFFER_LABEL);
+
+    expect(await screen.findByText('292 hadith')).toBeOnTheScreen();
+  });
+
+  test('show the progress of their download', async () => {
+    await renderHadithList({ fetch: replaceSecondPage(waitForAbort) });
+
+    await pressControl(OFFER_LABEL);
+
+    expect(await screen.findByRole('progressbar', { value: { now: 50 } })).toBeOnTheScreen();
+  });
+
+  test('are offered again, without an error, after the user stops the download', async () => {
+    const app = await renderHadithList({ fetch: replaceSecondPage(waitForAbort) });
+    await pressControl(OFFER_LABEL);
+
+    await pressControl('Stop the download');
+
+    expect(await screen.findByText('100 new or revised hadith')).toBeOnTheScreen();
+    expect(app.getEvents('toast')).toEqual([]);
+  });
+
+  test('show why their download failed', async () => {
+    const fetch = replaceSecondPage(() => Promise.reject(new TypeError()));
+    const app = await renderHadithList({ fetch });
+
+    await pressControl(OFFER_LABEL);
+    await advanceTime(100);
+
+    expect(app.getEvents('toast')).toEqual([expect.stringMatching(/connection|offline/i)]);
+  });
+
+  test('leave the list when the user removes them', async () => {
+    await renderHadithList();
+    await pressControl(OFFER_LABEL);
+
+    await pressControl('Remove downloaded hadith');
+
+    expect(await screen.findByText('92 hadith')).toBeOnTheScreen();
+  });
 });

@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { MINUTE_MS } from '../../domain/time';
 import { useServices } from '../../services';
 import { syncContent } from '../../tasks/sync-content';
-import { CONTENT_QUERY_KEY } from './use-published-content';
+import { reloadContent } from './content-queries';
 
 const MIN_SYNC_INTERVAL_MS = 15 * MINUTE_MS;
 
@@ -10,19 +10,12 @@ const MIN_SYNC_INTERVAL_MS = 15 * MINUTE_MS;
 export function useContentSync(): void {
   const services = useServices();
   const queryClient = useQueryClient();
-
-  async function reloadContent(): Promise<void> {
-    const filters = { queryKey: [CONTENT_QUERY_KEY] };
-    // Invalidation alone would keep a first read that began before the sync.
-    await queryClient.cancelQueries(filters);
-    await queryClient.invalidateQueries(filters);
-  }
-
   useQuery({
     queryKey: ['content-sync'],
-    // The signal stops this sync when a reset of the cache starts another.
-    queryFn: ({ signal }) =>
-      syncContent(services, () => void reloadContent(), signal).then(() => null),
+    queryFn: () =>
+      syncContent(services, { onPageStored: () => void reloadContent(queryClient) }).then(
+        () => null,
+      ),
     staleTime: MIN_SYNC_INTERVAL_MS,
     notifyOnChangeProps: [],
   });

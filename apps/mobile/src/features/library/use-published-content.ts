@@ -1,38 +1,37 @@
-import type { Course, Dua, PublishedItem, PublishedKind } from '@islamic-all-one/content';
+import type { Dua, Hadith, PublishedItem, PublishedKind } from '@islamic-all-one/content';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { loadBundledDuas, mergeContent, type PublishedContent } from '../../domain/library';
+import {
+  loadBundledDuas,
+  loadBundledHadith,
+  mergeContent,
+  type PublishedContent,
+} from '../../domain/library';
 import { useServices } from '../../services';
-import { readPublishedContent, readPublishedItem } from '../../tasks/content-files';
-
-/** Starts the key of every query that reads published content. A sync invalidates them. */
-export const CONTENT_QUERY_KEY = 'published-content';
-/** Only a sync changes the files, and comparing megabytes of text would block the screen. */
-export const CONTENT_QUERY_OPTIONS = { staleTime: Infinity, structuralSharing: false };
+import { readManifest, readPublishedContent } from '../../tasks/content-files';
+import { CONTENT_QUERY_KEY, CONTENT_QUERY_OPTIONS } from './content-queries';
 
 const NOTHING_PUBLISHED: PublishedContent<never> = { items: [], withdrawnIds: [] };
 const NO_ITEMS: readonly never[] = [];
 
-interface MergedContent<Item> {
+export interface MergedContent<Item> {
   /** The bundled items alone while loading, or if the downloaded ones cannot be read. */
   items: readonly Item[];
   isLoading: boolean;
 }
 
-/** Merges the published items, or with `id` only that one, into `bundledItems`, a stable array. */
+/** Merges the published items, or with `ids` only those, into `bundledItems`, a stable array. */
 export function useMergedContent<Kind extends PublishedKind>(
   kind: Kind,
   bundledItems: readonly PublishedItem<Kind>[],
-  id?: string,
+  ids?: readonly string[],
 ): MergedContent<PublishedItem<Kind>> {
   const { textFileStore } = useServices();
   const { data = NOTHING_PUBLISHED, isPending } = useQuery({
     ...CONTENT_QUERY_OPTIONS,
-    queryKey: [CONTENT_QUERY_KEY, kind, { id }],
-    queryFn: () =>
-      id === undefined
-        ? readPublishedContent(textFileStore, kind)
-        : readPublishedItem(textFileStore, kind, id),
+    queryKey: [CONTENT_QUERY_KEY, kind, { ids }],
+    queryFn: async () =>
+      readPublishedContent(textFileStore, await readManifest(textFileStore), kind, ids),
   });
   const items = useMemo(() => mergeContent(bundledItems, data), [bundledItems, data]);
   return { items, isLoading: isPending };
@@ -43,7 +42,7 @@ export function useMergedItem<Kind extends PublishedKind>(
   bundledItems: readonly PublishedItem<Kind>[],
   id: string,
 ): { item: PublishedItem<Kind> | undefined; isLoading: boolean } {
-  const { items, isLoading } = useMergedContent(kind, bundledItems, id);
+  const { items, isLoading } = useMergedContent(kind, bundledItems, [id]);
   return { item: items.find((item) => item.id === id), isLoading };
 }
 
@@ -51,17 +50,19 @@ export function useDuas(): MergedContent<Dua> {
   return useMergedContent('dua', loadBundledDuas());
 }
 
-export function usePublishedCourses(bundledCourses: readonly Course[]): {
-  courses: readonly Course[];
-  isLoading: boolean;
-} {
-  const { items, isLoading } = useMergedContent('course', bundledCourses);
-  return { courses: items, isLoading };
+/** Imported hadith take seconds to read on a slow phone, so the bundled ones are returned first. */
+export function useHadithList(): MergedContent<Hadith> & { isComplete: boolean } {
+  const bundledHadith = loadBundledHadith();
+  const bundledIds = bundledHadith.map(({ id }) => id);
+  const correctedHadith = useMergedContent('hadith', bundledHadith, bundledIds);
+  const allHadith = useMergedContent('hadith', bundledHadith);
+  const isComplete = !allHadith.isLoading;
+  return { ...(isComplete ? allHadith : correctedHadith), isComplete };
 }
 
 /** Returns the address of the operator's recording of the guide text `id`, or null if there is none. */
 export function useStepClipUrl(id: string): string | null {
   const { apiUrl } = useServices();
-  const clip = useMergedContent('clip', NO_ITEMS).items.find((item) => item.id === id);
+  const clip = useMergedItem('clip', NO_ITEMS, id).item;
   return clip ? apiUrl + clip.url : null;
 }

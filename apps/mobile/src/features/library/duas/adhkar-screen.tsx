@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useLocalization } from '../../../i18n';
 import { useServices } from '../../../services';
 import { adhkarProgressTable, useStore } from '../../../store';
-import { IconButton, Screen, useRunAction } from '../../../ui';
+import { IconButton, ItemList, Screen, useRunAction } from '../../../ui';
 import { CardSkeleton } from '../card-skeleton';
 import { MissingItem } from '../missing-item';
 import { useDuas } from '../use-published-content';
@@ -46,12 +46,17 @@ export function AdhkarScreen({ occasion }: { occasion: AdhkarOccasion }): ReactN
         />
       }
       footer={<AdhkarFooter occasion={occasion} duas={duas} />}
+      isScrollable={false}
     >
-      {duas.map((dua) => (
-        <DuaCard key={dua.id} dua={dua}>
-          <AdhkarCounter occasion={occasion} dua={dua} />
-        </DuaCard>
-      ))}
+      <ItemList
+        items={duas}
+        estimatedItemHeight={520}
+        renderItem={(dua) => (
+          <DuaCard dua={dua}>
+            <AdhkarCounter occasion={occasion} dua={dua} />
+          </DuaCard>
+        )}
+      />
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
-import type { Dua } from '@islamic-all-one/content';
 import { router } from 'expo-router';
 import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import type { ReactNode } from 'react';
-import { getRecitationArabic, isDailyDua, loadBundledDuas } from '../../../domain/library';
+import { DAILY_DUA_LOADERS, getRecitationArabic } from '../../../domain/library';
 import { useLocalization } from '../../../i18n';
 import { CardSkeleton } from '../card-skeleton';
 import { DailyCard } from '../daily-card';
@@ -10,14 +9,10 @@ import { formatRecitationText } from '../format-share-text';
 import { formatSource } from '../format-source';
 import { useDailyItem } from '../use-daily-item';
 
-function loadDailyDuas(): Dua[] {
-  return loadBundledDuas().filter(isDailyDua);
-}
-
 export function DailyDuaCard(): ReactNode {
   const localization = useLocalization();
   const { t, language } = localization;
-  const dua = useDailyItem('dua', loadDailyDuas);
+  const dua = useDailyItem('dua', DAILY_DUA_LOADERS);
   if (dua === undefined) return <CardSkeleton />;
   if (dua === null) return null;
   return (

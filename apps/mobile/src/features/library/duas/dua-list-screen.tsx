@@ -1,9 +1,7 @@
 import type { Dua } from '@islamic-all-one/content';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useLocalization } from '../../../i18n';
-import { ListSkeleton, Screen, SPACING } from '../../../ui';
-import { ItemList } from '../item-list';
+import { ItemList, ListSkeleton, Screen } from '../../../ui';
 import { useDuas } from '../use-published-content';
 import { DuaCard } from './dua-card';
 
@@ -28,13 +26,8 @@ export function DuaListScreen({ title, isIncluded, emptyState }: DuaListScreenPr
       ) : (
         <ItemList
           items={duas}
-          filterKey={title}
           estimatedItemHeight={400}
-          renderItem={(dua) => (
-            <View style={{ paddingBottom: SPACING.md }}>
-              <DuaCard dua={dua} />
-            </View>
-          )}
+          renderItem={(dua) => <DuaCard dua={dua} />}
           emptyState={emptyState}
         />
       )}

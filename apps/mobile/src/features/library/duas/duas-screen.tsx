@@ -5,8 +5,15 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { getDuaSearchText } from '../../../domain/library';
 import { type Localization, useLocalization } from '../../../i18n';
-import { Card, IconButton, ListSkeleton, Screen, SearchField, SPACING } from '../../../ui';
-import { ItemList } from '../item-list';
+import {
+  Card,
+  IconButton,
+  ItemList,
+  ListSkeleton,
+  Screen,
+  SearchField,
+  SPACING,
+} from '../../../ui';
 import { ListFilters } from '../list-filters';
 import { NoResults } from '../no-results';
 import { useDuas } from '../use-published-content';
@@ -40,7 +47,7 @@ export function DuasScreen(): ReactNode {
         filterKey={query}
         estimatedItemHeight={150}
         renderItem={(dua) => (
-          <Card isPadded={false} style={styles.match}>
+          <Card isPadded={false}>
             <DuaRow dua={dua} />
           </Card>
         )}
@@ -71,5 +78,4 @@ export function DuasScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   menu: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
-  match: { marginTop: SPACING.sm },
 });

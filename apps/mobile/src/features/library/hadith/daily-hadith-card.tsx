@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { ScrollIcon } from 'phosphor-react-native/src/icons/Scroll';
 import type { ReactNode } from 'react';
-import { loadBundledHadith } from '../../../domain/library';
+import { DAILY_HADITH_LOADERS } from '../../../domain/library';
 import { useLocalization } from '../../../i18n';
 import { CardSkeleton } from '../card-skeleton';
 import { DailyCard } from '../daily-card';
@@ -12,7 +12,7 @@ import { useDailyItem } from '../use-daily-item';
 export function DailyHadithCard(): ReactNode {
   const localization = useLocalization();
   const { t, language } = localization;
-  const hadith = useDailyItem('hadith', loadBundledHadith);
+  const hadith = useDailyItem('hadith', DAILY_HADITH_LOADERS);
   if (hadith === undefined) return <CardSkeleton />;
   if (hadith === null) return null;
   return (

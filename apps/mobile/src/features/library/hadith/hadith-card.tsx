@@ -16,7 +16,7 @@ export function HadithCard({ hadith }: { hadith: Hadith }): ReactNode {
   const translation = language === 'ar' ? null : (hadith.title ?? hadith.meaning)[language];
   const source = formatSource(hadith, localization);
   return (
-    <Card style={{ marginBottom: SPACING.md }}>
+    <Card>
       <Touchable
         label={translation ?? arabic}
         onPress={() => router.push(`/hadith/${hadith.id}`)}

@@ -1,17 +1,18 @@
 import { type Hadith, HADITH_TOPICS, type HadithTopic } from '@islamic-all-one/content';
 import { type ReactNode, useState } from 'react';
-import { getHadithSearchText, loadBundledHadith } from '../../../domain/library';
+import { getHadithSearchText, isImportedHadithId } from '../../../domain/library';
 import { type Localization, useLocalization } from '../../../i18n';
-import { ChipGroup, ListSkeleton, Screen, SearchField } from '../../../ui';
+import { ChipGroup, ItemList, ListSkeleton, Screen, SearchField } from '../../../ui';
 import { formatSource } from '../format-source';
-import { ItemList } from '../item-list';
 import { ListFilters } from '../list-filters';
 import { NoFavourites } from '../no-favourites';
 import { NoResults } from '../no-results';
 import { useIsFavourite } from '../use-favourites';
-import { useMergedContent } from '../use-published-content';
+import { useHadithList } from '../use-published-content';
 import { useSearch } from '../use-search';
 import { HadithCard } from './hadith-card';
+import { HadithDownloadCard } from './hadith-download-card';
+import { RemoveDownloadButton } from './remove-download-button';
 
 type HadithFilter = 'all' | 'favourites' | HadithTopic;
 
@@ -23,7 +24,8 @@ export function HadithListScreen(): ReactNode {
   const { t } = useLocalization();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<HadithFilter>('all');
-  const { items, isLoading } = useMergedContent('hadith', loadBundledHadith());
+  const { items, isLoading, isComplete } = useHadithList();
+  const hasImportedHadith = items.some(({ id }) => isImportedHadithId(id));
   const isFavourite = useIsFavourite('hadith');
   const matches = useSearch(items, getSearchText, query).filter((hadith) =>
     filter === 'favourites' ? isFavourite(hadith) : filter === 'all' || hadith.topic === filter,
@@ -40,9 +42,10 @@ export function HadithListScreen(): ReactNode {
     <Screen
       title={t('library.hadith.title')}
       subtitle={
-        isLoading ? t('common.loading') : t('library.hadith.count', { count: matches.length })
+        isComplete ? t('library.hadith.count', { count: matches.length }) : t('common.loading')
       }
       isScrollable={false}
+      actions={hasImportedHadith && <RemoveDownloadButton />}
     >
       <ListFilters>
         <SearchField label={t('library.hadith.search')} value={query} onChangeText={setQuery} />
@@ -60,7 +63,7 @@ export function HadithListScreen(): ReactNode {
           onChange={setFilter}
         />
       </ListFilters>
-      {isLoading ? (
+      {isLoading || (!isComplete && matches.length === 0) ? (
         <ListSkeleton />
       ) : (
         <ItemList
@@ -68,6 +71,11 @@ export function HadithListScreen(): ReactNode {
           filterKey={`${filter} ${query}`}
           estimatedItemHeight={220}
           renderItem={(hadith) => <HadithCard hadith={hadith} />}
+          header={
+            filter === 'all' && query === '' ? (
+              <HadithDownloadCard isUpdate={hasImportedHadith} />
+            ) : undefined
+          }
           emptyState={<EmptyState onShowAll={showAll} />}
         />
       )}

@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../../i18n';
-import { Divider, ScriptureText, SPACING, Star, Text, Touchable } from '../../../ui';
+import { Divider, NumberStar, ScriptureText, SPACING, Text, Touchable } from '../../../ui';
 
 export function NameRow({ name }: { name: DivineName }): ReactNode {
-  const { language, formatDigits } = useLocalization();
+  const { language } = useLocalization();
   const title = language === 'ar' ? name.arabic : name.transliteration[language];
   const arabicName = (
     <ScriptureText
@@ -25,11 +25,7 @@ export function NameRow({ name }: { name: DivineName }): ReactNode {
         onPress={() => router.push(`/names/${name.number}`)}
         style={styles.row}
       >
-        <Star size={42} stroke="accent">
-          <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.3}>
-            {formatDigits(name.number)}
-          </Text>
-        </Star>
+        <NumberStar number={name.number} />
         <View style={styles.texts}>
           {language === 'ar' ? arabicName : <Text weight="semibold">{title}</Text>}
           <Text variant="label" color="textMuted">

@@ -9,7 +9,7 @@ const AYAH_OF_THE_NAMES = { surah: 20, ayah: 8 };
 export function NamesHeader(): ReactNode {
   const localization = useLocalization();
   return (
-    <FeatureCard style={{ gap: SPACING.xs }}>
+    <FeatureCard style={{ gap: SPACING.xs, marginBottom: SPACING.md }}>
       <ScriptureText size={24} color="gold" align="center">
         {getQuranText(AYAH_OF_THE_NAMES)}
       </ScriptureText>

@@ -2,8 +2,7 @@ import type { DivineName } from '@islamic-all-one/content';
 import { type ReactNode, useState } from 'react';
 import { getNameSearchText, loadDivineNames } from '../../../domain/library';
 import { type Localization, useLocalization } from '../../../i18n';
-import { ChipGroup, Screen, SearchField, SPACING, Text } from '../../../ui';
-import { ItemList } from '../item-list';
+import { ChipGroup, ItemList, Screen, SearchField, SPACING, Text } from '../../../ui';
 import { ListFilters } from '../list-filters';
 import { NoFavourites } from '../no-favourites';
 import { NoResults } from '../no-results';
@@ -54,6 +53,7 @@ export function NamesScreen(): ReactNode {
       <ItemList
         items={filter === 'all' ? matches : matches.filter(isFavourite)}
         filterKey={`${filter} ${query}`}
+        variant="plain"
         estimatedItemHeight={72}
         renderItem={(name) => <NameRow name={name} />}
         header={isWholeList ? <NamesHeader /> : undefined}
