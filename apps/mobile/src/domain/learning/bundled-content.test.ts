@@ -5,9 +5,10 @@ import {
   getMakhraj,
   getStepRecitations,
   listBundledCourses,
-  listGuides,
+  listJanazahGuides,
   listLetterEntries,
   listMasalas,
+  listNamazGuides,
 } from '.';
 
 function findQuranReferences(value) {
@@ -20,7 +21,8 @@ test('every Quran reference names existing ayahs', () => {
     getMakhraj(),
     getStepRecitations(),
     listBundledCourses(),
-    listGuides(),
+    listJanazahGuides(),
+    listNamazGuides(),
     listMasalas(),
   ]);
 

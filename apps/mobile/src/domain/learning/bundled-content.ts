@@ -10,11 +10,17 @@ import type {
 
 // The content package's tests validate these files against their schemas.
 
-export function listGuides(): Guide[] {
-  return [
-    ...require('@islamic-all-one/content/data/learning/namaz-guides.json'),
-    ...require('@islamic-all-one/content/data/learning/janazah-guides.json'),
-  ];
+export function listNamazGuides(): Guide[] {
+  return require('@islamic-all-one/content/data/learning/namaz-guides.json');
+}
+
+export function listJanazahGuides(): Guide[] {
+  return require('@islamic-all-one/content/data/learning/janazah-guides.json');
+}
+
+export function findGuide(id: string): Guide | undefined {
+  const hasId = (guide: Guide): boolean => guide.id === id;
+  return listNamazGuides().find(hasId) ?? listJanazahGuides().find(hasId);
 }
 
 export function getStepRecitations(): StepRecitations {

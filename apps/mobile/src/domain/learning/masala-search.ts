@@ -23,7 +23,8 @@ const getSearchIndex = memoize(buildSearchIndex, (language) => language, 1);
 
 /** Returns the masalas that contain every word of `query`, with matches in the question first. */
 export function searchMasalas(query: string, language: Language): Masala[] {
-  const queryWords = normalizeSearchText(query).split(' ');
+  const queryWords = normalizeSearchText(query).split(' ').filter(Boolean);
+  if (queryWords.length === 0) return listMasalas();
   const matchesQuery = (text: string): boolean => queryWords.every((word) => text.includes(word));
   const entries = getSearchIndex(language).filter((entry) => matchesQuery(entry.fullText));
   return [

@@ -1,4 +1,4 @@
-import { fireEvent, pressControl, renderApp, screen } from '../../../test/render-app';
+import { fireEvent, layOutList, pressControl, renderApp, screen } from '../../../test/render-app';
 import { listBundledCourses } from '../../domain/learning';
 import { courseProgressTable } from '../../store';
 import { syncContent } from '../../tasks/sync-content';
@@ -19,7 +19,7 @@ function createSyncedScenario(change) {
         ...environment,
         fetch: async () => Response.json(page),
       });
-      await syncContent(services, () => undefined);
+      await syncContent(services);
     },
   };
 }
@@ -163,6 +163,7 @@ describe('masala', () => {
     await renderApp('/masala');
 
     await pressControl('Zakat', 'radio');
+    await layOutList('item-list');
 
     expect(screen.getByText('Who must pay zakat?')).toBeOnTheScreen();
     expect(screen.queryByText('What breaks wudu?')).toBeNull();
@@ -173,6 +174,7 @@ describe('masala', () => {
     fireEvent.changeText(screen.getByLabelText('Search questions'), 'xyz');
 
     await pressControl('Show all questions');
+    await layOutList('item-list');
 
     expect(screen.getByText('What breaks wudu?')).toBeOnTheScreen();
   });
@@ -187,6 +189,18 @@ describe('courses', () => {
     await pressControl(options.at(correctIndex - 1).en);
 
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+
+  test('the quiz resumes at its question after the lesson is read again', async () => {
+    const { options, correctIndex } = lesson.quiz[1];
+    await renderApp(LESSON_PATH);
+    await answerCorrectly(lesson.quiz.slice(0, 1));
+    await pressControl(options.at(correctIndex - 1).en);
+    await pressControl('Read the lesson again');
+
+    await pressControl('Take the quiz');
+
+    expect(screen.getByText('Question 2 of 3')).toBeOnTheScreen();
   });
 
   test('an unfinished quiz stores no progress', async () => {

@@ -1,12 +1,12 @@
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
 import { type ReactNode, useState } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Coordinates } from '../../domain/location';
-import { MAX_SHOWN_MOSQUE_COUNT } from '../../domain/mosque';
+import { MAX_SHOWN_MOSQUE_COUNT, type NearbyMosque } from '../../domain/mosque';
 import { useLocalization } from '../../i18n';
 import type { MosqueSearchResult } from '../../tasks/find-mosques';
-import { Banner, ListCard, ListRow, Row, SPACING, Text, useTheme } from '../../ui';
+import { Banner, ItemList, ListRow, Row, SPACING, Text, useTheme } from '../../ui';
 import { describeMosque } from './describe-mosque';
 import { MosqueMap } from './mosque-map';
 import { MosqueSheet } from './mosque-sheet';
@@ -34,6 +34,45 @@ export function MosqueResults({
   const selectedMosque = mosques.find((mosque) => mosque.id === selectedId);
   const count = mosques.length;
 
+  function renderMosque(mosque: NearbyMosque): ReactNode {
+    const { name, distance } = describeMosque(mosque, localization);
+    return (
+      <ListRow
+        icon={MosqueIcon}
+        title={name}
+        subtitle={distance}
+        onPress={() => setSelectedId(mosque.id)}
+      />
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      {isCached && (
+        <Banner
+          icon={CloudSlashIcon}
+          message={t('mosque.cached')}
+          actions={[{ label: t('common.retry'), onPress: onRetry }]}
+        />
+      )}
+      {onLocate && !isCached && (
+        <Banner
+          tone="primary"
+          message={t('mosque.storedLocation')}
+          actions={[{ label: t('mosque.usePosition'), onPress: onLocate }]}
+        />
+      )}
+      <Row style={styles.heading}>
+        <Text role="heading" weight="semibold" aria-live="polite" style={styles.count}>
+          {count < MAX_SHOWN_MOSQUE_COUNT
+            ? t('mosque.count', { count })
+            : t('mosque.nearest', { totalCount: count })}
+        </Text>
+        {isLoading && <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />}
+      </Row>
+    </View>
+  );
+
   return (
     <>
       <MosqueMap
@@ -42,49 +81,18 @@ export function MosqueResults({
         selectedId={selectedId}
         onSelect={setSelectedId}
       />
-      <ScrollView contentContainerStyle={styles.content}>
-        {isCached && (
-          <Banner
-            icon={CloudSlashIcon}
-            message={t('mosque.cached')}
-            actions={[{ label: t('common.retry'), onPress: onRetry }]}
-          />
-        )}
-        {onLocate && !isCached && (
-          <Banner
-            tone="primary"
-            message={t('mosque.storedLocation')}
-            actions={[{ label: t('mosque.usePosition'), onPress: onLocate }]}
-          />
-        )}
-        <Row style={styles.heading}>
-          <Text role="heading" weight="semibold" aria-live="polite" style={styles.count}>
-            {count < MAX_SHOWN_MOSQUE_COUNT
-              ? t('mosque.count', { count })
-              : t('mosque.nearest', { total: count })}
+      <ItemList
+        variant="grouped"
+        items={mosques}
+        estimatedItemHeight={70}
+        renderItem={renderMosque}
+        header={header}
+        footer={
+          <Text variant="caption" color="textMuted" align="center" style={styles.credit}>
+            {t('mosque.credit')}
           </Text>
-          {isLoading && (
-            <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
-          )}
-        </Row>
-        <ListCard>
-          {mosques.map((mosque) => {
-            const { name, distance } = describeMosque(mosque, localization);
-            return (
-              <ListRow
-                key={mosque.id}
-                icon={MosqueIcon}
-                title={name}
-                subtitle={distance}
-                onPress={() => setSelectedId(mosque.id)}
-              />
-            );
-          })}
-        </ListCard>
-        <Text variant="caption" color="textMuted" align="center">
-          {t('mosque.credit')}
-        </Text>
-      </ScrollView>
+        }
+      />
       {selectedMosque && (
         <MosqueSheet mosque={selectedMosque} onClose={() => setSelectedId(null)} />
       )}
@@ -93,7 +101,8 @@ export function MosqueResults({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+  header: { gap: SPACING.md, marginBottom: SPACING.md },
   heading: { paddingHorizontal: SPACING.xs },
   count: { flex: 1 },
+  credit: { marginTop: SPACING.md },
 });

@@ -1,13 +1,21 @@
 import { ApiError } from '@islamic-all-one/api-client';
 import { createFakeMosqueSource } from '../../../test/fake-mosque-source';
 import { DHAKA } from '../../../test/locations';
-import { advanceTime, fireEvent, pressControl, renderApp, screen } from '../../../test/render-app';
+import {
+  advanceTime,
+  fireEvent,
+  layOutList,
+  pressControl,
+  renderApp,
+  screen,
+} from '../../../test/render-app';
 
 const TIMEOUT = new ApiError('no response within 10000 ms', { code: 'timeout' });
 
 async function renderMosques({ mosqueSource = createFakeMosqueSource(), ...scenario } = {}) {
   const app = await renderApp('/mosques', { services: { mosqueSource }, ...scenario });
   await advanceTime(100);
+  if (screen.queryByTestId('item-list')) await layOutList('item-list');
   return { ...app, mosqueSource };
 }
 
@@ -83,6 +91,7 @@ test('offers a retry after a timeout with nothing cached', async () => {
   mosqueSource.error = null;
 
   await pressControl('Try again');
+  await layOutList('item-list');
 
   expect(await screen.findByText('Sample Jame Masjid')).toBeOnTheScreen();
 });

@@ -1,15 +1,14 @@
 import type { Course, Lesson } from '@islamic-all-one/content';
 import { router } from 'expo-router';
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { getCourseStatus } from '../../../domain/learning';
 import { useLocalization } from '../../../i18n';
 import { courseProgressTable, useRows } from '../../../store';
-import { Button, Card, Icon, ListCard, Screen, Star, Text } from '../../../ui';
-import { NavigationRow } from '../components/navigation-row';
-import { NumberStar } from '../components/number-star';
+import { Button, Card, ItemList, Screen, SPACING, Text } from '../../../ui';
 import { Illustration } from '../illustrations/illustration';
 import { CourseProgressBar } from './course-progress-bar';
+import { LessonRow } from './lesson-row';
 
 export function CourseOverview({ course }: { course: Course }): ReactNode {
   const { t, language } = useLocalization();
@@ -21,34 +20,30 @@ export function CourseOverview({ course }: { course: Course }): ReactNode {
     <Screen
       title={course.title[language]}
       footer={nextLesson && <Button label={actionLabel} onPress={() => openLesson(nextLesson)} />}
+      isScrollable={false}
     >
-      {course.illustration && <Illustration id={course.illustration} />}
-      <Card>
-        <Text weight="medium">{course.summary[language]}</Text>
-        <CourseProgressBar course={course} />
-      </Card>
-      <ListCard>
-        {course.lessons.map((lesson, index) => {
-          const isCompleted = completedLessonIds.includes(lesson.id);
-          return (
-            <NavigationRow
-              key={lesson.id}
-              leading={
-                isCompleted ? (
-                  <Star size={40} fill="primary">
-                    <Icon icon={CheckIcon} size={18} color="onPrimary" weight="bold" />
-                  </Star>
-                ) : (
-                  <NumberStar number={index + 1} />
-                )
-              }
-              title={lesson.title[language]}
-              subtitle={isCompleted ? t('learning.lesson.completed') : undefined}
-              onPress={() => openLesson(lesson)}
-            />
-          );
-        })}
-      </ListCard>
+      <ItemList
+        variant="grouped"
+        items={course.lessons}
+        estimatedItemHeight={66}
+        renderItem={(lesson, index) => (
+          <LessonRow
+            lesson={lesson}
+            number={index + 1}
+            isCompleted={completedLessonIds.includes(lesson.id)}
+            onPress={() => openLesson(lesson)}
+          />
+        )}
+        header={
+          <View style={{ gap: SPACING.md, marginBottom: SPACING.md }}>
+            {course.illustration && <Illustration id={course.illustration} />}
+            <Card>
+              <Text weight="medium">{course.summary[language]}</Text>
+              <CourseProgressBar course={course} />
+            </Card>
+          </View>
+        }
+      />
     </Screen>
   );
 }

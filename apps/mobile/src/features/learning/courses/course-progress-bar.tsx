@@ -10,14 +10,14 @@ import { Icon, ProgressBar, Row, SPACING, Text } from '../../../ui';
 export function CourseProgressBar({ course }: { course: Course }): ReactNode {
   const { t } = useLocalization();
   const { completedLessonIds, nextLesson } = getCourseStatus(course, useRows(courseProgressTable));
-  const completed = completedLessonIds.length;
-  const total = course.lessons.length;
+  const completedCount = completedLessonIds.length;
+  const totalCount = course.lessons.length;
   const label = nextLesson
-    ? t('learning.courses.progress', { completed, total })
+    ? t('learning.courses.progress', { completedCount, totalCount })
     : t('learning.courses.completed');
   return (
     <View style={{ gap: SPACING.sm }}>
-      <ProgressBar label={label} progress={completed / total} />
+      <ProgressBar label={label} progress={completedCount / totalCount} />
       <Row gap={SPACING.xs}>
         {!nextLesson && <Icon icon={SealCheckIcon} size={18} color="primary" weight="fill" />}
         <Text

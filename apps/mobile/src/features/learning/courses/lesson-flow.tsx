@@ -15,8 +15,9 @@ export function LessonFlow({ course, lesson }: { course: Course; lesson: Lesson 
   const { t, language } = useLocalization();
   const { clock } = useServices();
   const store = useStore();
-  // Null while reading; `lesson.quiz.length` after the last question.
-  const [questionIndex, setQuestionIndex] = useState<number | null>(null);
+  const [isReading, setIsReading] = useState(true);
+  // `lesson.quiz.length` after the last question. Reading the lesson again keeps it.
+  const [questionIndex, setQuestionIndex] = useState(0);
   const title = lesson.title[language];
 
   function completeLesson(): void {
@@ -27,13 +28,13 @@ export function LessonFlow({ course, lesson }: { course: Course; lesson: Lesson 
     });
   }
 
-  if (questionIndex === null) {
+  if (isReading) {
     const number = course.lessons.indexOf(lesson) + 1;
     return (
       <Screen
         title={title}
-        subtitle={t('learning.lesson.position', { number, total: course.lessons.length })}
-        footer={<Button label={t('learning.quiz.start')} onPress={() => setQuestionIndex(0)} />}
+        subtitle={t('learning.lesson.position', { number, totalCount: course.lessons.length })}
+        footer={<Button label={t('learning.quiz.start')} onPress={() => setIsReading(false)} />}
       >
         {lesson.sections.map((section, index) => (
           <LessonSectionView key={index} section={section} />
@@ -55,10 +56,10 @@ export function LessonFlow({ course, lesson }: { course: Course; lesson: Lesson 
       title={title}
       question={question}
       number={questionIndex + 1}
-      total={lesson.quiz.length}
+      totalCount={lesson.quiz.length}
       onSolve={questionIndex === lesson.quiz.length - 1 ? completeLesson : undefined}
       onContinue={() => setQuestionIndex(questionIndex + 1)}
-      onReread={() => setQuestionIndex(null)}
+      onReread={() => setIsReading(true)}
     />
   );
 }

@@ -12,7 +12,7 @@ interface QuizPageProps {
   question: QuizQuestion;
   /** 1-based. */
   number: number;
-  total: number;
+  totalCount: number;
   onSolve?(): void;
   onContinue(): void;
   onReread(): void;
@@ -23,7 +23,7 @@ export function QuizPage({
   title,
   question,
   number,
-  total,
+  totalCount,
   onSolve,
   onContinue,
   onReread,
@@ -32,7 +32,7 @@ export function QuizPage({
   const { haptics } = useServices();
   const [triedIndexes, setTriedIndexes] = useState<number[]>([]);
   const isSolved = triedIndexes.includes(question.correctIndex);
-  const position = t('learning.quiz.position', { number, total });
+  const position = t('learning.quiz.position', { number, totalCount });
 
   function tryOption(index: number): void {
     if (isSolved) return;
@@ -53,7 +53,7 @@ export function QuizPage({
       subtitle={position}
       footer={<Button label={t('common.continue')} isDisabled={!isSolved} onPress={onContinue} />}
     >
-      <ProgressBar label={position} progress={(isSolved ? number : number - 1) / total} />
+      <ProgressBar label={position} progress={(isSolved ? number : number - 1) / totalCount} />
       <Text role="heading" variant="heading" style={{ marginVertical: SPACING.md }}>
         {question.question[language]}
       </Text>

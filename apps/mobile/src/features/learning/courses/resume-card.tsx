@@ -12,6 +12,7 @@ export function ResumeCard({ course, lesson }: { course: Course; lesson: Lesson 
     <Touchable
       label={`${t('learning.courses.resume')}, ${lesson.title[language]}`}
       onPress={() => router.push(`/courses/${course.id}/${lesson.id}`)}
+      style={{ marginBottom: SPACING.md }}
     >
       <FeatureCard>
         <Row gap={SPACING.md}>

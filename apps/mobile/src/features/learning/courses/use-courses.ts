@@ -1,9 +1,10 @@
+import type { Course } from '@islamic-all-one/content';
 import { useMemo } from 'react';
 import { listBundledCourses } from '../../../domain/learning';
-import { usePublishedCourses } from '../../library';
+import { type MergedContent, useMergedContent } from '../../library';
 
 /** The bundled courses, merged with what the operator has published or withdrawn. */
-export function useCourses(): ReturnType<typeof usePublishedCourses> {
+export function useCourses(): MergedContent<Course> {
   const bundledCourses = useMemo(() => listBundledCourses(), []);
-  return usePublishedCourses(bundledCourses);
+  return useMergedContent('course', bundledCourses);
 }

@@ -10,14 +10,15 @@ import { useCourses } from './use-courses';
 export function WithCourse({ children }: { children(course: Course): ReactNode }): ReactNode {
   const { t } = useLocalization();
   const { courseId } = useLocalSearchParams<{ courseId: string }>();
-  const { courses, isLoading } = useCourses();
+  const { items: courses, isLoading } = useCourses();
   const title = t('learning.courses.title');
-  if (isLoading)
+  if (isLoading) {
     return (
       <Screen title={title}>
         <ListSkeleton />
       </Screen>
     );
+  }
 
   const course = courses.find(({ id }) => id === courseId);
   return course ? children(course) : <MissingContentScreen title={title} />;

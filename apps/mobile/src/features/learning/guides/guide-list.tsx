@@ -1,21 +1,18 @@
 import type { Guide } from '@islamic-all-one/content';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { listGuides } from '../../../domain/learning';
 import { useLocalization } from '../../../i18n';
-import { ListCard } from '../../../ui';
-import { NavigationRow } from '../components/navigation-row';
+import { ListCard, ListRow } from '../../../ui';
 import { Illustration } from '../illustrations/illustration';
 
 const THUMBNAIL_SIZE = 60;
 
-export function GuideList({ section }: { section: Guide['section'] }): ReactNode {
+export function GuideList({ guides }: { guides: readonly Guide[] }): ReactNode {
   const { language } = useLocalization();
-  const guides = listGuides().filter((guide) => guide.section === section);
   return (
     <ListCard>
       {guides.map((guide) => (
-        <NavigationRow
+        <ListRow
           key={guide.id}
           leading={<Illustration id={guide.illustration} thumbnailSize={THUMBNAIL_SIZE} />}
           title={guide.title[language]}

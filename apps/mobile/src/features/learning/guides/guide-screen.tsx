@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ListNumbersIcon } from 'phosphor-react-native/src/icons/ListNumbers';
 import { type ReactNode, useState } from 'react';
-import { listGuides } from '../../../domain/learning';
+import { findGuide } from '../../../domain/learning';
 import { useLocalization } from '../../../i18n';
 import { Card, IconButton, OptionList, ProgressBar, Screen, Sheet } from '../../../ui';
 import { BasisList } from '../components/basis-list';
@@ -15,12 +15,12 @@ export function GuideScreen(): ReactNode {
   const [stepIndex, setStepIndex] = useState(0);
   const [isStepListOpen, setIsStepListOpen] = useState(false);
 
-  const guide = listGuides().find(({ id }) => id === guideId);
+  const guide = findGuide(guideId);
   const step = guide?.steps[stepIndex];
   if (!guide || !step) return <MissingContentScreen title={t('learning.namaz.title')} />;
 
   const stepCount = guide.steps.length;
-  const position = t('learning.guide.position', { number: stepIndex + 1, total: stepCount });
+  const position = t('learning.guide.position', { number: stepIndex + 1, totalCount: stepCount });
 
   function selectStep(index: number): void {
     setStepIndex(index);

@@ -1,5 +1,6 @@
 import type { QuranReference } from '@islamic-all-one/content';
 import type { ReactNode } from 'react';
+import { listJanazahGuides } from '../../../domain/learning';
 import { getQuranText } from '../../../domain/library';
 import { useLocalization } from '../../../i18n';
 import { FeatureCard, Screen, ScriptureText, SPACING, Text } from '../../../ui';
@@ -26,7 +27,7 @@ export function JanazahScreen(): ReactNode {
           {formatSource({ quran: ISTIRJA }, localization)}
         </Text>
       </FeatureCard>
-      <GuideList section="janazah" />
+      <GuideList guides={listJanazahGuides()} />
       <ReviewNotice />
     </Screen>
   );

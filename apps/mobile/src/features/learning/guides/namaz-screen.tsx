@@ -1,20 +1,26 @@
+import type { Guide } from '@islamic-all-one/content';
 import { router } from 'expo-router';
 import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
 import { TableIcon } from 'phosphor-react-native/src/icons/Table';
 import type { ReactNode } from 'react';
+import { listNamazGuides } from '../../../domain/learning';
 import { useLocalization } from '../../../i18n';
 import { ListCard, ListRow, Screen, SectionTitle } from '../../../ui';
 import { ReviewNotice } from '../components/review-notice';
 import { GuideList } from './guide-list';
+
+function selectGuides(section: Guide['section']): Guide[] {
+  return listNamazGuides().filter((guide) => guide.section === section);
+}
 
 export function NamazScreen(): ReactNode {
   const { t } = useLocalization();
   return (
     <Screen title={t('learning.namaz.title')}>
       <SectionTitle>{t('learning.namaz.purity')}</SectionTitle>
-      <GuideList section="purity" />
+      <GuideList guides={selectGuides('purity')} />
       <SectionTitle>{t('learning.namaz.dailyPrayer')}</SectionTitle>
-      <GuideList section="daily-prayer" />
+      <GuideList guides={selectGuides('daily-prayer')} />
       <ListCard>
         <ListRow
           icon={TableIcon}
@@ -32,7 +38,7 @@ export function NamazScreen(): ReactNode {
         />
       </ListCard>
       <SectionTitle>{t('learning.namaz.otherPrayers')}</SectionTitle>
-      <GuideList section="other-prayers" />
+      <GuideList guides={selectGuides('other-prayers')} />
       <ReviewNotice />
     </Screen>
   );

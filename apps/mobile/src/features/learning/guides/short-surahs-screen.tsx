@@ -3,9 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { getStepRecitations } from '../../../domain/learning';
 import { useLocalization } from '../../../i18n';
-import { ListCard, Screen } from '../../../ui';
-import { NavigationRow } from '../components/navigation-row';
-import { NumberStar } from '../components/number-star';
+import { ListCard, ListRow, NumberStar, Screen } from '../../../ui';
 
 export function ShortSurahsScreen(): ReactNode {
   const { t, language } = useLocalization();
@@ -14,7 +12,7 @@ export function ShortSurahsScreen(): ReactNode {
     <Screen title={t('learning.surahs.title')} subtitle={t('learning.surahs.summary')}>
       <ListCard>
         {SHORT_SURAH_IDS.map((id, index) => (
-          <NavigationRow
+          <ListRow
             key={id}
             leading={<NumberStar number={index + 1} />}
             title={recitations[id].title[language]}

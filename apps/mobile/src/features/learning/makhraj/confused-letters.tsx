@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { listConfusedLetters } from '../../../domain/learning';
 import { useLocalization } from '../../../i18n';
-import { ListCard, ScriptureText, SectionTitle } from '../../../ui';
-import { NavigationRow } from '../components/navigation-row';
+import { ListCard, ListRow, ScriptureText, SectionTitle } from '../../../ui';
 
 export function ConfusedLetters({ letterId }: { letterId: string }): ReactNode {
   const { t, language } = useLocalization();
@@ -14,7 +13,7 @@ export function ConfusedLetters({ letterId }: { letterId: string }): ReactNode {
       <SectionTitle>{t('learning.makhraj.confusedWith')}</SectionTitle>
       <ListCard>
         {confusedLetters.map(({ letter, difference }) => (
-          <NavigationRow
+          <ListRow
             key={letter.id}
             leading={
               <ScriptureText color="accent" align="center" style={{ minWidth: 44 }}>

@@ -1,23 +1,28 @@
 import type { Masala } from '@islamic-all-one/content';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../../i18n';
 import { Icon, SPACING, Text, Touchable } from '../../../ui';
 import { BasisList } from '../components/basis-list';
 
+interface MasalaItemProps {
+  masala: Masala;
+  isExpanded: boolean;
+  onToggle(): void;
+}
+
 /** A question that expands to its answer and basis. */
-export function MasalaItem({ masala }: { masala: Masala }): ReactNode {
+export function MasalaItem({ masala, isExpanded, onToggle }: MasalaItemProps): ReactNode {
   const { language } = useLocalization();
-  const [isExpanded, setIsExpanded] = useState(false);
   const question = masala.question[language];
   return (
     <View>
       <Touchable
         label={question}
         aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={() => onToggle()}
         style={styles.header}
       >
         <Text weight="medium" color={isExpanded ? 'primary' : 'text'} style={styles.question}>
