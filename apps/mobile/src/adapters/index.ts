@@ -29,6 +29,6 @@ export function createAdapters(): Services {
     ...createQiblaAdapters(base),
     ...createQuranAdapters(base),
     ...createWellbeingAdapters(base),
-    ...createWidgetAdapters(base),
+    ...createWidgetAdapters(),
   };
 }
