@@ -21,6 +21,9 @@ const LATIN_ALIAS = /^\p{Lu}\p{Ll}[\p{Script=Latin} '’-]+$/u;
 const BANGLA_OR_ARABIC_ALIAS = /^[\p{Script=Bengali}\p{Script=Arabic}\p{M} ]+$/u;
 /** Arabic proper: GeoNames mixes it with Persian and Urdu, and does not say which is which. */
 const ARABIC_NAME = /^[\u0621-\u0652 ]+$/;
+/** Matches a search key with a letter of Persian, Urdu, Kurdish or Uyghur that Arabic lacks. */
+const EXTENDED_ARABIC_KEY = /[\u0671-\u06ff]/;
+const EXTENDED_ARABIC_COUNTRIES = ['AF', 'IN', 'IQ', 'IR', 'PK'];
 const ARAB_COUNTRIES = 'AE BH DZ EG IQ JO KW LB LY MA MR OM PS QA SA SD SY TN YE'.split(' ');
 
 type Names = Partial<Record<Language, string>>;
@@ -38,11 +41,15 @@ function getDisplayName({ name, countryCode }: Place): string {
   return isRomanized ? name.normalize('NFD').replace(/\p{M}/gu, '') : name;
 }
 
-function listAliases({ aliases, population, countryCode }: Place): string[] {
+function listAliasKeys({ aliases, population, countryCode }: Place): string[] {
   const hasLatinAliases = population >= MIN_POPULATION_FOR_LATIN_ALIASES || countryCode === 'BD';
-  return aliases.filter(
-    (alias) => BANGLA_OR_ARABIC_ALIAS.test(alias) || (hasLatinAliases && LATIN_ALIAS.test(alias)),
-  );
+  const usesExtendedArabic = EXTENDED_ARABIC_COUNTRIES.includes(countryCode);
+  return aliases
+    .filter(
+      (alias) => BANGLA_OR_ARABIC_ALIAS.test(alias) || (hasLatinAliases && LATIN_ALIAS.test(alias)),
+    )
+    .map(createSearchKey)
+    .filter((key) => usesExtendedArabic || !EXTENDED_ARABIC_KEY.test(key));
 }
 
 function getAreaKey({ countryCode, regionName, tz }: Area): string {
@@ -83,7 +90,7 @@ for (const [rowIndex, place] of places.entries()) {
   if (Object.keys(otherNames).length > 0) data.translatedNames[rowIndex] = otherNames;
 
   const nameKeys = [name, place.name, ...Object.values(otherNames)].map(createSearchKey);
-  const aliasKeys = listAliases(place).map(createSearchKey);
+  const aliasKeys = listAliasKeys(place);
   const isNonLatinKey = (key: string): boolean => !isLatinKey(key);
   data.latinIndex += createIndexEntry(
     nameKeys.filter(isLatinKey),

@@ -9,6 +9,7 @@ test.each([
   ['مكه', 'Makkah'],
   ['mecca', 'Makkah'],
   ['القاهره', 'Cairo'],
+  ['کراچی', 'Karachi'],
   ['chittagong', 'Chattogram'],
   ['coxs bazar', 'Cox’s Bazar'],
   ['কক্সবাজার', 'Cox’s Bazar'],
