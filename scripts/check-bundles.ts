@@ -1,22 +1,18 @@
-// Exports the production bundles, and fails if one contains a module from dev/ or test/.
+// Exports the production bundles, and fails if one is too large or contains a module from dev/ or test/.
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const APP_DIRECTORY = 'apps/mobile';
 const PLATFORMS = ['android', 'ios'];
 const FORBIDDEN_SOURCE = /^(\/apps\/mobile)?\/(dev|test)\/|\.test\.tsx?$/;
+const MAX_BYTECODE_BYTES = 12_000_000;
 
-function listBundledSources(platform: string): string[] {
+function findSourceMapPath(platform: string): string {
   const directory = path.join(APP_DIRECTORY, 'dist/_expo/static/js', platform);
-  return readdirSync(directory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap((fileName) => {
-      const sourceMap = JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')) as {
-        sources: string[];
-      };
-      return sourceMap.sources;
-    });
+  const fileName = readdirSync(directory).find((name) => name.endsWith('.map'));
+  if (!fileName) throw new Error(`${directory} has no source map`);
+  return path.join(directory, fileName);
 }
 
 // Expo ships no Hermes compiler for Linux on Arm.
@@ -33,7 +29,8 @@ execFileSync('npx', canCompileBytecode ? exportArguments : [...exportArguments, 
 });
 
 for (const platform of PLATFORMS) {
-  const sources = listBundledSources(platform);
+  const sourceMapPath = findSourceMapPath(platform);
+  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
   if (!sources.includes('/apps/mobile/src/app-root.tsx')) {
     throw new Error(`the ${platform} source map lacks /apps/mobile/src/app-root.tsx`);
   }
@@ -41,5 +38,13 @@ for (const platform of PLATFORMS) {
   if (forbiddenSources.length > 0) {
     throw new Error(`the ${platform} bundle contains ${forbiddenSources.join(', ')}`);
   }
-  console.log(`${platform}: ${sources.length} modules, none from dev/ or test/`);
+  const byteCount = statSync(sourceMapPath.replace(/\.map$/, '')).size;
+  if (canCompileBytecode && byteCount > MAX_BYTECODE_BYTES) {
+    throw new Error(
+      `the ${platform} bundle has ${byteCount} bytes; the limit is ${MAX_BYTECODE_BYTES}`,
+    );
+  }
+  console.log(
+    `${platform}: ${byteCount} bytes in ${sources.length} modules, none from dev/ or test/`,
+  );
 }
