@@ -2,6 +2,7 @@ import { getProgressId } from '../apps/mobile/src/domain/learning';
 import { courseProgressTable } from '../apps/mobile/src/store';
 import readingQuran from '../packages/content/data/learning/courses/reading-quran.json';
 import masalas from '../packages/content/data/learning/masala.json';
+import { disconnectApi } from './support/api';
 import { defineScreenshots } from './support/screenshots';
 
 const COURSE_PATH = `/courses/${readingQuran.id}`;
@@ -41,7 +42,31 @@ defineScreenshots('learning', [
   { name: 'namaz', path: '/namaz' },
   { name: 'wudu-step', path: '/guide/wudu', prepare: selectStep(6) },
   { name: 'prayer-step', path: '/guide/prayer', prepare: selectStep(7) },
-  { name: 'no-voice', path: '/guide/tayammum', scenario: { options: { speechVoices: [] } } },
+  {
+    name: 'last-step',
+    path: '/guide/wudu',
+    async prepare(context) {
+      await selectStep(9)(context);
+      await context.page
+        .getByText(context.t('learning.basis'), { exact: true })
+        .scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'no-voice',
+    path: '/guide/tayammum',
+    scenario: { options: { speechVoices: [] } },
+    prepare: ({ page, t }) => page.getByText(t('learning.audio.noVoice')).scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'audio-offline',
+    path: '/namaz/surahs/al-kawthar',
+    scenario: async ({ page }) => void (await disconnectApi(page)),
+    async prepare({ page, t }) {
+      await page.getByRole('button', { name: t('learning.audio.listen') }).click();
+      await page.getByText(t('learning.audio.recordingUnavailable')).waitFor();
+    },
+  },
   {
     name: 'step-list',
     path: '/guide/prayer',
@@ -94,6 +119,15 @@ defineScreenshots('learning', [
       const [{ options, correctIndex }] = secondLesson.quiz;
       await pressButton(page, t('learning.quiz.start'));
       await pressButton(page, options.at(correctIndex - 1)[language]);
+    },
+  },
+  {
+    name: 'quiz-correct',
+    path: `${COURSE_PATH}/${firstLesson.id}`,
+    async prepare({ page, t, language }) {
+      const [{ options, correctIndex }] = firstLesson.quiz;
+      await pressButton(page, t('learning.quiz.start'));
+      await pressButton(page, options[correctIndex][language]);
     },
   },
   { name: 'lesson-complete', path: `${COURSE_PATH}/${firstLesson.id}`, prepare: passQuiz },

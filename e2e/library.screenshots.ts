@@ -1,4 +1,7 @@
 import { getQuranText, loadDivineNames } from '../apps/mobile/src/domain/library';
+import { libraryFavouritesTable } from '../apps/mobile/src/store';
+import { answerContentRequest, createImportedChanges } from '../apps/mobile/test/content-server';
+import { API_URL } from './support/api';
 import { defineScreenshots } from './support/screenshots';
 
 const createTextWaiter =
@@ -22,6 +25,20 @@ function createSearch(query, awaitResult) {
 
 const waitForFavouriteButton = createButtonWaiter('library.favourites.add');
 
+/** The server has 1,920 imported hadith, and never answers for the page after the 800th. */
+async function serveImportedHadith({ page }) {
+  const changes = createImportedChanges(1920);
+  await page.route(`${API_URL}/content/**`, async (route) => {
+    const url = new URL(route.request().url());
+    if (url.pathname === '/content/changes' && url.searchParams.get('after') === '800') return;
+    await route.fulfill({ json: answerContentRequest(changes, url) });
+  });
+}
+
+function findDownloadOffer({ page, t }) {
+  return page.getByRole('button', { name: t('library.download.size', { size: 11 }) });
+}
+
 defineScreenshots('library', [
   {
     name: 'home-cards',
@@ -32,6 +49,22 @@ defineScreenshots('library', [
     },
   },
   { name: 'hadith-list', path: '/hadith', prepare: waitForFavouriteButton },
+  {
+    name: 'hadith-offer',
+    path: '/hadith',
+    scenario: serveImportedHadith,
+    prepare: (context) => findDownloadOffer(context).waitFor(),
+  },
+  {
+    name: 'hadith-downloading',
+    path: '/hadith',
+    scenario: serveImportedHadith,
+    async prepare(context) {
+      await findDownloadOffer(context).click();
+      await context.page.getByRole('alertdialog').getByRole('button').last().click();
+      await context.page.locator('[aria-valuenow="42"]').waitFor();
+    },
+  },
   {
     name: 'hadith-no-results',
     path: '/hadith',
@@ -59,6 +92,15 @@ defineScreenshots('library', [
     prepare: createTextWaiter('library.favourites.emptyTitle'),
   },
   {
+    name: 'favourites',
+    path: '/duas/occasions/favourites',
+    scenario: {
+      seed: (store) =>
+        store.setRow(libraryFavouritesTable, 'dua:iftar', { addedAt: '2027-01-09T10:00:00Z' }),
+    },
+    prepare: createButtonWaiter('library.favourites.remove'),
+  },
+  {
     name: 'adhkar',
     path: '/duas/occasions/morning',
     async prepare({ page, t }) {
@@ -74,5 +116,5 @@ defineScreenshots('library', [
   },
   { name: 'name', path: '/names/48' },
   { name: 'long-name', path: '/names/85' },
-  { name: 'kalimas', path: '/kalimas' },
+  { name: 'kalimas', path: '/kalimas', prepare: createButtonWaiter('common.share') },
 ]);

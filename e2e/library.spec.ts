@@ -6,12 +6,13 @@ test('the adhkar counters survive a restart, offline', async ({ page }) => {
   await openApp(page, '/duas');
   await page.getByRole('button', { name: /^Morning adhkar/ }).click();
   await page.getByRole('button', { name: 'Tap to count, 0 of 1', exact: true }).first().click();
-  await page.getByRole('button', { name: 'Tap to count, 0 of 100' }).dblclick();
-  await page.getByRole('button', { name: 'Tap to count, 2 of 100' }).waitFor();
+  await page.getByRole('button', { name: 'Tap to count, 0 of 3' }).first().dblclick();
+  await page.getByRole('button', { name: 'Tap to count, 2 of 3' }).waitFor();
 
   await page.reload();
 
-  await expect(page.getByRole('button', { name: 'Tap to count, 2 of 100' })).toBeVisible();
+  await page.getByRole('button', { name: 'Done, 1 of 1' }).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('button', { name: 'Tap to count, 2 of 3' })).toBeVisible();
   await expect(page.getByText(/^1 of \d+ done today$/)).toBeVisible();
 });
 

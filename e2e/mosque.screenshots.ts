@@ -3,7 +3,12 @@ import { API_URL, disconnectApi } from './support/api';
 import { defineScreenshots } from './support/screenshots';
 
 const path = '/mosques';
-const waitForList = ({ page, t }) => page.getByText(t('mosque.credit')).waitFor();
+const waitForList = ({ page }) =>
+  page
+    .getByTestId('item-list')
+    .getByRole('button', { name: /Mosque|Camii/ })
+    .first()
+    .waitFor();
 
 defineScreenshots('mosque', [
   {
@@ -21,7 +26,7 @@ defineScreenshots('mosque', [
     name: 'detail',
     path,
     async prepare({ page, t }) {
-      await page.getByRole('button', { name: /Baitul Mukarram/ }).click();
+      await page.getByRole('button', { name: /Dhaka University/ }).click();
       await page.getByText(t('mosque.openInMaps')).waitFor();
     },
   },
@@ -29,7 +34,7 @@ defineScreenshots('mosque', [
     name: 'cached',
     path,
     async prepare({ page, t }) {
-      await waitForList({ page, t });
+      await waitForList({ page });
       await disconnectApi(page);
       await page.getByRole('radio').nth(1).click();
       await page.getByText(t('mosque.cached')).waitFor();
@@ -40,6 +45,15 @@ defineScreenshots('mosque', [
     path,
     scenario: { location: TROMSO },
     prepare: ({ page, t }) => page.getByText(t('mosque.empty.message')).waitFor(),
+  },
+  {
+    name: 'uncovered',
+    path,
+    scenario: { location: TROMSO },
+    async prepare({ page, t }) {
+      await page.getByRole('radio').last().click();
+      await page.getByText(t('mosque.empty.uncovered')).waitFor();
+    },
   },
   {
     name: 'loading',

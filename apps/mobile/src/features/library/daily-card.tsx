@@ -66,7 +66,10 @@ export function DailyCard({
         <ScriptureText size={26} numberOfLines={MAX_LINE_COUNT}>
           {arabic}
         </ScriptureText>
-        <Text numberOfLines={MAX_LINE_COUNT}>{meaning}</Text>
+        {/* In Arabic this is an explanation, which must not read as part of the text. */}
+        <Text color={language === 'ar' ? 'textMuted' : 'text'} numberOfLines={MAX_LINE_COUNT}>
+          {meaning}
+        </Text>
         <Text variant="label" color="textMuted">
           {source}
         </Text>

@@ -30,7 +30,8 @@ export function MosqueMap({ position, mosques, selectedId, onSelect }: MosqueMap
   const bounds = useMemo(() => calculateBounds({ lat, lon }, mosques), [lat, lon, mosques]);
   if (!hasTiles || hasFailed) return null;
 
-  const mosqueMarkers = mosques.map((mosque) => ({
+  // A later marker covers an earlier one, so the nearest mosque comes last.
+  const mosqueMarkers = [...mosques].reverse().map((mosque) => ({
     id: String(mosque.id),
     lat: mosque.lat,
     lon: mosque.lon,

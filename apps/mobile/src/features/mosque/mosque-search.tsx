@@ -89,6 +89,6 @@ export function MosqueSearch({ location }: { location: LocationSetting }): React
 }
 
 const styles = StyleSheet.create({
-  radius: { paddingHorizontal: SPACING.lg },
+  radius: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   state: { flexGrow: 1 },
 });

@@ -20,5 +20,6 @@ export function ExampleTiles({ examples }: { examples: readonly string[] }): Rea
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 6 },
-  tile: { minWidth: 52, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.small },
+  // Six tiles fit in a row at every screen width.
+  tile: { minWidth: '14.5%', paddingHorizontal: SPACING.xs, borderRadius: RADIUS.small },
 });

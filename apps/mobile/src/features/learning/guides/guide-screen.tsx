@@ -4,9 +4,9 @@ import { type ReactNode, useState } from 'react';
 import { findGuide } from '../../../domain/learning';
 import { useLocalization } from '../../../i18n';
 import { Card, IconButton, OptionList, ProgressBar, Screen, Sheet } from '../../../ui';
+import { PagerButtons } from '../../library';
 import { BasisList } from '../components/basis-list';
 import { MissingContentScreen } from '../components/missing-content-screen';
-import { PagerButtons } from '../components/pager-buttons';
 import { GuideStepView } from './guide-step-view';
 
 export function GuideScreen(): ReactNode {

@@ -1,10 +1,9 @@
 import type { QuranReference } from '@islamic-all-one/content';
 import type { ReactNode } from 'react';
 import { listJanazahGuides } from '../../../domain/learning';
-import { getQuranText } from '../../../domain/library';
 import { useLocalization } from '../../../i18n';
-import { FeatureCard, Screen, ScriptureText, SPACING, Text } from '../../../ui';
-import { formatSource } from '../../library';
+import { Screen } from '../../../ui';
+import { FeaturedAyah } from '../../library';
 import { ReviewNotice } from '../components/review-notice';
 import { GuideList } from './guide-list';
 
@@ -12,21 +11,10 @@ import { GuideList } from './guide-list';
 const ISTIRJA: QuranReference = { surah: 2, ayah: 156, startWord: 6 };
 
 export function JanazahScreen(): ReactNode {
-  const localization = useLocalization();
-  const { t } = localization;
+  const { t } = useLocalization();
   return (
     <Screen title={t('learning.janazah.title')}>
-      <FeatureCard style={{ gap: SPACING.xs }}>
-        <ScriptureText color="gold" align="center">
-          {getQuranText(ISTIRJA)}
-        </ScriptureText>
-        <Text color="onImage" align="center">
-          {t('learning.janazah.istirja')}
-        </Text>
-        <Text variant="caption" color="gold" align="center">
-          {formatSource({ quran: ISTIRJA }, localization)}
-        </Text>
-      </FeatureCard>
+      <FeaturedAyah quran={ISTIRJA} meaning={t('learning.janazah.istirja')} />
       <GuideList guides={listJanazahGuides()} />
       <ReviewNotice />
     </Screen>

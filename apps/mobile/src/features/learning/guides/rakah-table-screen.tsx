@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { listRakahRows } from '../../../domain/learning';
 import { useLocalization } from '../../../i18n';
-import { Banner, ListCard, Screen } from '../../../ui';
+import { Banner, Deferred, ListCard, Screen } from '../../../ui';
 import { RakahRowView } from './rakah-row-view';
 
 export function RakahTableScreen(): ReactNode {
@@ -13,7 +13,9 @@ export function RakahTableScreen(): ReactNode {
           <RakahRowView key={row.prayer} row={row} />
         ))}
       </ListCard>
-      <Banner message={t('learning.rakahs.legend')} />
+      <Deferred>
+        <Banner message={t('learning.rakahs.legend')} />
+      </Deferred>
     </Screen>
   );
 }

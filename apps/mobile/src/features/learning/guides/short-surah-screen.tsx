@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { getBasmala } from '../../../domain/quran';
 import { useLocalization } from '../../../i18n';
 import { FeatureCard, Screen, ScriptureText } from '../../../ui';
+import { PagerButtons } from '../../library';
 import { MissingContentScreen } from '../components/missing-content-screen';
-import { PagerButtons } from '../components/pager-buttons';
 import { RecitationCard } from '../components/recitation-card';
 
 export function ShortSurahScreen(): ReactNode {

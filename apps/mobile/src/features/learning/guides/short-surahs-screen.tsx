@@ -1,23 +1,16 @@
 import { SHORT_SURAH_IDS } from '@islamic-all-one/content';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { getStepRecitations } from '../../../domain/learning';
 import { useLocalization } from '../../../i18n';
-import { ListCard, ListRow, NumberStar, Screen } from '../../../ui';
+import { ListCard, Screen } from '../../../ui';
+import { ShortSurahRow } from './short-surah-row';
 
 export function ShortSurahsScreen(): ReactNode {
-  const { t, language } = useLocalization();
-  const recitations = getStepRecitations();
+  const { t } = useLocalization();
   return (
     <Screen title={t('learning.surahs.title')} subtitle={t('learning.surahs.summary')}>
       <ListCard>
-        {SHORT_SURAH_IDS.map((id, index) => (
-          <ListRow
-            key={id}
-            leading={<NumberStar number={index + 1} />}
-            title={recitations[id].title[language]}
-            onPress={() => router.push(`/namaz/surahs/${id}`)}
-          />
+        {SHORT_SURAH_IDS.map((id) => (
+          <ShortSurahRow key={id} id={id} />
         ))}
       </ListCard>
     </Screen>

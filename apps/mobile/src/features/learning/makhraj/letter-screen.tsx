@@ -3,12 +3,21 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { listLetterEntries } from '../../../domain/learning';
 import { useLocalization } from '../../../i18n';
-import { Card, Row, Screen, ScriptureText, SectionTitle, SPACING, Text } from '../../../ui';
+import {
+  Card,
+  Deferred,
+  Row,
+  Screen,
+  ScriptureText,
+  SectionTitle,
+  SPACING,
+  Text,
+} from '../../../ui';
+import { PagerButtons } from '../../library';
 import { TextAudio } from '../audio/text-audio';
 import { AyahCard } from '../components/ayah-card';
 import { ExampleTiles } from '../components/example-tiles';
 import { MissingContentScreen } from '../components/missing-content-screen';
-import { PagerButtons } from '../components/pager-buttons';
 import { MouthDiagram } from '../illustrations/mouth-diagram';
 import { ConfusedLetters } from './confused-letters';
 
@@ -57,9 +66,11 @@ export function LetterScreen(): ReactNode {
         <ExampleTiles examples={letter.syllables.split(' ')} />
         <TextAudio clipId={letter.id} title={letter.name[language]} text={letter.syllables} />
       </Card>
-      <ConfusedLetters letterId={letter.id} />
-      <SectionTitle>{t('learning.makhraj.example')}</SectionTitle>
-      <AyahCard quran={letter.example} highlightedGlyph={letter.glyph} />
+      <Deferred>
+        <ConfusedLetters letterId={letter.id} />
+        <SectionTitle>{t('learning.makhraj.example')}</SectionTitle>
+        <AyahCard quran={letter.example} highlightedGlyph={letter.glyph} />
+      </Deferred>
     </Screen>
   );
 }

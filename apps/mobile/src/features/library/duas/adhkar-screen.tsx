@@ -50,7 +50,7 @@ export function AdhkarScreen({ occasion }: { occasion: AdhkarOccasion }): ReactN
     >
       <ItemList
         items={duas}
-        estimatedItemHeight={520}
+        estimatedItemHeight={700}
         renderItem={(dua) => (
           <DuaCard dua={dua}>
             <AdhkarCounter occasion={occasion} dua={dua} />

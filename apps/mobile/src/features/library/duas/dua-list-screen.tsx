@@ -18,7 +18,7 @@ export function DuaListScreen({ title, isIncluded, emptyState }: DuaListScreenPr
   return (
     <Screen
       title={title}
-      subtitle={t('library.duas.count', { count: duas.length })}
+      subtitle={duas.length > 0 ? t('library.duas.count', { count: duas.length }) : undefined}
       isScrollable={false}
     >
       {isLoading ? (

@@ -2,10 +2,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { loadDivineNames } from '../../../domain/library';
 import { useLocalization } from '../../../i18n';
-import { Button, Row, Screen } from '../../../ui';
+import { Screen } from '../../../ui';
 import { FavouriteButton } from '../favourite-button';
 import { joinParagraphs } from '../format-share-text';
 import { MissingItem } from '../missing-item';
+import { PagerButtons } from '../pager-buttons';
 import { TextActions } from '../text-actions';
 import { NameDetails } from './name-details';
 
@@ -14,11 +15,10 @@ export function NameScreen(): ReactNode {
   const number = Number(useLocalSearchParams<{ number: string }>().number);
   const names = loadDivineNames();
   const name = names.find((candidate) => candidate.number === number);
-  const title = t('library.names.title');
 
   if (!name) {
     return (
-      <Screen title={title}>
+      <Screen title={t('library.names.title')}>
         <MissingItem />
       </Screen>
     );
@@ -26,8 +26,8 @@ export function NameScreen(): ReactNode {
   const transliteration = language === 'ar' ? null : name.transliteration[language];
   return (
     <Screen
-      title={title}
-      subtitle={t('library.names.position', { number, totalCount: names.length })}
+      key={name.id}
+      title={t('library.names.position', { number, totalCount: names.length })}
       actions={
         <>
           <FavouriteButton kind="name" id={name.id} />
@@ -37,21 +37,11 @@ export function NameScreen(): ReactNode {
         </>
       }
       footer={
-        <Row>
-          <Button
-            variant="secondary"
-            label={t('library.names.previous')}
-            isDisabled={number === 1}
-            onPress={() => router.setParams({ number: number - 1 })}
-            style={{ flexGrow: 1 }}
-          />
-          <Button
-            label={t('library.names.next')}
-            isDisabled={number === names.length}
-            onPress={() => router.setParams({ number: number + 1 })}
-            style={{ flexGrow: 1 }}
-          />
-        </Row>
+        <PagerButtons
+          index={number - 1}
+          pageCount={names.length}
+          onChangeIndex={(index) => router.setParams({ number: index + 1 })}
+        />
       }
     >
       <NameDetails name={name} />

@@ -1,15 +1,18 @@
 import type { DivineName } from '@islamic-all-one/content';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { getNameSearchText, loadDivineNames } from '../../../domain/library';
 import { type Localization, useLocalization } from '../../../i18n';
 import { ChipGroup, ItemList, Screen, SearchField, SPACING, Text } from '../../../ui';
+import { FeaturedAyah } from '../featured-ayah';
 import { ListFilters } from '../list-filters';
 import { NoFavourites } from '../no-favourites';
 import { NoResults } from '../no-results';
 import { useIsFavourite } from '../use-favourites';
 import { useSearch } from '../use-search';
 import { NameRow } from './name-row';
-import { NamesHeader } from './names-header';
+
+const AYAH_OF_THE_NAMES = { surah: 20, ayah: 8 };
 
 type NameFilter = 'all' | 'favourites';
 
@@ -25,6 +28,11 @@ export function NamesScreen(): ReactNode {
   const matches = useSearch(loadDivineNames(), getSearchText, query);
   const isWholeList = filter === 'all' && query === '';
   const EmptyState = query === '' ? NoFavourites : NoResults;
+  const introduction = (
+    <View style={{ marginBottom: SPACING.md }}>
+      <FeaturedAyah quran={AYAH_OF_THE_NAMES} meaning={t('library.names.introduction')} />
+    </View>
+  );
   const listNote = (
     <Text variant="caption" color="textMuted" style={{ marginTop: SPACING.lg }}>
       {t('library.names.listNote')}
@@ -56,7 +64,7 @@ export function NamesScreen(): ReactNode {
         variant="plain"
         estimatedItemHeight={72}
         renderItem={(name) => <NameRow name={name} />}
-        header={isWholeList ? <NamesHeader /> : undefined}
+        header={isWholeList ? introduction : undefined}
         footer={isWholeList ? listNote : undefined}
         emptyState={<EmptyState onShowAll={showAll} />}
       />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useLocalization } from '../../../i18n';
-import { Button, navigateBack, Row, SPACING } from '../../../ui';
+import { useLocalization } from '../../i18n';
+import { Button, navigateBack, Row, SPACING } from '../../ui';
 
 interface PagerButtonsProps {
   index: number;
@@ -16,14 +16,14 @@ export function PagerButtons({ index, pageCount, onChangeIndex }: PagerButtonsPr
   return (
     <Row style={styles.row}>
       <Button
-        label={t('learning.previous')}
+        label={t('library.previous')}
         variant="secondary"
         isDisabled={index === 0}
         onPress={() => onChangeIndex(index - 1)}
         style={styles.button}
       />
       <Button
-        label={isLastPage ? t('common.done') : t('learning.next')}
+        label={isLastPage ? t('common.done') : t('library.next')}
         onPress={isLastPage ? navigateBack : () => onChangeIndex(index + 1)}
         style={styles.button}
       />
