@@ -66,6 +66,10 @@ func indexAyahs(ayahs []TranslatedAyah) (map[Reference]TranslatedAyah, error) {
 		if !ayah.isValid() {
 			return nil, fmt.Errorf("ayah %s does not exist", ayah.Reference)
 		}
+		// PostgreSQL's text type cannot hold it.
+		if strings.ContainsRune(ayah.Text+ayah.Footnotes, 0) {
+			return nil, fmt.Errorf("ayah %s contains a NUL character", ayah.Reference)
+		}
 		if _, isDuplicate := ayahByReference[ayah.Reference]; isDuplicate {
 			return nil, fmt.Errorf("ayah %s occurs more than once", ayah.Reference)
 		}

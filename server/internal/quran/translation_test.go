@@ -111,6 +111,7 @@ func TestImportTranslationRefusesInvalidFileAndKeepsEarlierVersion(t *testing.T)
 		"no text for 1 of 6236 ayahs: 1:1":     replaceFirstRow(apptest.JSON{"sura": 1, "aya": 1, "translation": " "}),
 		"ayah 1:2 occurs more than once":       replaceFirstRow(rows[1]),
 		"ayah 1:8 does not exist":              replaceFirstRow(apptest.JSON{"sura": 1, "aya": 8, "translation": "x"}),
+		"ayah 1:1 contains a NUL character":    replaceFirstRow(apptest.JSON{"sura": 1, "aya": 1, "translation": "x\x00"}),
 		"must have integer sura and aya":       replaceFirstRow(apptest.JSON{"translation": "x"}),
 		"must be encoded as UTF-8":             []byte("[{\"translation\":\"\xe9\"}]"),
 		"must be a JSON array":                 []byte("sura,aya,translation"),
