@@ -23,10 +23,6 @@ export function formatAyahReference({ surah, ayah }: AyahReference): string {
   return `${surah}:${ayah}`;
 }
 
-export function isSameAyah(first: AyahReference, second: AyahReference): boolean {
-  return first.surah === second.surah && first.ayah === second.ayah;
-}
-
 /** Returns the number that `text` holds in any digits, or null unless it is from 1 to `ayahCount`. */
 export function parseAyahNumber(text: string, ayahCount: number): number | null {
   const digits = normalizeDigits(text).trim();

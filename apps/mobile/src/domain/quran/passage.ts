@@ -1,6 +1,7 @@
-import { getJuzNumber, getJuzStart, getPageNumber } from './ayah-position';
-import { type AyahRange, isSameAyah } from './ayah-reference';
+import type { AyahRange } from './ayah-reference';
 import { getAyahText } from './ayah-text';
+import { loadStructure } from './generated-data';
+import { findSectionNumber } from './section-number';
 import { getSurah } from './surah';
 
 /** One row of the reader: consecutive ayahs on one page. */
@@ -22,18 +23,19 @@ export function getSurahRange(surah: number): AyahRange {
 
 /** Returns one passage for each ayah of `surah`. */
 export function listAyahPassages(surah: number): Passage[] {
-  const ayahs = listAyahNumbers(getSurahRange(surah));
-  const pages = ayahs.map((ayah) => getPageNumber({ surah, ayah }));
-  return ayahs.map((ayah, index) => {
-    const juz = getJuzNumber({ surah, ayah });
-    const juzStart = getJuzStart(juz);
+  const { juzStartIndexes, pageStartIndexes } = loadStructure();
+  const { startIndex, ayahCount } = getSurah(surah);
+  return listAyahNumbers(getSurahRange(surah)).map((ayah) => {
+    const ayahIndex = startIndex + ayah - 1;
+    const page = findSectionNumber(pageStartIndexes, ayahIndex);
+    const juzIndex = juzStartIndexes.indexOf(ayahIndex);
     return {
       surah,
       firstAyah: ayah,
       lastAyah: ayah,
-      page: pages[index] as number,
-      endsPage: pages[index] !== pages[index + 1],
-      startedJuz: isSameAyah(juzStart, { surah, ayah }) ? juz : null,
+      page,
+      endsPage: ayah === ayahCount || pageStartIndexes[page] === ayahIndex + 1,
+      startedJuz: juzIndex === -1 ? null : juzIndex + 1,
     };
   });
 }
@@ -57,12 +59,15 @@ export function findPassageIndex(passages: readonly Passage[], ayah: number): nu
   return passages.findIndex(({ lastAyah }) => lastAyah >= ayah);
 }
 
+/** Counts vowel marks too. */
+export function countCharacters(range: AyahRange): number {
+  return listAyahNumbers(range).reduce(
+    (sum, ayah) => sum + getAyahText({ surah: range.surah, ayah }).length,
+    0,
+  );
+}
+
 /** Estimates from the length of the text where `ayah` starts in `range`, from 0 to 1. */
 export function estimateAyahOffset(range: AyahRange, ayah: number): number {
-  const countCharacters = (lastAyah: number): number =>
-    listAyahNumbers({ ...range, lastAyah }).reduce(
-      (sum, number) => sum + getAyahText({ surah: range.surah, ayah: number }).length,
-      0,
-    );
-  return countCharacters(ayah - 1) / countCharacters(range.lastAyah);
+  return countCharacters({ ...range, lastAyah: ayah - 1 }) / countCharacters(range);
 }

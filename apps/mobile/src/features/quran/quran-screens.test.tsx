@@ -1,6 +1,6 @@
 import { fireEvent, layOutList, pressControl, renderApp, screen } from '../../../test/render-app';
 import { getAyahText } from '../../domain/quran';
-import { khatmPlanValue, lastReadValue } from '../../store';
+import { khatmPlanValue, lastReadValue, readerSettingsValue } from '../../store';
 
 // First in the file, because the module registry lasts for the whole file.
 test('renders Home without evaluating the Quran data', async () => {
@@ -73,4 +73,14 @@ test("starts a 30-day khatm plan and marks today's pages", async () => {
     finishDate: '2027-02-08',
     readPageCount: 21,
   });
+});
+
+test('plays a surah from its heading in the page layout', async () => {
+  const seed = (store) => store.updateValue(readerSettingsValue, { layout: 'page' });
+  await renderApp('/surah/112', { seed });
+  await layOutList('reader-list');
+
+  await pressControl('Listen to this surah');
+
+  expect(screen.getByText('Al-Ikhlas · 1')).toBeOnTheScreen();
 });

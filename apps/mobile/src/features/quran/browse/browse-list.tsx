@@ -10,15 +10,17 @@ import {
   listSurahs,
 } from '../../../domain/quran';
 import { useLocalization } from '../../../i18n';
-import { bookmarksTable, useRows } from '../../../store';
 import { ChipGroup, SPACING, StateView } from '../../../ui';
 import { BookmarkRow } from './bookmark-row';
 import { ContinueCard } from './continue-card';
 import { SectionRow } from './section-row';
 import { SurahRow } from './surah-row';
+import { useBookmarkList } from './use-bookmark-list';
 
 const LIST_KINDS = ['surah', 'juz', 'bookmark'] as const;
 const ESTIMATED_ROW_HEIGHT = 69;
+const ESTIMATED_HEADER_HEIGHT = 200;
+const DRAW_DISTANCE = 100;
 
 type BrowseItem =
   { kind: 'surah' | 'juz'; number: number } | { kind: 'bookmark'; reference: AyahReference };
@@ -37,15 +39,14 @@ function renderItem({ item }: { item: BrowseItem }): ReactNode {
 export function BrowseList(): ReactNode {
   const { t, direction } = useLocalization();
   const [kind, setKind] = useState<BrowseItem['kind']>('surah');
-  const bookmarks = useRows(bookmarksTable);
+  const bookmarks = useBookmarkList(kind === 'bookmark');
 
   const items = useMemo((): BrowseItem[] => {
     if (kind === 'surah') return listSurahs().map(({ number }) => ({ kind, number }));
-    if (kind === 'juz')
+    if (kind === 'juz') {
       return Array.from({ length: JUZ_COUNT }, (_, index) => ({ kind, number: index + 1 }));
-    return [...bookmarks.values()]
-      .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
-      .map((reference) => ({ kind, reference }));
+    }
+    return bookmarks.map((reference) => ({ kind, reference }));
   }, [kind, bookmarks]);
 
   return (
@@ -57,7 +58,9 @@ export function BrowseList(): ReactNode {
       getItemType={(item) => item.kind}
       renderItem={renderItem}
       recycleItems
+      drawDistance={DRAW_DISTANCE}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      estimatedHeaderSize={ESTIMATED_HEADER_HEIGHT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +15,7 @@ import {
   Row,
   ScriptureText,
   SPACING,
+  Star,
   Text,
   Touchable,
 } from '../../../ui';
@@ -55,7 +57,11 @@ export function ContinueCard(): ReactNode {
             {position}
           </Text>
         </View>
-        {language !== 'ar' && (
+        {language === 'ar' ? (
+          <Star size={64} stroke="gold" strokeOpacity={0.7}>
+            <Icon icon={BookOpenTextIcon} size={28} color="gold" weight="duotone" />
+          </Star>
+        ) : (
           <ScriptureText size={34} color="onImage" allowFontScaling={false}>
             {names.ar}
           </ScriptureText>

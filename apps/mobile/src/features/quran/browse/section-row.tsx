@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { type AyahReference, getPageNumber } from '../../../domain/quran';
+import type { AyahReference } from '../../../domain/quran';
 import { useLocalization } from '../../../i18n';
-import { Text } from '../../../ui';
 import { openReader } from '../open-reader';
 import { useReferenceFormatter } from '../use-reference-formatter';
 import { IndexRow } from './index-row';
+import { StartPageLabel } from './start-page-label';
 
 interface SectionRowProps {
   kind: 'juz' | 'page';
@@ -22,13 +22,7 @@ export function SectionRow({ kind, number, reference }: SectionRowProps): ReactN
       title={t(`quran.${kind}`, { number })}
       subtitle={formatNamedReference(reference)}
       onPress={() => openReader(reference)}
-      trailing={
-        kind === 'juz' && (
-          <Text variant="label" color="primary">
-            {t('quran.page', { number: getPageNumber(reference) })}
-          </Text>
-        )
-      }
+      trailing={kind === 'juz' && <StartPageLabel reference={reference} />}
     />
   );
 }

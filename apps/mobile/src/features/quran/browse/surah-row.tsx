@@ -5,6 +5,7 @@ import { ScriptureText } from '../../../ui';
 import { openReader } from '../open-reader';
 import { useSurahDescription } from '../use-surah-description';
 import { IndexRow } from './index-row';
+import { StartPageLabel } from './start-page-label';
 
 export function SurahRow({ surah }: { surah: number }): ReactNode {
   const { language } = useLocalization();
@@ -16,7 +17,9 @@ export function SurahRow({ surah }: { surah: number }): ReactNode {
       subtitle={useSurahDescription(surah)}
       onPress={() => openReader({ surah })}
       trailing={
-        language !== 'ar' && (
+        language === 'ar' ? (
+          <StartPageLabel reference={{ surah, ayah: 1 }} />
+        ) : (
           <ScriptureText size={24} color="primary" maxFontSizeMultiplier={1.2}>
             {names.ar}
           </ScriptureText>

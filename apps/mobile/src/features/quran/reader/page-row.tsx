@@ -1,13 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
-import { Text as InlineText, StyleSheet, View } from 'react-native';
-import {
-  formatAyahReference,
-  formatAyahWithMarker,
-  listAyahNumbers,
-  MAX_TEXT_SIZE,
-} from '../../../domain/quran';
-import { bookmarksTable, useRows } from '../../../store';
+import { StyleSheet, View } from 'react-native';
+import { listAyahNumbers, MAX_TEXT_SIZE } from '../../../domain/quran';
 import { ScriptureText, SPACING, useTheme } from '../../../ui';
+import { PageAyah } from './page-ayah';
 import { getHighlightColor, type PassageRowProps } from './passage-row-props';
 
 /** A page's ayahs as one paragraph. A press on an ayah opens its actions. */
@@ -18,7 +13,6 @@ export function PageRow({
   ...highlights
 }: PassageRowProps): ReactNode {
   const { colors } = useTheme();
-  const bookmarks = useRows(bookmarksTable);
   return (
     <View style={styles.row}>
       <ScriptureText
@@ -26,25 +20,16 @@ export function PageRow({
         align="center"
         maxFontSizeMultiplier={MAX_TEXT_SIZE / textSize}
       >
-        {listAyahNumbers(passage).map((ayah) => {
-          const reference = { surah: passage.surah, ayah };
-          const isBookmarked = bookmarks.has(formatAyahReference(reference));
-          return (
-            <Fragment key={ayah}>
-              {ayah > passage.firstAyah && ' '}
-              <InlineText
-                role="link"
-                onPress={() => onSelectAyah(ayah)}
-                style={{
-                  color: isBookmarked ? colors.accent : colors.text,
-                  backgroundColor: getHighlightColor(ayah, highlights, colors),
-                }}
-              >
-                {formatAyahWithMarker(reference)}
-              </InlineText>
-            </Fragment>
-          );
-        })}
+        {listAyahNumbers(passage).map((ayah) => (
+          <Fragment key={ayah}>
+            {ayah > passage.firstAyah && ' '}
+            <PageAyah
+              reference={{ surah: passage.surah, ayah }}
+              backgroundColor={getHighlightColor(ayah, highlights, colors)}
+              onPress={() => onSelectAyah(ayah)}
+            />
+          </Fragment>
+        ))}
       </ScriptureText>
     </View>
   );

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,10 +7,18 @@ import { getBasmala, getSurah, hasBasmalaHeading } from '../../../domain/quran';
 import { useLocalization } from '../../../i18n';
 import { downloadedTranslationsTable, useRows } from '../../../store';
 import { Button, FeatureCard, ScriptureText, SPACING, Text } from '../../../ui';
+import { useRecitationPlayer } from '../../recitation';
 import { useSurahDescription } from '../use-surah-description';
 
-export function SurahHeading({ surah }: { surah: number }): ReactNode {
+interface SurahHeadingProps {
+  surah: number;
+  /** For the page layout, whose ayahs have no buttons. */
+  hasPlayButton: boolean;
+}
+
+export function SurahHeading({ surah, hasPlayButton }: SurahHeadingProps): ReactNode {
   const { t, language } = useLocalization();
+  const player = useRecitationPlayer();
   const offersTranslation = useRows(downloadedTranslationsTable).size === 0 && language !== 'ar';
   const description = useSurahDescription(surah);
   return (
@@ -27,7 +36,15 @@ export function SurahHeading({ surah }: { surah: number }): ReactNode {
           </ScriptureText>
         )}
       </FeatureCard>
-      {offersTranslation && (
+      {hasPlayButton && (
+        <Button
+          variant="plain"
+          icon={PlayIcon}
+          label={t('quran.reader.playSurah')}
+          onPress={() => player.play({ surah, ayah: 1 })}
+        />
+      )}
+      {offersTranslation && !hasPlayButton && (
         <Button
           variant="plain"
           icon={TranslateIcon}
@@ -40,7 +57,7 @@ export function SurahHeading({ surah }: { surah: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Padding, because the list's measurement of its header can leave out a margin.
+  // Padding, because the list's measurement of a row can leave out a margin.
   container: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   card: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
 });

@@ -15,6 +15,8 @@ import { PassageList } from './passage-list';
 import { ReaderSettings } from './reader-settings';
 import { SurahFooter } from './surah-footer';
 
+type ReaderSheet = 'settings' | 'jump' | 'ayah';
+
 interface SurahReaderProps {
   surah: number;
   /** The ayah that a link, a bookmark or "continue reading" named. */
@@ -37,7 +39,10 @@ export function SurahReader({
   const [target, setTarget] = useState({ ayah: linkedAyah, jumpCount: 0 });
   const [currentAyah, setCurrentAyah] = useState(linkedAyah ?? 1);
   const [selectedAyah, setSelectedAyah] = useState(1);
-  const [openSheet, setOpenSheet] = useState<'settings' | 'jump' | 'ayah' | null>(null);
+  // It keeps its value while the sheet fades out.
+  const [sheet, setSheet] = useState<ReaderSheet | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const selectedReference = { surah, ayah: selectedAyah };
   const { names, ayahCount } = getSurah(surah);
 
   const recordAyah = useEffectEvent((ayah: number) =>
@@ -45,7 +50,12 @@ export function SurahReader({
   );
   useEffect(() => recordAyah(currentAyah), [currentAyah]);
 
-  const closeSheet = (): void => setOpenSheet(null);
+  const closeSheet = (): void => setIsSheetOpen(false);
+
+  function openSheet(nextSheet: ReaderSheet): void {
+    setSheet(nextSheet);
+    setIsSheetOpen(true);
+  }
 
   function jumpToAyah(ayah: number): void {
     closeSheet();
@@ -55,7 +65,7 @@ export function SurahReader({
 
   function selectAyah(ayah: number): void {
     setSelectedAyah(ayah);
-    setOpenSheet('ayah');
+    openSheet('ayah');
   }
 
   function showNextSurah(): void {
@@ -73,25 +83,25 @@ export function SurahReader({
           <IconButton
             icon={ListNumbersIcon}
             label={t('quran.reader.jump')}
-            onPress={() => setOpenSheet('jump')}
+            onPress={() => openSheet('jump')}
           />
           <IconButton
             icon={TextAaIcon}
             label={t('quran.reader.settings')}
-            onPress={() => setOpenSheet('settings')}
+            onPress={() => openSheet('settings')}
           />
         </>
       }
     >
       {isLoading ? (
-        <ListSkeleton />
+        <ListSkeleton rowCount={2} />
       ) : (
         <PassageList
           // Each of these changes every row's height, so the list restarts at the current ayah.
           key={[layout, textSize, translation?.id, target.jumpCount].join()}
           surah={surah}
           initialAyah={currentAyah}
-          markedAyah={openSheet === 'ayah' ? selectedAyah : target.ayah}
+          markedAyah={isSheetOpen && sheet === 'ayah' ? selectedAyah : target.ayah}
           layout={layout}
           textSize={textSize}
           translation={translation}
@@ -101,27 +111,25 @@ export function SurahReader({
         />
       )}
       <ReaderPlayer />
-      <Sheet
-        title={t('quran.reader.settings')}
-        isOpen={openSheet === 'settings'}
-        onClose={closeSheet}
-      >
-        <ReaderSettings onLeave={closeSheet} />
-      </Sheet>
-      <Sheet title={t('quran.reader.jump')} isOpen={openSheet === 'jump'} onClose={closeSheet}>
-        <JumpForm ayahCount={ayahCount} onSubmit={jumpToAyah} />
-      </Sheet>
-      <Sheet
-        title={formatNamedReference({ surah, ayah: selectedAyah })}
-        isOpen={openSheet === 'ayah'}
-        onClose={closeSheet}
-      >
-        <AyahActions
-          reference={{ surah, ayah: selectedAyah }}
-          translation={translation}
-          onDone={closeSheet}
-        />
-      </Sheet>
+      {sheet && (
+        <Sheet
+          title={
+            sheet === 'ayah' ? formatNamedReference(selectedReference) : t(`quran.reader.${sheet}`)
+          }
+          isOpen={isSheetOpen}
+          onClose={closeSheet}
+        >
+          {sheet === 'settings' && <ReaderSettings onLeave={closeSheet} />}
+          {sheet === 'jump' && <JumpForm ayahCount={ayahCount} onSubmit={jumpToAyah} />}
+          {sheet === 'ayah' && (
+            <AyahActions
+              reference={selectedReference}
+              translation={translation}
+              onDone={closeSheet}
+            />
+          )}
+        </Sheet>
+      )}
     </Screen>
   );
 }

@@ -1,15 +1,18 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
-import { type RefObject, useEffect, useEffectEvent, useRef } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { estimateAyahOffset, findPassageIndex, type Passage } from '../../../domain/quran';
 import { BASMALA_AYAH, getDisplayedAyah } from '../../../domain/recitation';
 import { SECOND_MS } from '../../../domain/time';
 import { useServices } from '../../../services';
+import { findItemIndex, type ReaderItem } from './reader-item';
 
 /** After a scroll gesture, the list leaves the recitation unfollowed for this long. */
 const FOLLOW_DELAY_MS = 6 * SECOND_MS;
 /** Covers the error of estimating an ayah's lines from the length of its text. */
 const PARAGRAPH_MARGIN = 80;
+/** How far beyond the screen rows are mounted, once the user has scrolled. */
+const DRAW_DISTANCE = 250;
 
 interface ReaderScrollOptions {
   listRef: RefObject<LegendListRef | null>;
@@ -18,10 +21,11 @@ interface ReaderScrollOptions {
   onChangeAyah(ayah: number): void;
 }
 
-interface ScrollHandlers {
+interface ScrollProps {
+  drawDistance: number;
   onUserScroll(): void;
   onScrollEndDrag(): void;
-  onFirstVisibleItemChanged(info: { item: Passage }): void;
+  onFirstVisibleItemChanged(info: { item: ReaderItem }): void;
 }
 
 /** Reports the ayah that the user scrolls to, and follows the recitation while they do not scroll. */
@@ -30,23 +34,24 @@ export function useReaderScroll({
   passages,
   recitedAyah,
   onChangeAyah,
-}: ReaderScrollOptions): ScrollHandlers {
+}: ReaderScrollOptions): ScrollProps {
   const { clock } = useServices();
   const isMotionReduced = useReducedMotion();
   /** Null until the user scrolls, and again once the list follows the recitation. */
   const lastGestureMsRef = useRef<number | null>(null);
+  const [hasScrolled, setHasScrolled] = useState(false);
   const previousAyahRef = useRef(recitedAyah);
 
   const followAyah = useEffectEvent((ayah: number) => {
     const list = listRef.current;
     const elapsedMs = clock.getNow().getTime() - (lastGestureMsRef.current ?? -Infinity);
-    const index = findPassageIndex(passages, ayah);
-    const passage = passages[index];
+    const passage = passages[findPassageIndex(passages, ayah)];
     if (!list || !passage || elapsedMs < FOLLOW_DELAY_MS) return;
 
     lastGestureMsRef.current = null;
     onChangeAyah(getDisplayedAyah(ayah));
     const animated = !isMotionReduced;
+    const index = findItemIndex(passages, ayah);
     const rowHeight = list.getState().sizeAtIndex(index);
     if (ayah === BASMALA_AYAH) {
       void list.scrollToOffset({ offset: 0, animated });
@@ -66,13 +71,17 @@ export function useReaderScroll({
 
   const recordGesture = (): void => {
     lastGestureMsRef.current = clock.getNow().getTime();
+    setHasScrolled(true);
   };
   return {
+    // One row can be taller than the screen, so the reader opens with the visible rows only.
+    drawDistance: hasScrolled ? DRAW_DISTANCE : 0,
     onUserScroll: recordGesture,
     onScrollEndDrag: recordGesture,
     onFirstVisibleItemChanged({ item }) {
       // Near the end of a surah, the opened ayah cannot reach the top; it stays the position.
-      if (lastGestureMsRef.current !== null) onChangeAyah(item.firstAyah);
+      if (lastGestureMsRef.current === null || item === 'footer') return;
+      onChangeAyah(item === 'heading' ? 1 : item.firstAyah);
     },
   };
 }

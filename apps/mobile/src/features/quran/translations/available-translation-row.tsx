@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { TranslationSummary } from '../../../domain/quran-translation';
 import { useLocalization } from '../../../i18n';
-import { Card, Icon, Row, SPACING, Text, Touchable, useTheme } from '../../../ui';
+import { Icon, Row, SPACING, Text, Touchable, useTheme } from '../../../ui';
 import { TranslationDetails } from './translation-details';
 import type { DownloadStatus } from './use-translation-downloads';
 
@@ -32,25 +32,23 @@ export function AvailableTranslationRow({
       onPress={() => !isDownloading && onDownload(summary.id)}
       style={styles.row}
     >
-      <Card>
-        <Row gap={SPACING.md}>
-          <TranslationDetails summary={summary} />
-          {isDownloading ? (
-            <ActivityIndicator aria-hidden color={colors.primary} />
-          ) : (
-            <Icon icon={isUpdate ? ArrowsClockwiseIcon : DownloadSimpleIcon} color="primary" />
-          )}
-        </Row>
-        {status !== null && !isDownloading && (
-          <Text role="alert" variant="label" color="danger">
-            {t(`quran.translations.failures.${status}`)}
-          </Text>
+      <Row gap={SPACING.md}>
+        <TranslationDetails summary={summary} />
+        {isDownloading ? (
+          <ActivityIndicator aria-hidden color={colors.primary} />
+        ) : (
+          <Icon icon={isUpdate ? ArrowsClockwiseIcon : DownloadSimpleIcon} color="primary" />
         )}
-      </Card>
+      </Row>
+      {status !== null && !isDownloading && (
+        <Text role="alert" variant="label" color="danger">
+          {t(`quran.translations.failures.${status}`)}
+        </Text>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  row: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

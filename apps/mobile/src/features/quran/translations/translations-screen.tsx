@@ -1,25 +1,32 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useQuery } from '@tanstack/react-query';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../../i18n';
 import { useServices } from '../../../services';
 import { downloadedTranslationsTable, useRows } from '../../../store';
-import { Banner, ListSkeleton, Screen, SectionTitle, SPACING, StateView, Text } from '../../../ui';
+import {
+  Banner,
+  ItemList,
+  ListSkeleton,
+  Screen,
+  SectionTitle,
+  SPACING,
+  StateView,
+  Text,
+} from '../../../ui';
 import { AvailableTranslationRow } from './available-translation-row';
 import { DownloadedTranslations } from './downloaded-translations';
 import { useTranslationDownloads } from './use-translation-downloads';
 
-const ESTIMATED_ROW_HEIGHT = 100;
+const ESTIMATED_ROW_HEIGHT = 88;
 
 export function TranslationsScreen(): ReactNode {
-  const { t, language, direction } = useLocalization();
+  const { t, language } = useLocalization();
   const { quranCatalog } = useServices();
   const downloaded = useRows(downloadedTranslationsTable);
   const { statusById, startDownload } = useTranslationDownloads();
-  const extraData = useMemo(() => ({ statusById, downloaded }), [statusById, downloaded]);
   const catalog = useQuery({
     queryKey: ['translations'],
     queryFn: () => quranCatalog.listTranslations(),
@@ -47,33 +54,29 @@ export function TranslationsScreen(): ReactNode {
     );
   }
 
+  const header = (
+    <View style={styles.header}>
+      {downloaded.size > 0 && <DownloadedTranslations summaries={[...downloaded.values()]} />}
+      {!catalog.data && catalog.isFetching && <ListSkeleton rowCount={2} />}
+      {isUnreachable && (
+        <Banner
+          icon={WifiSlashIcon}
+          message={t('quran.translations.offline.message')}
+          actions={[retryAction]}
+        />
+      )}
+      {available.length > 0 && <SectionTitle>{t('quran.translations.available')}</SectionTitle>}
+    </View>
+  );
   return (
     <Screen title={t('quran.translations.title')} isScrollable={false}>
-      <LegendList
-        testID="translation-list"
-        rtl={direction === 'rtl'}
-        data={available}
-        extraData={extraData}
-        keyExtractor={({ id }) => id}
-        recycleItems
-        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            {downloaded.size > 0 && <DownloadedTranslations summaries={[...downloaded.values()]} />}
-            {!catalog.data && catalog.isFetching && <ListSkeleton rowCount={3} />}
-            {isUnreachable && (
-              <Banner
-                icon={WifiSlashIcon}
-                message={t('quran.translations.offline.message')}
-                actions={[retryAction]}
-              />
-            )}
-            {available.length > 0 && (
-              <SectionTitle>{t('quran.translations.available')}</SectionTitle>
-            )}
-          </View>
-        }
-        renderItem={({ item: summary }) => (
+      <ItemList
+        variant="grouped"
+        items={available}
+        estimatedItemHeight={ESTIMATED_ROW_HEIGHT}
+        header={header}
+        emptyState={<View style={styles.gutters}>{header}</View>}
+        renderItem={(summary) => (
           <AvailableTranslationRow
             summary={summary}
             isUpdate={downloaded.has(summary.id)}
@@ -81,7 +84,7 @@ export function TranslationsScreen(): ReactNode {
             onDownload={startDownload}
           />
         )}
-        ListFooterComponent={
+        footer={
           <Text variant="label" color="textMuted" align="center" style={styles.note}>
             {t('quran.translations.note')}
           </Text>
@@ -92,6 +95,7 @@ export function TranslationsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  note: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  gutters: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  note: { paddingTop: SPACING.md },
 });

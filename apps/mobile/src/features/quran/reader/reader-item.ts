@@ -1,0 +1,21 @@
+import { findPassageIndex, type Passage } from '../../../domain/quran';
+
+/** The heading and the footer are items too, so that they are mounted only near the screen. */
+export type ReaderItem = 'heading' | Passage | 'footer';
+
+export function listReaderItems(passages: readonly Passage[]): ReaderItem[] {
+  return ['heading', ...passages, 'footer'];
+}
+
+/** Returns the index in `listReaderItems(passages)` of the passage that holds `ayah`. */
+export function findItemIndex(passages: readonly Passage[], ayah: number): number {
+  return findPassageIndex(passages, ayah) + 1;
+}
+
+export function getItemKey(item: ReaderItem): string {
+  return typeof item === 'string' ? item : String(item.firstAyah);
+}
+
+export function getItemType(item: ReaderItem): string {
+  return typeof item === 'string' ? item : 'passage';
+}
