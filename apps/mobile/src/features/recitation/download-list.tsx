@@ -2,13 +2,15 @@ import { LegendList } from '@legendapp/list/react-native';
 import { type ReactNode, useMemo } from 'react';
 import type { Reciter } from '../../domain/recitation';
 import { useLocalization } from '../../i18n';
-import { ListSkeleton } from '../../ui';
+import { useEntitlement } from '../billing';
 import { DownloadFailureBanner } from './download-failure-banner';
 import { DownloadRow } from './download-row';
 import { DownloadSummary } from './download-summary';
 import { useDownloadState } from './use-downloads';
 
 const ESTIMATED_ROW_HEIGHT = 69;
+const ESTIMATED_HEADER_HEIGHT = 280;
+const DRAW_DISTANCE = 100;
 /** The first rows are on screen already, under the summary. */
 const UNSCROLLED_ROW_COUNT = 4;
 
@@ -26,8 +28,10 @@ export function DownloadList({
   const { direction } = useLocalization();
   const { storedSurahs, queue, failure } = useDownloadState(reciter.id);
   const stored = storedSurahs[reciter.id];
-  const extraData = useMemo(() => ({ stored, queue }), [stored, queue]);
-  if (!stored) return <ListSkeleton />;
+  const { isPremium } = useEntitlement();
+  const extraData = useMemo(() => ({ stored, queue, isPremium }), [stored, queue, isPremium]);
+  // The files are listed within a few frames, so a skeleton would only flicker.
+  if (!stored) return null;
 
   const initialIndex = reciter.surahs.indexOf(initialSurah);
   return (
@@ -40,7 +44,9 @@ export function DownloadList({
         extraData={extraData}
         keyExtractor={String}
         recycleItems
+        drawDistance={DRAW_DISTANCE}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        estimatedHeaderSize={ESTIMATED_HEADER_HEIGHT}
         initialScrollIndex={initialIndex >= UNSCROLLED_ROW_COUNT ? initialIndex : undefined}
         ListHeaderComponent={
           <DownloadSummary
@@ -53,6 +59,7 @@ export function DownloadList({
           <DownloadRow
             reciter={reciter}
             surah={surah}
+            isPremium={isPremium}
             stored={stored.get(surah)}
             queueIndex={queue.findIndex(
               (job) => job.reciter.id === reciter.id && job.surah === surah,

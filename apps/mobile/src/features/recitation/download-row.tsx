@@ -27,22 +27,27 @@ import {
   Text,
   useRunAction,
 } from '../../ui';
-import { useEntitlement } from '../billing';
 import { useDownloader } from './use-downloads';
 import { useFileSizeFormatter } from './use-file-size-formatter';
 
 interface DownloadRowProps {
   reciter: Reciter;
   surah: number;
+  isPremium: boolean;
   stored: StoredSurah | undefined;
   /** 0 while it downloads, higher while it waits, and -1 otherwise. */
   queueIndex: number;
 }
 
-export function DownloadRow({ reciter, surah, stored, queueIndex }: DownloadRowProps): ReactNode {
+export function DownloadRow({
+  reciter,
+  surah,
+  isPremium,
+  stored,
+  queueIndex,
+}: DownloadRowProps): ReactNode {
   const { t, language, joinDetails } = useLocalization();
   const { dialogs } = useServices();
-  const { isPremium } = useEntitlement();
   const downloader = useDownloader();
   const runAction = useRunAction();
   const formatFileSize = useFileSizeFormatter();
@@ -52,11 +57,12 @@ export function DownloadRow({ reciter, surah, stored, queueIndex }: DownloadRowP
   const storedCount = countStoredAyahs(stored);
   const isQueued = queueIndex >= 0;
   const isDownloaded = stored !== undefined && isSurahDownloaded(reciter, stored);
-  const progressText = t('recitation.downloads.progress', { storedCount, ayahCount });
+  const ayahs = t('quran.ayahCount', { count: ayahCount });
+  const progressText = t('recitation.downloads.progress', { storedCount, ayahs });
 
   function describeStatus(): string {
     if (queueIndex > 0) return t('recitation.downloads.waiting');
-    if (!stored) return isQueued ? progressText : t('quran.ayahCount', { count: ayahCount });
+    if (!stored) return isQueued ? progressText : ayahs;
     const status = isDownloaded ? t('recitation.downloads.downloaded') : progressText;
     return joinDetails(status, formatFileSize(stored.sizeBytes));
   }

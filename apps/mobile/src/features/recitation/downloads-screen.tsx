@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { selectReciter } from '../../domain/recitation';
 import { useLocalization } from '../../i18n';
 import { recitersValue, useValue } from '../../store';
@@ -31,7 +32,7 @@ export function DownloadsScreen(): ReactNode {
   }
 
   return (
-    <Screen title={t('recitation.downloads.title')} isScrollable={!reciter}>
+    <Screen title={t('recitation.downloads.title')} isScrollable={false}>
       {reciter ? (
         <DownloadList
           reciter={reciter}
@@ -39,7 +40,9 @@ export function DownloadsScreen(): ReactNode {
           onChangeReciter={changeReciter}
         />
       ) : (
-        <NoReciters refresh={refresh} />
+        <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+          <NoReciters refresh={refresh} />
+        </ScrollView>
       )}
     </Screen>
   );

@@ -8,7 +8,7 @@ import { ListSkeleton, StateView } from '../../ui';
 /** The loading, offline and empty states while no reciter is stored. */
 export function NoReciters({ refresh }: { refresh: UseQueryResult }): ReactNode {
   const { t } = useLocalization();
-  if (refresh.isFetching) return <ListSkeleton rowCount={4} />;
+  if (refresh.isFetching) return <ListSkeleton rowCount={2} />;
   const key = refresh.isSuccess ? 'recitation.failures.noReciter' : 'recitation.recitersOffline';
   return (
     <StateView

@@ -7,11 +7,13 @@ import { PlayerBar } from './player-bar';
 import { RangeForm } from './range-form';
 import { ReciterList } from './reciter-list';
 import { useRecitationSession } from './use-recitation-player';
+import { useReciterSelection } from './use-reciter-selection';
 
 /** The player under the reader. Its title opens the playback options. */
 export function ReaderPlayer(): ReactNode {
   const { t } = useLocalization();
   const session = useRecitationSession();
+  const selectReciter = useReciterSelection();
   const [page, setPage] = useState<PlayerPage>('options');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!session) {
@@ -35,7 +37,14 @@ export function ReaderPlayer(): ReactNode {
         {page === 'options' && (
           <PlaybackOptions session={session} onOpenPage={setPage} onLeave={closeSheet} />
         )}
-        {page === 'reciter' && <ReciterList onDone={closeSheet} />}
+        {page === 'reciter' && (
+          <ReciterList
+            onSelect={(reciter) => {
+              closeSheet();
+              selectReciter(reciter);
+            }}
+          />
+        )}
         {page === 'repeatRange' && <RangeForm session={session} onDone={closeSheet} />}
       </Sheet>
     </>

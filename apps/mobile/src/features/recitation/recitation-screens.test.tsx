@@ -1,5 +1,6 @@
+import { createBillingServer } from '../../../test/billing-server';
 import { ENTITLEMENT, FREE_RECITER, PREMIUM_RECITER } from '../../../test/quran-fixtures';
-import { advanceTime, layOutList, pressControl, renderApp } from '../../../test/render-app';
+import { advanceTime, layOutList, pressControl, renderApp, screen } from '../../../test/render-app';
 import { entitlementValue, recitationSettingsValue, recitersValue } from '../../store';
 
 const seedReciters = (store) => store.setValue(recitersValue, [FREE_RECITER, PREMIUM_RECITER]);
@@ -7,6 +8,15 @@ const seedReciters = (store) => store.setValue(recitersValue, [FREE_RECITER, PRE
 function seedSubscriber(store) {
   seedReciters(store);
   store.setValue(entitlementValue, ENTITLEMENT);
+}
+
+async function choosePremiumReciter() {
+  await layOutList('reader-list');
+  await pressControl('Play from 112:1');
+  await pressControl(/Playback options$/);
+  await pressControl(/^Reciter/);
+  await pressControl(/^Low test tones/, 'radio');
+  await advanceTime(0);
 }
 
 test('opens Premium for a download without an entitlement', async () => {
@@ -20,15 +30,21 @@ test('opens Premium for a download without an entitlement', async () => {
 
 test('opens Premium for a premium reciter without an entitlement', async () => {
   const app = await renderApp('/surah/112', { seed: seedReciters });
-  await layOutList('reader-list');
-  await pressControl('Play from 112:1');
-  await pressControl(/Playback options$/);
-  await pressControl(/^Reciter/);
 
-  await pressControl(/^Low test tones/, 'radio');
-  await advanceTime(0);
+  await choosePremiumReciter();
 
   expect(app.getPathname()).toBe('/premium');
+});
+
+test('selects the premium reciter for which the user subscribed', async () => {
+  const { fetch } = createBillingServer();
+  const app = await renderApp('/surah/112', { seed: seedReciters, fetch });
+  await choosePremiumReciter();
+
+  await pressControl('Subscribe for $14.99 a year');
+  await screen.findByText('Premium is active');
+
+  expect((await app.reopenStore()).getValue(recitationSettingsValue).reciterId).toBe('premium');
 });
 
 test.each([
