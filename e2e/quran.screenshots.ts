@@ -1,9 +1,11 @@
+import { getSurahNames } from '../apps/mobile/src/domain/quran';
 import {
   bookmarksTable,
   entitlementValue,
   khatmPlanValue,
   lastReadValue,
   readerSettingsValue,
+  recitationSettingsValue,
 } from '../apps/mobile/src/store';
 import { createTranslation, ENTITLEMENT } from '../apps/mobile/test/quran-fixtures';
 import { disconnectApi } from './support/api';
@@ -49,6 +51,12 @@ function seedReading(store) {
 
 function seedPremium(store) {
   store.setValue(entitlementValue, ENTITLEMENT);
+}
+
+/** The phone has no access token, so the server refuses this reciter. */
+function seedPremiumReciter(store) {
+  seedPremium(store);
+  store.updateValue(recitationSettingsValue, { reciterId: 'test-tones-low' });
 }
 
 function seedDownloads(store, { storage }) {
@@ -138,6 +146,11 @@ defineScreenshots('quran', [
     path: '/surah/19?ayah=10',
     scenario: { seed: (store) => store.updateValue(readerSettingsValue, { layout: 'page' }) },
   },
+  {
+    name: 'reader-page-heading',
+    path: '/surah/36',
+    scenario: { seed: (store) => store.updateValue(readerSettingsValue, { layout: 'page' }) },
+  },
   { name: 'reader-not-found', path: '/surah/2?ayah=300' },
   createSheetState('reader-settings', 'quran.reader.settings'),
   createSheetState('reader-jump', 'quran.reader.jump'),
@@ -154,6 +167,17 @@ defineScreenshots('quran', [
     async prepare(context) {
       await openTranslatedReader(context);
       await pressButton(context.page, 'with a footnote');
+    },
+  },
+  {
+    name: 'search-translation',
+    path: '/translations',
+    scenario: createTranslationScenario,
+    async prepare(context) {
+      await downloadTranslation(context);
+      await context.page.goto('/quran');
+      await context.page.getByRole('searchbox').fill('sample');
+      await context.page.getByTestId('search-match').first().waitFor();
     },
   },
   {
@@ -182,6 +206,27 @@ defineScreenshots('quran', [
     path: '/surah/94',
     scenario: createOfflineScenario,
     prepare: startPlayback,
+  },
+  {
+    name: 'player-premium-required',
+    path: '/surah/94',
+    scenario: { seed: seedPremiumReciter },
+    async prepare(context) {
+      await startPlayback(context);
+      await context.page.getByRole('alert').waitFor();
+    },
+  },
+  {
+    name: 'downloads-premium-required',
+    path: '/downloads',
+    scenario: { seed: seedPremiumReciter },
+    async prepare({ page, t, language }) {
+      await pressButton(
+        page,
+        t('recitation.downloads.download', { name: getSurahNames(1)[language] }),
+      );
+      await page.getByRole('alert').waitFor();
+    },
   },
   {
     name: 'downloads-locked',
