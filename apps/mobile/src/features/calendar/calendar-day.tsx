@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   type CalendarSystem,
@@ -9,10 +9,8 @@ import {
 import { convertToHijriDate } from '../../domain/hijri';
 import { getDayOfMonth, type IsoDate } from '../../domain/time';
 import { useLocalization } from '../../i18n';
-import { Icon, MIN_TOUCH_SIZE, RADIUS, Row, Text, Touchable, useTheme } from '../../ui';
-import { getEventMarker, getFastingMarker, MARKERS } from './markers';
-
-const MARKER_SIZE = 12;
+import { MIN_TOUCH_SIZE, RADIUS, Row, Text, Touchable, useTheme } from '../../ui';
+import { DayMarker, MARKER_SIZE, type MarkerName } from './day-marker';
 
 interface CalendarDayProps {
   date: IsoDate;
@@ -20,16 +18,17 @@ interface CalendarDayProps {
   options: EventOptions;
   isToday: boolean;
   isSelected: boolean;
-  onPress(): void;
+  onSelect(date: IsoDate): void;
 }
 
-export function CalendarDay({
+/** Memoized, so that selecting a day renders two cells rather than the month. */
+export const CalendarDay = memo(function CalendarDay({
   date,
   system,
   options,
   isToday,
   isSelected,
-  onPress,
+  onSelect,
 }: CalendarDayProps): ReactNode {
   const { t, formatDate, formatDigits, formatHijriDate } = useLocalization();
   const { colors } = useTheme();
@@ -37,10 +36,8 @@ export function CalendarDay({
   const events = listEvents(date, options);
   const fastingDay = getFastingDay(date, options.hijriSettings);
   const dayNumbers = { hijri: hijriDate.day, gregorian: getDayOfMonth(date) };
-  const markerNames = [
-    ...events.map(getEventMarker),
-    ...(fastingDay ? [getFastingMarker(fastingDay)] : []),
-  ];
+  const markerNames: MarkerName[] = events.map(({ isNight }) => (isNight ? 'night' : 'event'));
+  if (fastingDay) markerNames.push(fastingDay.ruling === 'forbidden' ? 'forbidden' : 'fast');
   const label = [
     formatDate(date, 'long'),
     formatHijriDate(hijriDate),
@@ -54,7 +51,7 @@ export function CalendarDay({
     <Touchable
       label={label.filter(Boolean).join(', ')}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(date)}
       style={[
         styles.day,
         {
@@ -82,17 +79,12 @@ export function CalendarDay({
       </Text>
       <Row gap={2} style={styles.markers}>
         {markerNames.map((name) => (
-          <Icon
-            key={name}
-            {...MARKERS[name]}
-            color={isSelected ? 'onPrimary' : MARKERS[name].color}
-            size={MARKER_SIZE}
-          />
+          <DayMarker key={name} name={name} color={isSelected ? 'onPrimary' : undefined} />
         ))}
       </Row>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   day: {

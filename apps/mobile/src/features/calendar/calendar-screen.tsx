@@ -7,6 +7,7 @@ import { hijriSettingsValue, useStore, useToday, useValue } from '../../store';
 import {
   Button,
   ChipGroup,
+  Deferred,
   ListCard,
   Screen,
   SectionTitle,
@@ -48,21 +49,23 @@ export function CalendarScreen(): ReactNode {
       />
       <MonthCard system={system} selectedDate={selectedDate} onSelect={setPickedDate} />
       <DayCard date={selectedDate} />
-      <SectionTitle>{t('calendar.upcoming')}</SectionTitle>
-      <UpcomingEvents />
-      <ListCard>
-        <StepperRow
-          isSigned
-          title={t('calendar.adjustment')}
-          min={-MAX_ADJUSTMENT_DAYS}
-          max={MAX_ADJUSTMENT_DAYS}
-          value={adjustmentDays}
-          onChange={(value) => store.updateValue(hijriSettingsValue, { adjustmentDays: value })}
-        />
-      </ListCard>
-      <Text variant="label" color="textMuted" style={{ paddingHorizontal: SPACING.xs }}>
-        {t('calendar.sightingNote')}
-      </Text>
+      <Deferred>
+        <SectionTitle>{t('calendar.upcoming')}</SectionTitle>
+        <UpcomingEvents />
+        <ListCard>
+          <StepperRow
+            isSigned
+            title={t('calendar.adjustment')}
+            min={-MAX_ADJUSTMENT_DAYS}
+            max={MAX_ADJUSTMENT_DAYS}
+            value={adjustmentDays}
+            onChange={(value) => store.updateValue(hijriSettingsValue, { adjustmentDays: value })}
+          />
+        </ListCard>
+        <Text variant="label" color="textMuted" style={{ paddingHorizontal: SPACING.xs }}>
+          {t('calendar.sightingNote')}
+        </Text>
+      </Deferred>
     </Screen>
   );
 }

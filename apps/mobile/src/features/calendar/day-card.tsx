@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
+import { BowlFoodIcon } from 'phosphor-react-native/src/icons/BowlFood';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import type { ReactNode } from 'react';
 import { getFastingDay, listEvents } from '../../domain/calendar';
 import { convertToHijriDate } from '../../domain/hijri';
@@ -9,7 +11,7 @@ import { useLocalization } from '../../i18n';
 import { locationValue, prayerSettingsValue, useValue } from '../../store';
 import { ListCard, ListRow, SPACING, Touchable } from '../../ui';
 import { PrayerStrip } from '../prayer';
-import { FASTING_ICONS, getEventMarker, MARKERS } from './markers';
+import { getEventIcon } from './get-event-icon';
 import { useEventOptions } from './use-event-options';
 
 /** The events, the fasting ruling and the prayer times of `date`. */
@@ -30,7 +32,7 @@ export function DayCard({ date }: { date: IsoDate }): ReactNode {
       {listEvents(date, options).map((event) => (
         <ListRow
           key={event.name}
-          icon={MARKERS[getEventMarker(event)].icon}
+          icon={getEventIcon(event)}
           tone="accent"
           title={t(`calendar.events.${event.name}`)}
           subtitle={event.isNight ? t('calendar.beginsAtSunset') : undefined}
@@ -38,7 +40,7 @@ export function DayCard({ date }: { date: IsoDate }): ReactNode {
       ))}
       {fastingDay && (
         <ListRow
-          icon={FASTING_ICONS[fastingDay.ruling]}
+          icon={fastingDay.ruling === 'forbidden' ? ProhibitIcon : BowlFoodIcon}
           tone={fastingDay.ruling === 'forbidden' ? 'danger' : 'primary'}
           title={t(`calendar.rulings.${fastingDay.ruling}`)}
           subtitle={t(`calendar.fasts.${fastingDay.reason}`)}

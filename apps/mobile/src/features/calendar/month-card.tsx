@@ -8,11 +8,11 @@ import { convertToHijriDate } from '../../domain/hijri';
 import { addDays, type IsoDate } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { useToday } from '../../store';
-import { Card, Icon, PeriodHeader, SPACING } from '../../ui';
+import { Card, PeriodHeader, SPACING } from '../../ui';
 import { CalendarDay } from './calendar-day';
 import { DayGrid } from './day-grid';
+import { DayMarker, MARKER_NAMES } from './day-marker';
 import { Legend } from './legend';
-import { MARKER_NAMES, MARKERS } from './markers';
 import { useEventOptions } from './use-event-options';
 
 interface MonthCardProps {
@@ -64,14 +64,14 @@ export function MonthCard({ system, selectedDate, onSelect }: MonthCardProps): R
             options={options}
             isToday={date === today}
             isSelected={date === selectedDate}
-            onPress={() => onSelect(date)}
+            onSelect={onSelect}
           />
         )}
       />
       <Legend
         items={MARKER_NAMES.map((name) => ({
           label: t(`calendar.legend.${name}`),
-          marker: <Icon {...MARKERS[name]} size={12} />,
+          marker: <DayMarker name={name} />,
         }))}
       />
     </Card>

@@ -4,7 +4,7 @@ import { countDaysBetween } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { useToday } from '../../store';
 import { ListCard, ListRow } from '../../ui';
-import { getEventMarker, MARKERS } from './markers';
+import { getEventIcon } from './get-event-icon';
 import { useEventOptions } from './use-event-options';
 
 const UPCOMING_EVENT_COUNT = 6;
@@ -25,7 +25,7 @@ export function UpcomingEvents(): ReactNode {
         return (
           <ListRow
             key={event.name}
-            icon={MARKERS[getEventMarker(event)].icon}
+            icon={getEventIcon(event)}
             tone="accent"
             title={t(`calendar.events.${event.name}`)}
             subtitle={joinDetails(
