@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { calculatePrayerDay, PRAYERS } from '../../domain/prayer';
-import { getPrayerState, isDayExcused, isDayPaused, type PrayerLog } from '../../domain/prayer-log';
+import { getPrayerState, isDayExcused, isDayPaused } from '../../domain/prayer-log';
 import { type IsoDate, MINUTE_MS } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { useNow } from '../../services';
@@ -8,10 +8,12 @@ import { locationValue, prayerSettingsValue, useStore, useValue } from '../../st
 import { ListCard, SwitchRow } from '../../ui';
 import { setDayExcused } from './prayer-log-actions';
 import { PrayerRow } from './prayer-row';
+import { usePrayerLog } from './use-prayer-log';
 
-export function DayPrayers({ log, date }: { log: PrayerLog; date: IsoDate }): ReactNode {
+export function DayPrayers({ date }: { date: IsoDate }): ReactNode {
   const { t, formatTime } = useLocalization();
   const store = useStore();
+  const log = usePrayerLog({ start: date, end: date });
   const now = useNow(MINUTE_MS);
   const location = useValue(locationValue);
   const settings = useValue(prayerSettingsValue);

@@ -6,10 +6,8 @@ import { getDayOfMonth, type IsoDate } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, Text, Touchable, useTheme } from '../../ui';
 import { formatPrayerName } from '../prayer';
-import { StateDot } from './state-dot';
+import { StateDots } from './state-dots';
 import { StateRing } from './state-ring';
-
-const DOT_SIZE = 18;
 
 interface LogDayProps {
   log: PrayerLog;
@@ -58,9 +56,7 @@ export function LogDay({
       ) : (
         <>
           {dayNumber}
-          {PRAYERS.map((prayer) => (
-            <StateDot key={prayer} state={getState(prayer)} size={DOT_SIZE} />
-          ))}
+          <StateDots states={PRAYERS.map(getState)} />
         </>
       )}
     </Touchable>

@@ -10,7 +10,7 @@ import { TotalCard } from '../amounts';
 import { formatPrayerName, PRAYER_ICONS } from '../prayer';
 import { BacklogSheet } from './backlog-sheet';
 import { makeUpPrayer } from './prayer-log-actions';
-import { useOwedPrayers } from './use-prayer-log';
+import { useOwedPrayers } from './use-owed-prayers';
 
 export function MakeUpScreen(): ReactNode {
   const { t, formatNumber } = useLocalization();
@@ -62,7 +62,11 @@ export function MakeUpScreen(): ReactNode {
             key={prayer}
             icon={PRAYER_ICONS[prayer]}
             title={formatPrayerName(prayer, t)}
-            subtitle={t('prayerLog.makeUp.count', { number: formatNumber(count) })}
+            subtitle={
+              count > 0
+                ? t('prayerLog.makeUp.count', { number: formatNumber(count) })
+                : t('prayerLog.makeUp.noneLeft')
+            }
             trailing={count > 0 && <Badge label={t('prayerLog.makeUp.action')} />}
             onPress={count > 0 ? () => recordMakeUp(prayer) : undefined}
           />

@@ -1,30 +1,31 @@
 import type { ReactNode } from 'react';
 import { getGregorianMonthRange, getWeekRange, listRangeDates } from '../../domain/calendar';
-import { countPrayerStates, type PrayerLog } from '../../domain/prayer-log';
+import { countPrayerStates } from '../../domain/prayer-log';
 import { addDays, type IsoDate } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { useToday } from '../../store';
 import { Card, PeriodHeader, SPACING } from '../../ui';
 import { DayGrid, Legend, useWeekCountryCode } from '../calendar';
 import { LogDay } from './log-day';
-import { StateDot } from './state-dot';
+import { StateDots } from './state-dots';
+import { usePrayerLog } from './use-prayer-log';
 
 const LEGEND_STATES = ['prayed', 'missed', 'madeUp', 'excused'] as const;
 
 interface PeriodCardProps {
-  log: PrayerLog;
   period: 'week' | 'month';
   /** The card shows the period that contains it. */
   selectedDate: IsoDate;
   onSelect(date: IsoDate): void;
 }
 
-export function PeriodCard({ log, period, selectedDate, onSelect }: PeriodCardProps): ReactNode {
+export function PeriodCard({ period, selectedDate, onSelect }: PeriodCardProps): ReactNode {
   const { t, formatDate, formatDigits } = useLocalization();
   const today = useToday();
   const countryCode = useWeekCountryCode();
   const getRange = period === 'week' ? getWeekRange : getGregorianMonthRange;
   const range = getRange(selectedDate, countryCode);
+  const log = usePrayerLog(range);
   const counts = countPrayerStates(
     log,
     listRangeDates(range).filter((date) => date <= today),
@@ -65,7 +66,7 @@ export function PeriodCard({ log, period, selectedDate, onSelect }: PeriodCardPr
         items={LEGEND_STATES.filter((state) => state === 'prayed' || counts[state] > 0).map(
           (state) => ({
             label: `${t(`prayerLog.states.${state}`)} ${formatDigits(counts[state])}`,
-            marker: <StateDot state={state} size={16} />,
+            marker: <StateDots states={[state]} />,
           }),
         )}
       />

@@ -1,34 +1,31 @@
-import { router } from 'expo-router';
-import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { PauseCircleIcon } from 'phosphor-react-native/src/icons/PauseCircle';
 import { type ReactNode, useState } from 'react';
 import type { IsoDate } from '../../domain/time';
 import { useLocalization } from '../../i18n';
-import { prayerLogPausedSinceValue, useStore, useToday } from '../../store';
+import { prayerLogPausedSinceValue, useStore, useToday, useValue } from '../../store';
 import {
   Banner,
   Button,
   ChipGroup,
+  Deferred,
   ListCard,
-  ListRow,
   Screen,
   SectionTitle,
   SwitchRow,
 } from '../../ui';
 import { DayPrayers } from './day-prayers';
+import { MakeUpRow } from './make-up-row';
 import { PeriodCard } from './period-card';
 import { resumeLog } from './prayer-log-actions';
-import { useOwedPrayers, usePrayerLog } from './use-prayer-log';
 
 const PERIODS = ['week', 'month'] as const;
 type Period = (typeof PERIODS)[number];
 
 export function PrayerLogScreen(): ReactNode {
-  const { t, formatDate, formatNumber } = useLocalization();
+  const { t, formatDate } = useLocalization();
   const store = useStore();
   const today = useToday();
-  const log = usePrayerLog();
-  const owedPrayers = useOwedPrayers();
+  const isPaused = useValue(prayerLogPausedSinceValue) !== null;
   const [period, setPeriod] = useState<Period>('week');
   // Null follows today, across midnight.
   const [pickedDate, setPickedDate] = useState<IsoDate | null>(null);
@@ -43,7 +40,7 @@ export function PrayerLogScreen(): ReactNode {
         )
       }
     >
-      {log.pausedSince !== null && (
+      {isPaused && (
         <Banner
           icon={PauseCircleIcon}
           message={t('prayerLog.pause.active')}
@@ -57,7 +54,6 @@ export function PrayerLogScreen(): ReactNode {
         onChange={setPeriod}
       />
       <PeriodCard
-        log={log}
         period={period}
         selectedDate={selectedDate}
         onSelect={(date) => setPickedDate(date === today ? null : date)}
@@ -65,25 +61,22 @@ export function PrayerLogScreen(): ReactNode {
       <SectionTitle>
         {selectedDate === today ? t('common.today') : formatDate(selectedDate, 'full')}
       </SectionTitle>
-      <DayPrayers log={log} date={selectedDate} />
-      <ListCard>
-        <ListRow
-          icon={ArrowClockwiseIcon}
-          title={t('prayerLog.makeUp.title')}
-          value={formatNumber(owedPrayers.total)}
-          onPress={() => router.push('/prayer-log/make-up')}
-        />
-        <SwitchRow
-          icon={PauseCircleIcon}
-          tone="accent"
-          title={t('prayerLog.pause.title')}
-          subtitle={t('prayerLog.pause.hint')}
-          isOn={log.pausedSince !== null}
-          onChange={(isOn) =>
-            isOn ? store.setValue(prayerLogPausedSinceValue, today) : resumeLog(store, today)
-          }
-        />
-      </ListCard>
+      <DayPrayers date={selectedDate} />
+      <Deferred>
+        <ListCard>
+          <MakeUpRow />
+          <SwitchRow
+            icon={PauseCircleIcon}
+            tone="accent"
+            title={t('prayerLog.pause.title')}
+            subtitle={t('prayerLog.pause.hint')}
+            isOn={isPaused}
+            onChange={(isOn) =>
+              isOn ? store.setValue(prayerLogPausedSinceValue, today) : resumeLog(store, today)
+            }
+          />
+        </ListCard>
+      </Deferred>
     </Screen>
   );
 }

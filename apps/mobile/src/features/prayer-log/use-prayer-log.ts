@@ -1,28 +1,16 @@
-import { useMemo } from 'react';
-import { type Prayer, PRAYERS } from '../../domain/prayer';
-import { listMissedDates, type PrayerLog } from '../../domain/prayer-log';
-import {
-  prayerBacklogTable,
-  prayerLogPausedSinceValue,
-  prayerLogTable,
-  useRows,
-  useValue,
-} from '../../store';
+import { type DateRange, getMonthId } from '../../domain/calendar';
+import type { PrayerLog } from '../../domain/prayer-log';
+import { prayerLogPausedSinceValue, prayerLogTable, useRow, useValue } from '../../store';
 
-export function usePrayerLog(): PrayerLog {
-  const months = useRows(prayerLogTable);
-  const pausedSince = useValue(prayerLogPausedSinceValue);
-  return useMemo(() => ({ months, pausedSince }), [months, pausedSince]);
-}
-
-/** Returns how many prayers are to be made up: the logged misses and the backlog. */
-export function useOwedPrayers(): { total: number; counts: { prayer: Prayer; count: number }[] } {
-  const log = usePrayerLog();
-  const backlog = useRows(prayerBacklogTable);
-  const missedDates = useMemo(() => listMissedDates(log), [log]);
-  const counts = PRAYERS.map((prayer) => ({
-    prayer,
-    count: missedDates[prayer].length + (backlog.get(prayer)?.count ?? 0),
-  }));
-  return { counts, total: counts.reduce((sum, { count }) => sum + count, 0) };
+/** Returns the log of the months of `start` and `end` only, so that no other row is validated. */
+export function usePrayerLog({ start, end }: DateRange): PrayerLog {
+  const startMonth = useRow(prayerLogTable, getMonthId(start)) ?? {};
+  const endMonth = useRow(prayerLogTable, getMonthId(end)) ?? {};
+  return {
+    months: new Map([
+      [getMonthId(start), startMonth],
+      [getMonthId(end), endMonth],
+    ]),
+    pausedSince: useValue(prayerLogPausedSinceValue),
+  };
 }
