@@ -32,10 +32,22 @@ function countBeads(count: number, target: number | null): { total: number; fill
   return { total, filled: Math.ceil((count * total) / target) };
 }
 
-/** Fills its parent. */
+/** Returns the SVG path of bead `index` of `beadCount`, clockwise from the top. */
+function createBeadPath(index: number, beadCount: number, radius: number): string {
+  const angle = (2 * Math.PI * index) / beadCount;
+  const left = CENTER + RING_RADIUS * Math.sin(angle) - radius;
+  const centerY = CENTER - RING_RADIUS * Math.cos(angle);
+  const halfCircle = `a${radius} ${radius} 0 1 0`;
+  return `M${left} ${centerY}${halfCircle} ${2 * radius} 0${halfCircle} ${-2 * radius} 0`;
+}
+
+/** Fills its parent. The beads of one colour share a path, because each shape is a native view. */
 export function BeadRing({ count, target, isPressed }: BeadRingProps): ReactNode {
   const { colors } = useTheme();
   const { total, filled } = countBeads(count, target);
+  const beadPaths = Array.from({ length: total }, (_, index) =>
+    createBeadPath(index, total, BEAD_RADIUS),
+  );
   return (
     <Svg
       aria-hidden
@@ -51,20 +63,11 @@ export function BeadRing({ count, target, isPressed }: BeadRingProps): ReactNode
         fill={isPressed ? colors.primarySubtle : colors.surface}
       />
       <Path d={STAR_PATH} fill="none" stroke={colors.border} strokeWidth={0.3} />
-      {Array.from({ length: total }, (_, index) => {
-        const angle = (2 * Math.PI * index) / total;
-        const isCurrent = index === filled - 1 && count !== target;
-        const restingColor = index < filled ? colors.primary : colors.border;
-        return (
-          <Circle
-            key={index}
-            cx={CENTER + RING_RADIUS * Math.sin(angle)}
-            cy={CENTER - RING_RADIUS * Math.cos(angle)}
-            r={isCurrent ? CURRENT_BEAD_RADIUS : BEAD_RADIUS}
-            fill={isCurrent ? colors.accent : restingColor}
-          />
-        );
-      })}
+      <Path d={beadPaths.slice(filled).join('')} fill={colors.border} />
+      <Path d={beadPaths.slice(0, filled).join('')} fill={colors.primary} />
+      {filled > 0 && count !== target && (
+        <Path d={createBeadPath(filled - 1, total, CURRENT_BEAD_RADIUS)} fill={colors.accent} />
+      )}
     </Svg>
   );
 }

@@ -10,6 +10,8 @@ import { Screen, SPACING, StateView } from '../../ui';
 import { TotalCard } from '../amounts';
 import { HistoryDayCard } from './history-day-card';
 
+const ESTIMATED_CARD_HEIGHT = 180;
+
 export function TasbihHistoryScreen(): ReactNode {
   const { t, direction, formatNumber } = useLocalization();
   const months = useRows(tasbihHistoryTable);
@@ -37,6 +39,7 @@ export function TasbihHistoryScreen(): ReactNode {
         data={days}
         rtl={direction === 'rtl'}
         recycleItems
+        estimatedItemSize={ESTIMATED_CARD_HEIGHT}
         keyExtractor={(day) => day.date}
         renderItem={({ item }) => <HistoryDayCard day={item} />}
         contentContainerStyle={styles.list}
