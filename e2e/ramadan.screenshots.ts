@@ -39,7 +39,6 @@ defineScreenshots('ramadan', [
     prepare: ({ page, t }) =>
       page.getByText(t('ramadan.timetable.sightingNote')).scrollIntoViewIfNeeded(),
   },
-  { name: 'routine-editor', path: '/ramadan/routine' },
   { name: 'routine', path, scenario, prepare: selectTab('routine') },
   {
     name: 'make-up',

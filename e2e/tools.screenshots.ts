@@ -53,7 +53,6 @@ function createFaraidhScenario(heirs, otherRelatives = []) {
 
 defineScreenshots('tools', [
   { name: 'grid', path: '/tools' },
-  { name: 'grid-end', path: '/tools', prepare: scrollToText('tools.names.janazah') },
   {
     name: 'no-match',
     path: '/tools',
@@ -66,7 +65,12 @@ defineScreenshots('tools', [
 
 defineScreenshots('tasbih', [
   { name: 'counter', path: '/tasbih', scenario: tasbihScenario },
-  { name: 'target', path: '/tasbih', prepare: pressButton('tasbih.target') },
+  {
+    name: 'target',
+    path: '/tasbih',
+    prepare: ({ page, t }) =>
+      page.getByRole('button', { name: t('tasbih.target'), exact: true }).click(),
+  },
   { name: 'own-dhikr', path: '/tasbih', prepare: pressButton('tasbih.custom.title') },
   {
     name: 'history',
@@ -175,7 +179,6 @@ defineScreenshots('prayer-log', [
 ]);
 
 defineScreenshots('backup', [
-  { name: 'start', path: '/backup' },
   {
     name: 'restore',
     path: '/backup',

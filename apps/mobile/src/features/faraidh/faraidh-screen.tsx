@@ -13,6 +13,7 @@ import { faraidhDraftValue } from '../../store';
 import {
   Button,
   Card,
+  Deferred,
   ListCard,
   Screen,
   SectionTitle,
@@ -87,17 +88,19 @@ export function FaraidhScreen(): ReactNode {
       </Card>
       <SectionTitle>{t('faraidh.heirsTitle')}</SectionTitle>
       <HeirList heirs={heirs.value} onChange={heirs.onChange} />
-      <SectionTitle>{t('faraidh.relativesTitle')}</SectionTitle>
-      <ListCard>
-        {OTHER_RELATIVES.map((relative) => (
-          <SwitchRow
-            key={relative}
-            title={t(`faraidh.relatives.${relative}`)}
-            isOn={otherRelatives.value.includes(relative)}
-            onChange={(isOn) => setRelative(relative, isOn)}
-          />
-        ))}
-      </ListCard>
+      <Deferred>
+        <SectionTitle>{t('faraidh.relativesTitle')}</SectionTitle>
+        <ListCard>
+          {OTHER_RELATIVES.map((relative) => (
+            <SwitchRow
+              key={relative}
+              title={t(`faraidh.relatives.${relative}`)}
+              isOn={otherRelatives.value.includes(relative)}
+              onChange={(isOn) => setRelative(relative, isOn)}
+            />
+          ))}
+        </ListCard>
+      </Deferred>
     </Screen>
   );
 }

@@ -6,6 +6,8 @@ import { getShareColor } from './share-colors';
 import type { ShareExplanation } from './share-explanations';
 
 const DOT_SIZE = 10;
+const INDENT = DOT_SIZE + SPACING.sm;
+const NO_BREAK_SPACE = '\u00a0';
 
 export function ShareRow({ explanation }: { explanation: ShareExplanation }): ReactNode {
   const { t } = useLocalization();
@@ -44,7 +46,7 @@ export function ShareRow({ explanation }: { explanation: ShareExplanation }): Re
             {text}{' '}
             {source && (
               <Text variant="label" weight="medium" color="primary">
-                {t(`faraidh.sources.${source}`)}
+                {t(`faraidh.sources.${source}`).replaceAll(' ', NO_BREAK_SPACE)}
               </Text>
             )}
           </Text>
@@ -56,9 +58,9 @@ export function ShareRow({ explanation }: { explanation: ShareExplanation }): Re
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  heading: { flexWrap: 'wrap', rowGap: SPACING.xs },
-  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: RADIUS.pill },
-  title: { maxWidth: '88%' },
+  heading: { flexWrap: 'wrap', rowGap: SPACING.xs, paddingStart: INDENT },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, marginStart: -INDENT, borderRadius: RADIUS.pill },
+  title: { maxWidth: '100%' },
   amount: { flexGrow: 1 },
-  details: { gap: SPACING.xs, paddingStart: DOT_SIZE + SPACING.sm },
+  details: { gap: SPACING.xs, paddingStart: INDENT },
 });

@@ -11,6 +11,7 @@ interface TimetableRowProps {
   /** What a screen reader says for the whole row. */
   label?: string;
   variant: 'header' | 'today' | 'past' | 'future';
+  isShaded?: boolean;
 }
 
 const VARIANT_COLORS = {
@@ -20,14 +21,23 @@ const VARIANT_COLORS = {
   future: 'text',
 } as const;
 
-export function TimetableRow({ cells, label, variant }: TimetableRowProps): ReactNode {
+export function TimetableRow({
+  cells,
+  label,
+  variant,
+  isShaded = false,
+}: TimetableRowProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Row
       accessible
       aria-label={label}
       gap={SPACING.xs}
-      style={[styles.row, variant === 'today' && { backgroundColor: colors.primary }]}
+      style={[
+        styles.row,
+        isShaded && { backgroundColor: colors.background },
+        variant === 'today' && { backgroundColor: colors.primary },
+      ]}
     >
       {cells.map((cell, index) => (
         <Text

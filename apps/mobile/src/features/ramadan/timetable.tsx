@@ -90,11 +90,12 @@ export function Timetable({ year, location }: TimetableProps): ReactNode {
               t('prayer.names.iftar'),
             ]}
           />
-          {rows.map(({ prayerDay: { date }, cells, line }) => (
+          {rows.map(({ prayerDay: { date }, cells, line }, index) => (
             <TimetableRow
               key={date}
               cells={cells}
               label={line}
+              isShaded={index % 2 === 0}
               variant={getRowVariant(date, today)}
             />
           ))}

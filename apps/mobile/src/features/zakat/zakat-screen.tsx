@@ -10,7 +10,7 @@ import {
 import { useLocalization } from '../../i18n';
 import { useServices } from '../../services';
 import { useStore, useToday, zakatRecordsTable } from '../../store';
-import { FeatureCard, IconButton, Screen, SPACING, Text, useRunAction } from '../../ui';
+import { Deferred, FeatureCard, IconButton, Screen, SPACING, Text, useRunAction } from '../../ui';
 import { ClearFormButton } from '../amounts';
 import { useZakatForm } from './use-zakat-form';
 import { ZakatFields } from './zakat-fields';
@@ -77,7 +77,7 @@ export function ZakatScreen(): ReactNode {
         </Text>
       </FeatureCard>
       <ZakatFields {...zakatForm} />
-      {draft && result && <ZakatSteps input={draft} result={result} />}
+      <Deferred>{draft && result && <ZakatSteps input={draft} result={result} />}</Deferred>
     </Screen>
   );
 }

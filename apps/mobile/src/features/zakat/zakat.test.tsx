@@ -48,7 +48,7 @@ test('reopens a record in a calculator that was already open', async () => {
   await typeText('Cash', '7');
 
   await pressControl('Saved calculations');
-  await layOutList('zakat-records');
+  await layOutList('item-list');
   await pressControl(/^20,000\.00/);
   await pressControl('Open in the calculator');
 
@@ -58,7 +58,7 @@ test('reopens a record in a calculator that was already open', async () => {
 test('deletes a record', async () => {
   await renderApp('/zakat/records', { seed: seedZakatRecord });
 
-  await layOutList('zakat-records');
+  await layOutList('item-list');
   await pressControl(/^20,000\.00/);
   await pressControl('Delete');
 

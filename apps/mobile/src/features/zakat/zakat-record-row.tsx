@@ -6,15 +6,15 @@ import { convertToHijriDate } from '../../domain/hijri';
 import type { ZakatRecord } from '../../domain/zakat';
 import { useLocalization } from '../../i18n';
 import { hijriSettingsValue, useToday, useValue } from '../../store';
-import { Card, ListRow, SPACING } from '../../ui';
+import { ListRow } from '../../ui';
 import { useFormatMoney } from '../amounts';
 
-interface ZakatRecordCardProps {
+interface ZakatRecordRowProps {
   recordId: string;
   record: ZakatRecord;
 }
 
-export function ZakatRecordCard({ recordId, record }: ZakatRecordCardProps): ReactNode {
+export function ZakatRecordRow({ recordId, record }: ZakatRecordRowProps): ReactNode {
   const { formatDate, formatHijriDate } = useLocalization();
   const formatMoney = useFormatMoney();
   const today = useToday();
@@ -22,14 +22,12 @@ export function ZakatRecordCard({ recordId, record }: ZakatRecordCardProps): Rea
   const hijriDate = convertToHijriDate(date, useValue(hijriSettingsValue));
   const hasPendingReminder = reminderDate !== null && reminderDate >= today;
   return (
-    <Card isPadded={false} style={{ marginBottom: SPACING.md }}>
-      <ListRow
-        icon={hasPendingReminder ? BellRingingIcon : HandCoinsIcon}
-        tone={hasPendingReminder ? 'accent' : 'primary'}
-        title={formatMoney(due)}
-        subtitle={`${formatDate(date, 'long')}\n${formatHijriDate(hijriDate)}`}
-        onPress={() => router.push(`/zakat/records/${recordId}`)}
-      />
-    </Card>
+    <ListRow
+      icon={hasPendingReminder ? BellRingingIcon : HandCoinsIcon}
+      tone={hasPendingReminder ? 'accent' : 'primary'}
+      title={formatMoney(due)}
+      subtitle={`${formatDate(date, 'long')}\n${formatHijriDate(hijriDate)}`}
+      onPress={() => router.push(`/zakat/records/${recordId}`)}
+    />
   );
 }
