@@ -6,8 +6,8 @@ import {
   toCalendarDateTime,
 } from '@internationalized/date';
 import { memoize } from '../cache';
-import { DAY_MS } from './duration';
-import { getUtcDate, type IsoDate } from './iso-date';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './duration';
+import { getUtcDate, getUtcMidnightMs, type IsoDate } from './iso-date';
 
 // The library remembers the name of the phone's zone and takes that zone's offset from Date, which
 // is wrong once the phone moves to another zone. Any override turns that shortcut off.
@@ -57,11 +57,15 @@ export function getClockTime(instant: Date, tz: string): ClockTime {
 
 /** Returns the instant of `time` on `date` in `tz`. A time that DST skips moves forward. */
 export function convertToInstant(date: IsoDate, time: ClockTime, tz: string): Date {
+  const wallClockMs = getUtcMidnightMs(date) + time.hour * HOUR_MS + time.minute * MINUTE_MS;
+  const offsetMs = getUtcOffsetMs(new Date(wallClockMs - DAY_MS), tz);
+  const isNearTransition = offsetMs !== getUtcOffsetMs(new Date(wallClockMs + DAY_MS), tz);
+  if (!isNearTransition) return new Date(wallClockMs - offsetMs);
   return toCalendarDateTime(parseDate(date), new Time(time.hour, time.minute)).toDate(tz);
 }
 
 export function getStartOfDay(date: IsoDate, tz: string): Date {
-  return parseDate(date).toDate(tz);
+  return convertToInstant(date, { hour: 0, minute: 0 }, tz);
 }
 
 /** Whether this phone knows `tz` as an IANA time zone name. */

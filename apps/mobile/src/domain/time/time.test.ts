@@ -1,4 +1,13 @@
-import { addMonths, convertToInstant, getClockTime, getStartOfDay, parseClockTime } from '.';
+import { parseDateTime } from '@internationalized/date';
+import fc from 'fast-check';
+import {
+  addDays,
+  addMonths,
+  convertToInstant,
+  getClockTime,
+  getStartOfDay,
+  parseClockTime,
+} from '.';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -31,6 +40,25 @@ test.each([
 test('a time that summer time skips moves forward', () => {
   expect(convertToInstant('2027-03-28', { hour: 1, minute: 30 }, 'Europe/London')).toEqual(
     new Date('2027-03-28T01:30:00Z'),
+  );
+});
+
+test('the cached offsets give the same instant as the library', () => {
+  const dates = fc.integer({ min: 0, max: 730 }).map((dayCount) => addDays('2026-01-01', dayCount));
+  const zones = fc.constantFrom(
+    'Africa/Casablanca',
+    'America/Santiago',
+    'Australia/Lord_Howe',
+    'Pacific/Apia',
+  );
+
+  fc.assert(
+    fc.property(dates, fc.integer({ min: 0, max: 23 }), zones, (date, hour, tz) => {
+      expect(convertToInstant(date, { hour, minute: 0 }, tz)).toEqual(
+        parseDateTime(date).set({ hour }).toDate(tz),
+      );
+    }),
+    { seed: 1, numRuns: 2000 },
   );
 });
 
