@@ -1,8 +1,8 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LocationSetting } from '../../domain/location';
-import { LightStatusBar, SKY_GRADIENTS, SPACING } from '../../ui';
+import { Deferred, LightStatusBar, SKY_GRADIENTS, SPACING } from '../../ui';
 import { AlertsBanner } from '../alerts';
 import { DailyDuaCard, DailyHadithCard } from '../library';
 import { MovePrompt } from '../location';
@@ -15,8 +15,6 @@ import { TodayCard } from './today-card';
 export function HomeContent({ location }: { location: LocationSetting }): ReactNode {
   const status = usePrayerStatus(location);
   const insets = useSafeAreaInsets();
-  // False in the first render, so that the times do not wait for native calls or the library.
-  const hasRendered = useDeferredValue(true, false);
   return (
     <>
       <LightStatusBar />
@@ -25,21 +23,17 @@ export function HomeContent({ location }: { location: LocationSetting }): ReactN
         <HomeHero location={location} status={status} />
         <View style={styles.sections}>
           <TodayCard location={location} status={status} />
-          {hasRendered && (
-            <>
-              <AlertsBanner />
-              <MovePrompt location={location} />
-            </>
-          )}
+          <Deferred>
+            <AlertsBanner />
+            <MovePrompt location={location} />
+          </Deferred>
           <ForbiddenTimeBanner window={status.activeWindow} tz={location.tz} />
           <TimesNotes days={[status.today]} location={location} />
           <HomeShortcuts />
-          {hasRendered && (
-            <>
-              <DailyHadithCard />
-              <DailyDuaCard />
-            </>
-          )}
+          <Deferred>
+            <DailyHadithCard />
+            <DailyDuaCard />
+          </Deferred>
         </View>
       </ScrollView>
     </>

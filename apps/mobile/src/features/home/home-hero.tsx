@@ -6,27 +6,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { convertToHijriDate } from '../../domain/hijri';
 import { getLocationLabel, type LocationSetting } from '../../domain/location';
-import { getPrayerName, type PrayerStatus } from '../../domain/prayer';
+import type { PrayerStatus } from '../../domain/prayer';
 import { useLocalization } from '../../i18n';
 import { hijriSettingsValue, useValue } from '../../store';
-import {
-  Countdown,
-  Icon,
-  IconButton,
-  MIN_TOUCH_SIZE,
-  Row,
-  Sky,
-  SPACING,
-  Text,
-  Touchable,
-} from '../../ui';
-import { formatPrayerName } from '../prayer';
-import { FastCountdownLine } from '../ramadan';
+import { Icon, IconButton, MIN_TOUCH_SIZE, Row, Sky, SPACING, Text, Touchable } from '../../ui';
+import { HomeCountdown } from './home-countdown';
 
 /** How far the first card reaches up into the hero. */
 export const CARD_OVERLAP = 36;
-/** The width that the sun and the moon take at the end of the sky. */
-const CELESTIAL_BODY_WIDTH = 100;
 const MAX_HEADER_FONT_SCALE = 1.4;
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -36,9 +23,9 @@ interface HomeHeroProps {
 }
 
 export function HomeHero({ location, status }: HomeHeroProps): ReactNode {
-  const { t, language, formatDate, formatHijriDate, formatTime, joinDetails } = useLocalization();
+  const { t, language, formatDate, formatHijriDate, joinDetails } = useLocalization();
   const hijriSettings = useValue(hijriSettingsValue);
-  const { today, next, current } = status;
+  const { today } = status;
   const cityLabel = getLocationLabel(location, language);
   const dates = joinDetails(
     formatHijriDate(convertToHijriDate(today.date, hijriSettings)),
@@ -84,23 +71,7 @@ export function HomeHero({ location, status }: HomeHeroProps): ReactNode {
         />
       </Row>
 
-      <View style={styles.countdown}>
-        <Text variant="heading" weight="medium" color="onImage">
-          {t(`home.countdownTitles.${getPrayerName(next.prayer, next.date)}`)}
-        </Text>
-        <Countdown target={next.time} variant="display" color="onImage" />
-        <View style={styles.captions}>
-          <Text variant="label" color="onImage">
-            {current
-              ? t('home.currentPrayer', {
-                  prayer: formatPrayerName(getPrayerName(current.prayer, current.date), t),
-                  time: formatTime(current.end, location.tz),
-                })
-              : t('home.startsAt', { time: formatTime(next.time, location.tz) })}
-          </Text>
-          <FastCountdownLine location={location} />
-        </View>
-      </View>
+      <HomeCountdown location={location} status={status} />
     </View>
   );
 }
@@ -110,6 +81,4 @@ const styles = StyleSheet.create({
   header: { paddingTop: SPACING.sm, paddingEnd: SPACING.sm },
   location: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   city: { flexShrink: 1 },
-  countdown: { marginTop: SPACING.xl, paddingEnd: SPACING.lg },
-  captions: { marginEnd: CELESTIAL_BODY_WIDTH - SPACING.lg },
 });

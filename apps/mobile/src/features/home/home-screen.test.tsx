@@ -57,6 +57,20 @@ test('shows tomorrow’s end of sehri after Maghrib', async () => {
   expect(screen.getByRole('button', { name: /Next sehri 5:11 AM/ })).toBeOnTheScreen();
 });
 
+// On this day sehri ends at 05:11, Fajr is at 05:12, Maghrib at 17:57 and iftar at 17:59.
+test.each([
+  ['04:30', 'Sehri ends in', '0:41:00'],
+  ['13:00', 'Asr in', '3:20:00'],
+  ['17:00', 'Iftar in', '0:59:00'],
+  ['17:58', 'Iftar in', '0:01:00'],
+  ['18:00', 'Isha in', '1:12:00'],
+])('at %s in Ramadan the countdown reads "%s %s"', async (time, title, remainingTime) => {
+  await renderApp('/', { now: `2027-02-20T${time}:00+06:00` });
+
+  expect(screen.getByText(title)).toBeOnTheScreen();
+  expect(screen.getByText(remainingTime)).toBeOnTheScreen();
+});
+
 test('names Jumu‘ah on a Friday', async () => {
   await renderApp('/', { now: '2027-01-15T10:00:00+06:00' });
 
