@@ -2,6 +2,7 @@ import type { Services } from '../services';
 import { openStoreReader } from '../store';
 import { applyWellbeingPolicy } from './apply-wellbeing-policy';
 import { rescheduleAlertsInBackground } from './reschedule-alerts';
+import { revokeQueuedSessions } from './session-revocation';
 import { deleteOrphanedPushToken } from './sync-push-token';
 import { updateWidgets } from './update-widgets';
 
@@ -13,5 +14,6 @@ export async function refreshInBackground(services: Services): Promise<void> {
     applyWellbeingPolicy(context),
     updateWidgets(context),
     deleteOrphanedPushToken(context),
+    revokeQueuedSessions(services),
   ]);
 }
