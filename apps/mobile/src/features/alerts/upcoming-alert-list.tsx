@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../i18n';
 import type { PendingNotification } from '../../services/alerts';
-import { Card, SectionTitle, SPACING } from '../../ui';
+import { CardSlice, SectionTitle, SPACING } from '../../ui';
 import { UpcomingAlertRow } from './upcoming-alert-row';
 
 const ESTIMATED_ROW_HEIGHT = 78;
@@ -22,13 +22,16 @@ export function UpcomingAlertList({ alerts, children }: UpcomingAlertListProps):
       data={alerts}
       rtl={direction === 'rtl'}
       recycleItems
+      extraData={alerts.length}
+      drawDistance={ESTIMATED_ROW_HEIGHT}
+      contentContainerStyle={styles.content}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
+      renderItem={({ item, index }) => (
         <View style={styles.item}>
-          <Card isPadded={false}>
+          <CardSlice isFirst={index === 0} isLast={index === alerts.length - 1}>
             <UpcomingAlertRow alert={item} />
-          </Card>
+          </CardSlice>
         </View>
       )}
       ListHeaderComponent={
@@ -48,5 +51,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },
-  item: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  item: { paddingHorizontal: SPACING.lg },
+  content: { paddingBottom: SPACING.md },
 });

@@ -48,7 +48,12 @@ export function MatchResultSheet({
   const day = calculatePrayerDay(currentDay.date, location, settings);
   const sehriDelayMinutes = (day.sehriEnd.getTime() - currentDay.sehriEnd.getTime()) / MINUTE_MS;
   return (
-    <Sheet title={t('prayer.match.matched')} isOpen onClose={onClose}>
+    <Sheet
+      title={t('prayer.match.matched')}
+      isOpen
+      onClose={onClose}
+      footer={<Button label={t('prayer.match.apply')} onPress={() => onApply(settings)} />}
+    >
       <ListCard>
         <ListRow
           title={t(`prayer.methods.${settings.method}`)}
@@ -68,7 +73,6 @@ export function MatchResultSheet({
       {sehriDelayMinutes > 0 && (
         <Banner message={t('prayer.match.sehriDelay', { minutes: sehriDelayMinutes })} />
       )}
-      <Button label={t('prayer.match.apply')} onPress={() => onApply(settings)} />
     </Sheet>
   );
 }

@@ -1,26 +1,18 @@
-import { type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { LocationSetting } from '../../domain/location';
 import { calculatePrayerDay } from '../../domain/prayer';
-import { FRIDAY, getDayOfMonth, getWeekday, type IsoDate, listMonthDates } from '../../domain/time';
+import { type IsoDate, listMonthDates } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { prayerSettingsValue, useValue } from '../../store';
-import { Divider, RADIUS, Row, SPACING, Text, useTheme } from '../../ui';
-import { getEstimateMark } from './estimate-mark';
+import { Divider, Row, SPACING, Text } from '../../ui';
+import { CELL_PROPS, COLUMNS, ROW_HEIGHT, tableStyles } from './month-table-layout';
+import { MonthTableRow } from './month-table-row';
 import { TimesNotes } from './times-notes';
 
-const COLUMNS = ['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
-const ROW_HEIGHT = 38;
 /** The rows that stay in view above today's when the table opens. */
 const CONTEXT_ROW_COUNT = 6;
-/** Seven columns share the width of the screen. */
-const CELL_PROPS = {
-  variant: 'caption',
-  align: 'center',
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: 1.3,
-} as const;
 
 interface MonthTableProps {
   /** Any date in the month. */
@@ -30,94 +22,53 @@ interface MonthTableProps {
 }
 
 export function MonthTable({ date, today, location }: MonthTableProps): ReactNode {
-  const { t, formatDate, formatDigits, formatTime, formatWeekday } = useLocalization();
-  const { colors } = useTheme();
+  const { t, direction } = useLocalization();
   const settings = useValue(prayerSettingsValue);
-  const days = listMonthDates(date).map((monthDate) =>
-    calculatePrayerDay(monthDate, location, settings),
-  );
-  const scrollViewRef = useRef<ScrollView>(null);
-  const scrollToRow = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
-    scrollViewRef.current?.scrollTo({
-      y: Math.max(0, layout.y - CONTEXT_ROW_COUNT * ROW_HEIGHT),
-      animated: false,
-    });
+  const dates = listMonthDates(date);
+  const days = dates.map((monthDate) => calculatePrayerDay(monthDate, location, settings));
+  const firstVisibleIndex = dates.indexOf(today) - CONTEXT_ROW_COUNT;
 
   return (
     <>
-      <Row gap={0} aria-hidden style={[styles.row, styles.header]}>
-        <View style={styles.dateCell} />
+      <Row gap={0} aria-hidden style={tableStyles.row}>
+        <View style={tableStyles.dateCell} />
         {COLUMNS.map((name) => (
           <Text
             key={name}
             {...CELL_PROPS}
             color="textMuted"
-            style={[styles.cell, styles.headerCell]}
+            style={[tableStyles.cell, styles.headerCell]}
           >
             {t(`prayer.names.${name}`)}
           </Text>
         ))}
       </Row>
       <Divider />
-      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
-        <TimesNotes days={days} location={location} />
-        <View>
-          {days.map((day) => {
-            const weekday = getWeekday(day.date);
-            const color = day.date === today ? 'onPrimary' : 'text';
-            const spokenTimes = COLUMNS.map(
-              (name) => `${t(`prayer.names.${name}`)} ${formatTime(day[name], location.tz)}`,
-            );
-            return (
-              <Row
-                key={day.date}
-                gap={0}
-                accessible
-                role="row"
-                onLayout={day.date === today ? scrollToRow : undefined}
-                aria-label={[formatDate(day.date, 'full'), ...spokenTimes].join(', ')}
-                style={[
-                  styles.row,
-                  weekday === FRIDAY && { backgroundColor: colors.primarySubtle },
-                  day.date === today && { backgroundColor: colors.primary },
-                ]}
-              >
-                <Text
-                  {...CELL_PROPS}
-                  align="start"
-                  weight="semibold"
-                  color={color}
-                  style={styles.dateCell}
-                >
-                  {`${formatDigits(getDayOfMonth(day.date))} ${formatWeekday(weekday)}`}
-                </Text>
-                {COLUMNS.map((name) => (
-                  <Text
-                    key={name}
-                    {...CELL_PROPS}
-                    weight="medium"
-                    color={color}
-                    isTabular
-                    style={styles.cell}
-                  >
-                    {formatTime(day[name], location.tz, { omitDayPeriod: true }) +
-                      getEstimateMark(day, name)}
-                  </Text>
-                ))}
-              </Row>
-            );
-          })}
-        </View>
-      </ScrollView>
+      <LegendList
+        key={dates[0]}
+        testID="month-table"
+        data={days}
+        rtl={direction === 'rtl'}
+        recycleItems
+        drawDistance={ROW_HEIGHT}
+        estimatedItemSize={ROW_HEIGHT}
+        getFixedItemSize={() => ROW_HEIGHT}
+        initialScrollIndex={firstVisibleIndex > 0 ? firstVisibleIndex : undefined}
+        keyExtractor={(day) => day.date}
+        renderItem={({ item }) => (
+          <MonthTableRow day={item} tz={location.tz} isToday={item.date === today} />
+        )}
+        ListHeaderComponent={
+          <View style={styles.notes}>
+            <TimesNotes days={days} location={location} />
+          </View>
+        }
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, padding: SPACING.sm },
-  header: { marginHorizontal: SPACING.sm },
-  row: { minHeight: ROW_HEIGHT, borderRadius: RADIUS.small },
-  dateCell: { flex: 1.35, paddingStart: SPACING.sm },
-  cell: { flex: 1 },
   headerCell: { fontSize: 11 },
+  notes: { gap: SPACING.sm, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
 });

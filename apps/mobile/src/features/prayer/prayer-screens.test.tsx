@@ -1,5 +1,12 @@
 import { DHAKA, ISTANBUL, MAKKAH, OSLO } from '../../../test/locations';
-import { advanceTime, fireEvent, pressControl, renderApp, screen } from '../../../test/render-app';
+import {
+  advanceTime,
+  fireEvent,
+  layOutList,
+  pressControl,
+  renderApp,
+  screen,
+} from '../../../test/render-app';
 import { prayerSettingsValue } from '../../store';
 
 async function submitMosqueTimes(times) {
@@ -65,12 +72,13 @@ describe('Calculation', () => {
   });
 });
 
-test('the timetable has a row for each day of the selected month', async () => {
+test('the timetable starts at the first day of the next month', async () => {
   await renderApp('/timetable');
 
   await pressControl('Next month');
+  await layOutList('month-table');
 
-  expect(screen.getAllByRole('row')).toHaveLength(28);
+  expect(screen.getAllByRole('row')[0]).toHaveAccessibleName(/^Monday,? 1 February 2027/);
 });
 
 describe('Match my mosque', () => {

@@ -21,7 +21,7 @@ export function TimetableScreen(): ReactNode {
             onPrevious={() => setDate(addMonths(date, -1))}
             onNext={() => setDate(addMonths(date, 1))}
           />
-          <MonthTable key={date} date={date} today={today} location={location} />
+          <MonthTable date={date} today={today} location={location} />
         </Screen>
       )}
     </WithLocation>

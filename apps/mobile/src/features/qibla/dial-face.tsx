@@ -1,11 +1,24 @@
 import type { ReactNode } from 'react';
-import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { useLocalization } from '../../i18n';
 import { createStarPath, getFontStyle, useTheme } from '../../ui';
 
 const RADIUS = 160;
-const TICK_ANGLES = Array.from({ length: 72 }, (_, index) => index * 5);
+const TICK_OUTER_RADIUS = RADIUS - 8;
 const KAABA_COLORS = { badge: '#EBC373', cloth: '#14211D' };
+
+/** One path for all ticks, because each SVG element is a native view. */
+function createTickPath(stepDegrees: number, length: number): string {
+  return Array.from({ length: 360 / stepDegrees }, (_, index) => {
+    const radians = (index * stepDegrees * Math.PI) / 180;
+    const formatPoint = (radius: number): string =>
+      `${(radius * Math.sin(radians)).toFixed(1)} ${(radius * Math.cos(radians)).toFixed(1)}`;
+    return `M${formatPoint(TICK_OUTER_RADIUS)}L${formatPoint(TICK_OUTER_RADIUS - length)}`;
+  }).join('');
+}
+
+const MINOR_TICK_PATH = createTickPath(5, 6);
+const MAJOR_TICK_PATH = createTickPath(30, 14);
 
 /** The compass rose, north up, with the needle and the Kaaba at `bearingDegrees`. */
 export function DialFace({
@@ -26,20 +39,8 @@ export function DialFace({
         stroke={isAligned ? colors.primary : colors.border}
         strokeWidth={1.5}
       />
-      {TICK_ANGLES.map((angle) => {
-        const isMajor = angle % 30 === 0;
-        return (
-          <Line
-            key={angle}
-            y1={8 - RADIUS}
-            y2={(isMajor ? 22 : 14) - RADIUS}
-            stroke={colors.textMuted}
-            strokeOpacity={isMajor ? 1 : 0.45}
-            strokeWidth={isMajor ? 1.5 : 1}
-            transform={`rotate(${angle})`}
-          />
-        );
-      })}
+      <Path d={MINOR_TICK_PATH} stroke={colors.textMuted} strokeOpacity={0.45} />
+      <Path d={MAJOR_TICK_PATH} stroke={colors.textMuted} strokeWidth={1.5} />
       <Path
         d={createStarPath(0, 0, 84) + createStarPath(0, 0, 56)}
         fill="none"

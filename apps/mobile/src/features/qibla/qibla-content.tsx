@@ -13,6 +13,8 @@ import { useCompass, useReadingValue } from './use-compass';
 
 /** A location follows the phone only in steps of 5 km, so nearer than this the bearing is unreliable. */
 const NEAR_KAABA_KM = 20;
+/** Two figures share a line. */
+const MAX_FIGURE_FONT_SCALE = 1.4;
 
 export function QiblaContent({ location }: { location: LocationSetting }): ReactNode {
   const { t, formatNumber } = useLocalization();
@@ -47,10 +49,20 @@ export function QiblaContent({ location }: { location: LocationSetting }): React
       <Card style={styles.figures}>
         {figures.map(({ value, label }) => (
           <View key={label} accessible style={styles.figure}>
-            <Text variant="heading" align="center" isTabular>
+            <Text
+              variant="heading"
+              align="center"
+              isTabular
+              maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
+            >
               {value}
             </Text>
-            <Text variant="label" color="textMuted" align="center">
+            <Text
+              variant="label"
+              color="textMuted"
+              align="center"
+              maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
+            >
               {label}
             </Text>
           </View>

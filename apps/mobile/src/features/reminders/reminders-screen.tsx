@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { router } from 'expo-router';
 import { AlarmIcon } from 'phosphor-react-native/src/icons/Alarm';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
@@ -7,20 +6,20 @@ import { StyleSheet, View } from 'react-native';
 import { compareReminders } from '../../domain/reminders';
 import { useLocalization } from '../../i18n';
 import { remindersTable, useRows } from '../../store';
-import { Button, Screen, SPACING, StateView } from '../../ui';
+import { Button, ItemList, Screen, SPACING, StateView } from '../../ui';
 import { AlertsBanner } from '../alerts';
 import { ReminderCard } from './reminder-card';
 
 const ESTIMATED_CARD_HEIGHT = 104;
 
 export function RemindersScreen(): ReactNode {
-  const { t, direction } = useLocalization();
-  const reminders = [...useRows(remindersTable)].sort(([, first], [, second]) =>
-    compareReminders(first, second),
-  );
+  const { t } = useLocalization();
+  const items = [...useRows(remindersTable)]
+    .map(([id, reminder]) => ({ id, reminder }))
+    .sort((first, second) => compareReminders(first.reminder, second.reminder));
   const addAction = { label: t('reminders.add'), onPress: () => router.push('/reminders/new') };
 
-  if (reminders.length === 0) {
+  if (items.length === 0) {
     return (
       <Screen title={t('reminders.title')}>
         <StateView
@@ -38,29 +37,20 @@ export function RemindersScreen(): ReactNode {
       isScrollable={false}
       footer={<Button icon={PlusIcon} {...addAction} />}
     >
-      <LegendList
-        testID="reminders"
-        data={reminders}
-        rtl={direction === 'rtl'}
-        recycleItems={false}
-        estimatedItemSize={ESTIMATED_CARD_HEIGHT}
-        keyExtractor={([id]) => id}
-        renderItem={({ item: [id, reminder] }) => (
-          <View style={styles.item}>
-            <ReminderCard id={id} reminder={reminder} />
-          </View>
-        )}
-        ListHeaderComponent={
+      <ItemList
+        items={items}
+        estimatedItemHeight={ESTIMATED_CARD_HEIGHT}
+        header={
           <View style={styles.header}>
             <AlertsBanner />
           </View>
         }
+        renderItem={(item) => <ReminderCard {...item} />}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  item: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  header: { gap: SPACING.md, paddingBottom: SPACING.sm },
 });

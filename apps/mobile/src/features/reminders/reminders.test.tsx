@@ -1,4 +1,5 @@
 import { createReminder } from '../../../test/alert-fixtures';
+import { ISTANBUL } from '../../../test/locations';
 import { fireEvent, layOutList, pressControl, renderApp, screen } from '../../../test/render-app';
 import { remindersTable } from '../../store';
 
@@ -22,7 +23,7 @@ test('creates a custom reminder 45 minutes before Fajr', async () => {
   for (let pressCount = 0; pressCount < 3; pressCount++) await pressControl('Increase Minutes');
 
   await pressControl('Save');
-  await layOutList('reminders');
+  await layOutList('item-list');
 
   expect(
     screen.getByRole('button', { name: 'Tahajjud, 45 min before Fajr, Every day' }),
@@ -42,6 +43,12 @@ test('stores an edited time and weekdays', async () => {
   expect(await listStoredReminders(app)).toMatchObject([
     { timing: { type: 'clock', hour: 21, minute: 30 }, days: [1, 2, 3, 4, 5, 6] },
   ]);
+});
+
+test('starts the week on Monday in Türkiye', async () => {
+  await renderApp('/reminders/new', { location: ISTANBUL });
+
+  expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Mon');
 });
 
 test('refuses a custom reminder without a name', async () => {
@@ -68,7 +75,7 @@ test('refuses a reminder without a weekday', async () => {
 
 test('cancels the notifications of a reminder that is turned off', async () => {
   const app = await renderApp('/reminders', WITH_REMINDER);
-  await layOutList('reminders');
+  await layOutList('item-list');
   expect(await listPendingReminders(app)).toHaveLength(7);
 
   await pressControl(/^Durood/, 'switch');

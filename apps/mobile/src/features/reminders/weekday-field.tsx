@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ALL_WEEKDAYS } from '../../domain/reminders';
 import { useLocalization } from '../../i18n';
 import { Icon, MIN_TOUCH_SIZE, RADIUS, Row, SPACING, Text, Touchable, useTheme } from '../../ui';
+import { useOrderedWeekdays } from './use-ordered-weekdays';
 
 /** The narrowest window in which seven touch targets fit on one line. */
 const SINGLE_LINE_WIDTH = ALL_WEEKDAYS.length * MIN_TOUCH_SIZE + 2 * SPACING.md;
@@ -17,6 +18,7 @@ interface WeekdayFieldProps {
 export function WeekdayField({ value, onChange }: WeekdayFieldProps): ReactNode {
   const { t, formatWeekday } = useLocalization();
   const { colors } = useTheme();
+  const weekdays = useOrderedWeekdays();
   const isSingleLine = useWindowDimensions().width >= SINGLE_LINE_WIDTH;
   const toggleDay = (toggledDay: number): void =>
     onChange(
@@ -27,7 +29,7 @@ export function WeekdayField({ value, onChange }: WeekdayFieldProps): ReactNode 
   return (
     <View style={styles.field}>
       <Row gap={0} style={styles.days}>
-        {ALL_WEEKDAYS.map((day) => {
+        {weekdays.map((day) => {
           const isSelected = value.includes(day);
           const color = isSelected ? 'onPrimary' : 'textMuted';
           return (
