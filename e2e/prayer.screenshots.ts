@@ -1,8 +1,8 @@
-import { MAKKAH, REYKJAVIK, TROMSO } from '../apps/mobile/test/locations';
+import { MAKKAH, OSLO, REYKJAVIK, TROMSO } from '../apps/mobile/test/locations';
 import { PRAYERS } from '../apps/mobile/src/domain/prayer';
 import { defineScreenshots } from './support/screenshots';
 
-const isFreshInstall = { isFreshInstall: true };
+const FRESH_INSTALL = { isFreshInstall: true };
 
 const pressButton =
   (key) =>
@@ -28,36 +28,46 @@ const waitForReading = ({ page, t }) =>
   page.getByText(t('qibla.starting')).waitFor({ state: 'hidden' });
 
 defineScreenshots('onboarding', [
-  { name: 'language', path: '/', scenario: isFreshInstall },
-  { name: 'location', path: '/onboarding/location', scenario: isFreshInstall },
+  { name: 'language', path: '/', scenario: FRESH_INSTALL },
+  { name: 'location', path: '/onboarding/location', scenario: FRESH_INSTALL },
   {
     name: 'location-blocked',
     path: '/onboarding/location',
-    scenario: { ...isFreshInstall, options: { locationPermissionAnswer: 'blocked' } },
+    scenario: { ...FRESH_INSTALL, options: { locationPermissionAnswer: 'blocked' } },
     prepare: pressButton('location.gps.action'),
   },
   {
     name: 'cities',
     path: '/onboarding/location',
-    scenario: isFreshInstall,
+    scenario: FRESH_INSTALL,
     prepare: searchCity('ma'),
   },
   {
     name: 'no-city',
     path: '/onboarding/location',
-    scenario: isFreshInstall,
-    prepare: searchCity('zzzzqqqq'),
+    scenario: FRESH_INSTALL,
+    prepare: searchCity('bdfgklmnprst'),
   },
   {
     name: 'coordinates',
     path: '/onboarding/location',
-    scenario: isFreshInstall,
+    scenario: FRESH_INSTALL,
     prepare: pressButton('location.coordinates.title'),
+  },
+  {
+    name: 'coordinates-time-zone',
+    path: '/onboarding/location',
+    scenario: FRESH_INSTALL,
+    async prepare({ page, t }) {
+      await pressButton('location.coordinates.title')({ page, t });
+      await page.getByLabel(t('location.coordinates.lat.label')).fill('24.1');
+      await page.getByLabel(t('location.coordinates.lon.label')).fill('88.7');
+    },
   },
   {
     name: 'calculation',
     path: '/onboarding/location',
-    scenario: isFreshInstall,
+    scenario: FRESH_INSTALL,
     prepare: pressButton('location.gps.action'),
   },
 ]);
@@ -69,9 +79,20 @@ defineScreenshots('prayer', [
     path: '/prayer-times?date=2027-06-21',
     scenario: { location: REYKJAVIK },
   },
+  {
+    name: 'times-end',
+    path: '/prayer-times?date=2027-06-21',
+    scenario: { location: REYKJAVIK },
+    prepare: ({ page, t }) => page.getByText(t('prayer.match.title')).scrollIntoViewIfNeeded(),
+  },
   { name: 'times-polar', path: '/prayer-times', scenario: { location: TROMSO } },
   { name: 'sheet', path: '/prayer-times', prepare: pressButton('prayer.next') },
   { name: 'timetable', path: '/timetable' },
+  {
+    name: 'timetable-estimated',
+    path: '/timetable',
+    scenario: { location: OSLO, now: '2027-06-25T12:00:00Z' },
+  },
   { name: 'match', path: '/match-mosque' },
   {
     name: 'match-result',

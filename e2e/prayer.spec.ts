@@ -1,8 +1,5 @@
 import { expect, openApp, test } from './support/app';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
+import { pressButton } from './support/prayer';
 
 async function finishOnboarding(page) {
   await expect(page.getByRole('heading', { name: 'Today’s prayer times' })).toBeVisible();
