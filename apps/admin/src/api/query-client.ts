@@ -30,7 +30,8 @@ export const queryClient: QueryClient = new QueryClient({
     async onError(error, _variables, _context, mutation) {
       const { showsErrorInline, showsConflictInline } = mutation.meta ?? {};
       const isConflict = hasErrorCode(error, 'version_conflict');
-      if (!showsErrorInline && !(isConflict && showsConflictInline)) showFailure(describeError(error));
+      if (!showsErrorInline && !(isConflict && showsConflictInline))
+        showFailure(describeError(error));
       // The mutation stays pending until the other version is loaded, because its form then offers it.
       if (isConflict) await queryClient.invalidateQueries();
     },

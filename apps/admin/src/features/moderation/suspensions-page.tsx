@@ -45,7 +45,7 @@ export function SuspensionsPage(): ReactNode {
     },
     {
       header: 'Action',
- narrowDisplay: 'full-width',
+      narrowDisplay: 'full-width',
       isRightAligned: true,
       render: (suspension) => (
         <Button variant="default" size="xs" onClick={() => confirmLift(suspension)}>

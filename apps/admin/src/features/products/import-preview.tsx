@@ -82,7 +82,7 @@ export function ImportPreview({
           title={`${formatCount(ignoredColumns.length, 'column')} won’t be imported`}
           className="user-text"
         >
-          {ignoredColumns.join(', ')}. To import a column, give it its name in the template.
+          {ignoredColumns.join(', ')}. To import a column, name it as the template does.
         </Alert>
       )}
       {hasErrors && (

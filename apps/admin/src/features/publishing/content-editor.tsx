@@ -37,8 +37,7 @@ export function ContentEditor({
   const [isPreviewOpen, preview] = useDisclosure();
   // A draft may be incomplete, so errors appear only after an attempt to publish.
   const [showsErrors, setShowsErrors] = useState(false);
-  const errors = validateDocument(kind, form.values);
-  const hasErrors = Object.keys(errors).length > 0;
+  const errors = showsErrors ? validateDocument(kind, form.values) : {};
   const isBundled = findBundledDocument(kind, item.id) !== undefined;
   const isShown = isShownInApp(item, isBundled);
   const hasDraft = item.draft !== undefined;
@@ -46,6 +45,7 @@ export function ContentEditor({
   const Fields = FIELDS_BY_KIND[kind];
 
   function confirmPublication(): void {
+    const hasErrors = Object.keys(validateDocument(kind, form.values)).length > 0;
     setShowsErrors(hasErrors);
     if (hasErrors) return focusFirstInvalidField();
     requestConfirmation({
@@ -101,10 +101,10 @@ export function ContentEditor({
       {editor.hasConflict && (
         <ConflictAlert onOverwrite={editor.overwriteLatest} onLoadLatest={editor.loadLatest} />
       )}
-      <DocumentContext value={{ form, errors: showsErrors ? errors : {} }}>
+      <DocumentContext value={{ form, errors }}>
         <Fields />
       </DocumentContext>
-      <SaveBar isDirty={isDirty} hasErrors={showsErrors && hasErrors}>
+      <SaveBar isDirty={isDirty} hasErrors={Object.keys(errors).length > 0}>
         <Button variant="subtle" px="xs" leftSection={<DeviceMobileIcon />} onClick={preview.open}>
           Preview
         </Button>

@@ -46,7 +46,7 @@ export function CodeForm({ email, onRestart }: CodeFormProps): ReactNode {
         <Button type="submit" size="md" loading={signIn.isPending}>
           Sign in
         </Button>
-        <Button variant="subtle" onClick={onRestart}>
+        <Button variant="subtle" px={0} onClick={onRestart}>
           Change the address or get a new code
         </Button>
       </Stack>
