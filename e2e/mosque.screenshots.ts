@@ -5,7 +5,7 @@ import { defineScreenshots } from './support/screenshots';
 const path = '/mosques';
 const waitForList = ({ page }) =>
   page
-    .getByTestId('item-list')
+
     .getByRole('button', { name: /Mosque|Camii/ })
     .first()
     .waitFor();

@@ -16,6 +16,16 @@ test('ranks a match in the question above an earlier match in an answer', () => 
   expect(ids).toEqual(['vomiting', 'what-breaks-wudu']);
 });
 
+test('finds a masala by a question whose other words it lacks', () => {
+  const [masala] = searchMasalas('wearing nail polish okay', 'en');
+
+  expect(masala.id).toBe('nail-polish');
+});
+
+test('returns nothing when fewer than half of the words occur', () => {
+  expect(searchMasalas('wudu xyzzy plugh', 'en')).toEqual([]);
+});
+
 test('returns every masala for a blank query', () => {
   expect(searchMasalas('  ', 'en')).toEqual(listMasalas());
 });

@@ -21,14 +21,27 @@ function buildSearchIndex(language: Language): SearchEntry[] {
 
 const getSearchIndex = memoize(buildSearchIndex, (language) => language, 1);
 
-/** Returns the masalas that contain every word of `query`, with matches in the question first. */
+/**
+ * Returns the masalas that contain the most words of `query`, with matches in the question first.
+ * People type a question in their own words, so half of the words are enough.
+ */
 export function searchMasalas(query: string, language: Language): Masala[] {
   const queryWords = normalizeSearchText(query).split(' ').filter(Boolean);
   if (queryWords.length === 0) return listMasalas();
-  const matchesQuery = (text: string): boolean => queryWords.every((word) => text.includes(word));
-  const entries = getSearchIndex(language).filter((entry) => matchesQuery(entry.fullText));
-  return [
-    ...entries.filter((entry) => matchesQuery(entry.questionText)),
-    ...entries.filter((entry) => !matchesQuery(entry.questionText)),
-  ].map((entry) => entry.masala);
+
+  const countWords = (text: string): number =>
+    queryWords.filter((word) => text.includes(word)).length;
+  const matches = getSearchIndex(language).map(({ masala, questionText, fullText }) => ({
+    masala,
+    wordCount: countWords(fullText),
+    questionWordCount: countWords(questionText),
+  }));
+  const minWordCount = Math.max(
+    queryWords.length / 2,
+    ...matches.map(({ wordCount }) => wordCount),
+  );
+  return matches
+    .filter(({ wordCount }) => wordCount >= minWordCount)
+    .sort((first, second) => second.questionWordCount - first.questionWordCount)
+    .map(({ masala }) => masala);
 }

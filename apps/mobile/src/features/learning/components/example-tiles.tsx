@@ -19,7 +19,7 @@ export function ExampleTiles({ examples }: { examples: readonly string[] }): Rea
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 6 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.xs },
   // Six tiles fit in a row at every screen width.
-  tile: { minWidth: '14.5%', paddingHorizontal: SPACING.xs, borderRadius: RADIUS.small },
+  tile: { minWidth: '14.5%', borderRadius: RADIUS.small },
 });

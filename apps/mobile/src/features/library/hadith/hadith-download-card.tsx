@@ -16,7 +16,7 @@ export function HadithDownloadCard({ isUpdate }: { isUpdate: boolean }): ReactNo
   const { dialogs } = useServices();
   const runAction = useRunAction();
   const { remaining, progress, startDownload, stopDownload } = useHadithDownload();
-  const size = formatNumber(Math.ceil(remaining.byteCount / BYTES_PER_MEGABYTE), 0);
+  const size = formatNumber(Math.max(Math.round(remaining.byteCount / BYTES_PER_MEGABYTE), 1), 0);
   const title = t(isUpdate ? 'library.download.updateTitle' : 'library.download.title', {
     totalCount: formatNumber(remaining.hadithCount, 0),
   });
