@@ -90,6 +90,18 @@ defineScreenshots('wellbeing', [
   },
   { name: 'websites', path: '/wellbeing/websites', scenario },
   { name: 'websites-empty', path: '/wellbeing/websites' },
+  {
+    name: 'auto-silent-on',
+    path: '/wellbeing/auto-silent',
+    scenario,
+    prepare: ({ page }) => page.getByRole('switch').click(),
+  },
+  {
+    name: 'apps-without-protection',
+    path: '/wellbeing/apps',
+    scenario: { seed: (store) => seedRules(store, [{ type: 'socialMedia' }]) },
+    prepare: ({ page }) => page.getByText('Chrome').waitFor(),
+  },
   { name: 'auto-silent', path: '/wellbeing/auto-silent' },
   {
     name: 'wrong-pin',

@@ -32,11 +32,15 @@ export interface Policy {
   >;
 }
 
+export function listBlockedSocialMedia(rules: readonly BlockRule[]): typeof SOCIAL_MEDIA {
+  return listEnabledValues(rules, 'socialMedia').length > 0 ? SOCIAL_MEDIA : [];
+}
+
 export function buildBlockingPolicy(
   rules: readonly BlockRule[],
 ): Omit<Policy, 'silentPeriods' | 'blockScreen'> {
   const isEnabled = (type: BlockRule['type']): boolean => listEnabledValues(rules, type).length > 0;
-  const socialMedia = isEnabled('socialMedia') ? SOCIAL_MEDIA : [];
+  const socialMedia = listBlockedSocialMedia(rules);
   const allowedDomains = listEnabledValues(rules, 'allowedDomain');
   const limits = rules.flatMap(({ enabled, value, dailyLimitMinutes }) =>
     enabled && dailyLimitMinutes ? [[value, dailyLimitMinutes] as const] : [],

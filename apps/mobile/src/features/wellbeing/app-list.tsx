@@ -1,26 +1,26 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { normalizeSearchText } from '../../domain/search-text';
 import { useLocalization } from '../../i18n';
-import type { InstalledApp } from '../../services/wellbeing';
-import { ErrorState, ListSkeleton, SearchField, SPACING, StateView } from '../../ui';
+import type { InstalledApp, WellbeingPermission } from '../../services/wellbeing';
+import { ErrorState, ItemList, ListSkeleton, SearchField, SPACING, StateView } from '../../ui';
+import { PermissionBanner } from './permission-banner';
 import { useInstalledApps } from './queries';
 
-const ESTIMATED_ROW_HEIGHT = 60;
+const ESTIMATED_ROW_HEIGHT = 61;
 
 interface AppListProps {
-  /** Scrolls with the list. */
-  header: ReactNode;
+  /** Each that is missing has a banner above the first row. */
+  permissions: WellbeingPermission[];
   /** These come first. */
   pinnedPackages: string[];
   renderApp(app: InstalledApp): ReactNode;
 }
 
 /** The installed apps by name, with a search field. */
-export function AppList({ header, pinnedPackages, renderApp }: AppListProps): ReactNode {
-  const { t, direction } = useLocalization();
+export function AppList({ permissions, pinnedPackages, renderApp }: AppListProps): ReactNode {
+  const { t } = useLocalization();
   const { data: apps, isError, refetch } = useInstalledApps();
   const [query, setQuery] = useState('');
   if (isError) return <ErrorState onRetry={() => void refetch()} />;
@@ -36,34 +36,35 @@ export function AppList({ header, pinnedPackages, renderApp }: AppListProps): Re
 
   return (
     <>
-      <View style={styles.gutters}>
+      <View style={styles.search}>
         <SearchField label={t('wellbeing.apps.search')} value={query} onChangeText={setQuery} />
       </View>
-      <LegendList
-        testID="app-list"
-        data={listedApps}
-        extraData={renderApp}
-        rtl={direction === 'rtl'}
-        recycleItems
-        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-        keyboardShouldPersistTaps="handled"
-        keyExtractor={(app) => app.packageName}
-        renderItem={({ item }) => renderApp(item)}
-        ListHeaderComponent={<View style={styles.gutters}>{header}</View>}
-        ListEmptyComponent={
+      <ItemList
+        variant="grouped"
+        items={listedApps}
+        estimatedItemHeight={ESTIMATED_ROW_HEIGHT}
+        filterKey={searchText ? 'search' : 'all'}
+        renderItem={renderApp}
+        header={
+          <View>
+            {permissions.map((permission) => (
+              <PermissionBanner key={permission} permission={permission} style={styles.banner} />
+            ))}
+          </View>
+        }
+        emptyState={
           <StateView
             icon={MagnifyingGlassIcon}
             title={t('wellbeing.apps.noMatch')}
             message={t('wellbeing.apps.neverBlocked')}
           />
         }
-        style={styles.list}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  gutters: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  list: { flex: 1 },
+  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  banner: { marginBottom: SPACING.md },
 });

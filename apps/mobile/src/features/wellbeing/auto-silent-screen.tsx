@@ -9,6 +9,7 @@ import { useLocalization } from '../../i18n';
 import { autoSilentSettingsValue, useStore, useValue } from '../../store';
 import {
   Button,
+  Deferred,
   ListCard,
   navigateBack,
   Screen,
@@ -34,6 +35,7 @@ export function AutoSilentScreen(): ReactNode {
   const savedSettings = useValue(autoSilentSettingsValue);
   const [draft, setDraft] = useState(savedSettings);
   const hasChanges = JSON.stringify(draft) !== JSON.stringify(savedSettings);
+  const isOn = draft.autoSilent && hasAccess;
   const allowLeaving = useDiscardGuard(hasChanges);
   const title = t('wellbeing.autoSilent.title');
 
@@ -56,7 +58,7 @@ export function AutoSilentScreen(): ReactNode {
             <SwitchRow
               title={t('wellbeing.autoSilent.switch')}
               subtitle={t('wellbeing.autoSilent.azanStillPlays')}
-              isOn={draft.autoSilent && hasAccess}
+              isOn={isOn}
               isDisabled={!hasAccess}
               onChange={(autoSilent) => setDraft({ ...draft, autoSilent })}
             />
@@ -69,25 +71,32 @@ export function AutoSilentScreen(): ReactNode {
               onChange={(silentMinutes) => setDraft({ ...draft, silentMinutes })}
             />
           </ListCard>
-          <SectionTitle>{t('wellbeing.autoSilent.delay')}</SectionTitle>
-          <Text variant="label" color="textMuted">
-            {t('wellbeing.autoSilent.delayNote')}
-          </Text>
-          <ListCard>
-            {SILENCED_PRAYERS.map((prayer) => (
-              <StepperRow
-                key={prayer}
-                title={formatPrayerName(prayer, t)}
-                min={0}
-                max={MAX_SILENT_DELAY_MINUTES}
-                step={STEP_MINUTES}
-                value={draft.delayMinutes[prayer]}
-                onChange={(minutes) =>
-                  setDraft({ ...draft, delayMinutes: { ...draft.delayMinutes, [prayer]: minutes } })
-                }
-              />
-            ))}
-          </ListCard>
+          {isOn && (
+            <Deferred>
+              <SectionTitle>{t('wellbeing.autoSilent.delay')}</SectionTitle>
+              <Text variant="label" color="textMuted">
+                {t('wellbeing.autoSilent.delayNote')}
+              </Text>
+              <ListCard>
+                {SILENCED_PRAYERS.map((prayer) => (
+                  <StepperRow
+                    key={prayer}
+                    title={formatPrayerName(prayer, t)}
+                    min={0}
+                    max={MAX_SILENT_DELAY_MINUTES}
+                    step={STEP_MINUTES}
+                    value={draft.delayMinutes[prayer]}
+                    onChange={(minutes) =>
+                      setDraft({
+                        ...draft,
+                        delayMinutes: { ...draft.delayMinutes, [prayer]: minutes },
+                      })
+                    }
+                  />
+                ))}
+              </ListCard>
+            </Deferred>
+          )}
         </Screen>
       )}
     </WithLocation>

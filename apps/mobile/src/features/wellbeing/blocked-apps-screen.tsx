@@ -1,10 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { listEnabledValues } from '../../domain/wellbeing';
+import { listBlockedSocialMedia, listEnabledValues } from '../../domain/wellbeing';
 import { useLocalization } from '../../i18n';
 import { Button, navigateBack, Screen, SwitchRow, useDiscardGuard } from '../../ui';
 import { AppIcon } from './app-icon';
 import { AppList } from './app-list';
-import { PermissionBanner } from './permission-banner';
 import { useChangeRules, useRules } from './use-rules';
 
 /** Collects the changes, so that one PIN entry covers them all. */
@@ -13,6 +12,7 @@ export function BlockedAppsScreen(): ReactNode {
   const rules = useRules();
   const changeRules = useChangeRules();
   const savedPackages = listEnabledValues(rules, 'app');
+  const socialMediaPackages = listBlockedSocialMedia(rules).flatMap(({ packages }) => packages);
   const [selectedPackages, setSelectedPackages] = useState(savedPackages);
   const hasChanges = [...selectedPackages].sort().join() !== savedPackages.join();
   const allowLeaving = useDiscardGuard(hasChanges);
@@ -36,12 +36,17 @@ export function BlockedAppsScreen(): ReactNode {
       footer={<Button label={t('common.save')} isDisabled={!hasChanges} onPress={saveSelection} />}
     >
       <AppList
-        header={<PermissionBanner permission="accessibility" />}
+        permissions={['accessibility']}
         pinnedPackages={savedPackages}
         renderApp={({ packageName, name, iconUri }) => (
           <SwitchRow
             leading={<AppIcon uri={iconUri} />}
             title={name}
+            subtitle={
+              socialMediaPackages.includes(packageName)
+                ? t('wellbeing.apps.blockedAsSocialMedia')
+                : undefined
+            }
             isOn={selectedPackages.includes(packageName)}
             onChange={(isOn) =>
               setSelectedPackages(

@@ -4,6 +4,7 @@ import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { z } from 'zod';
 import { useLocalization } from '../../i18n';
 import { WELLBEING_PERMISSIONS } from '../../services/wellbeing';
@@ -52,15 +53,7 @@ export function ConsentScreen(): ReactNode {
   const openSettings = (): void =>
     runAction(() => wellbeing.openPermissionSettings(permission).then(() => status.refetch()));
   return (
-    <Screen
-      title={title}
-      footer={
-        <>
-          <Button label={t('wellbeing.consent.agree')} onPress={openSettings} />
-          <Button variant="plain" label={t('wellbeing.consent.decline')} onPress={navigateBack} />
-        </>
-      }
-    >
+    <Screen title={title}>
       <Card>
         <Row gap={SPACING.md}>
           <IconTile icon={ICONS[permission]} size={48} />
@@ -75,6 +68,11 @@ export function ConsentScreen(): ReactNode {
       <Text variant="label" color="textMuted">
         {t(`wellbeing.permissions.${permission}.steps`)}
       </Text>
+      {/* These scroll with the text, so that a small screen shows all of it before the consent. */}
+      <View style={{ marginTop: 'auto' }}>
+        <Button label={t('wellbeing.consent.agree')} onPress={openSettings} />
+        <Button variant="plain" label={t('wellbeing.consent.decline')} onPress={navigateBack} />
+      </View>
     </Screen>
   );
 }

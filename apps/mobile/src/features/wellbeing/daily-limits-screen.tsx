@@ -6,7 +6,6 @@ import { ListRow, Screen } from '../../ui';
 import { AppIcon } from './app-icon';
 import { AppList } from './app-list';
 import { DailyLimitSheet } from './daily-limit-sheet';
-import { PermissionBanner } from './permission-banner';
 import { useChangeRules, useRules } from './use-rules';
 import { useScreenTime } from './use-screen-time';
 
@@ -53,12 +52,7 @@ export function DailyLimitsScreen(): ReactNode {
       isScrollable={false}
     >
       <AppList
-        header={
-          <>
-            <PermissionBanner permission="accessibility" />
-            <PermissionBanner permission="usage" />
-          </>
-        }
+        permissions={['accessibility', 'usage']}
         pinnedPackages={Object.keys(dailyLimitMinutes)}
         renderApp={renderApp}
       />

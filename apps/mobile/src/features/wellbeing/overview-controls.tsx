@@ -14,7 +14,7 @@ import { type BlockRule, listEnabledValues, SOCIAL_MEDIA } from '../../domain/we
 import { useLocalization } from '../../i18n';
 import type { WellbeingStatus } from '../../services/wellbeing';
 import { autoSilentSettingsValue, isFeedHiddenValue, useStore, useValue } from '../../store';
-import { ListCard, ListRow, SwitchRow, useRunAction } from '../../ui';
+import { Deferred, ListCard, ListRow, SwitchRow, useRunAction } from '../../ui';
 import { usePinGuard } from './pin/pin-context';
 import { usePinRecord, useWellbeingServices, useWellbeingStatus } from './queries';
 import { RuleSwitchRow } from './rule-switch-row';
@@ -66,46 +66,48 @@ export function OverviewControls({ status }: { status: WellbeingStatus }): React
           onPress={() => router.push('/wellbeing/auto-silent')}
         />
       </ListCard>
-      <ListCard>
-        <RuleSwitchRow
-          type="adult"
-          icon={EyeSlashIcon}
-          subtitle={status.hasAdultDomainList ? undefined : t('wellbeing.noAdultList')}
-        />
-        <RuleSwitchRow
-          type="socialMedia"
-          icon={ChatsCircleIcon}
-          subtitle={SOCIAL_MEDIA.map(({ name }) => name).join(', ')}
-        />
-        <RuleSwitchRow
-          type="otherBrowsers"
-          icon={BrowsersIcon}
-          subtitle={t('wellbeing.otherBrowsersNote')}
-        />
-        <SwitchRow
-          icon={UsersThreeIcon}
-          title={t('wellbeing.hideFeed')}
-          isOn={isFeedHidden}
-          onChange={(isOn) => requirePin(() => store.setValue(isFeedHiddenValue, isOn))}
-        />
-      </ListCard>
-      <ListCard>
-        <ListRow
-          icon={LockIcon}
-          title={t(hasPin ? 'wellbeing.pin.change' : 'wellbeing.pin.titles.create')}
-          onPress={changePin}
-        />
-        {status.permissions.accessibility && (
-          <ListRow
-            icon={PowerIcon}
-            tone="danger"
-            title={t('wellbeing.protection.turnOff')}
-            onPress={() =>
-              requirePin(() => runAction(() => wellbeing.disableService().then(() => refetch())))
-            }
+      <Deferred>
+        <ListCard>
+          <RuleSwitchRow
+            type="adult"
+            icon={EyeSlashIcon}
+            subtitle={status.hasAdultDomainList ? undefined : t('wellbeing.noAdultList')}
           />
-        )}
-      </ListCard>
+          <RuleSwitchRow
+            type="socialMedia"
+            icon={ChatsCircleIcon}
+            subtitle={SOCIAL_MEDIA.map(({ name }) => name).join(', ')}
+          />
+          <RuleSwitchRow
+            type="otherBrowsers"
+            icon={BrowsersIcon}
+            subtitle={t('wellbeing.otherBrowsersNote')}
+          />
+          <SwitchRow
+            icon={UsersThreeIcon}
+            title={t('wellbeing.hideFeed')}
+            isOn={isFeedHidden}
+            onChange={(isOn) => requirePin(() => store.setValue(isFeedHiddenValue, isOn))}
+          />
+        </ListCard>
+        <ListCard>
+          <ListRow
+            icon={LockIcon}
+            title={t(hasPin ? 'wellbeing.pin.change' : 'wellbeing.pin.titles.create')}
+            onPress={changePin}
+          />
+          {status.permissions.accessibility && (
+            <ListRow
+              icon={PowerIcon}
+              tone="danger"
+              title={t('wellbeing.protection.turnOff')}
+              onPress={() =>
+                requirePin(() => runAction(() => wellbeing.disableService().then(() => refetch())))
+              }
+            />
+          )}
+        </ListCard>
+      </Deferred>
     </>
   );
 }

@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { ShieldWarningIcon } from 'phosphor-react-native/src/icons/ShieldWarning';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { getLocalDate } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { useServices } from '../../services';
 import type { WellbeingStatus } from '../../services/wellbeing';
-import { Banner } from '../../ui';
+import { Banner, Button, Card, IconTile, Row, SPACING, Text } from '../../ui';
 
 export function ProtectionCard({
   status: { permissions, lastOffMs },
@@ -18,17 +19,23 @@ export function ProtectionCard({
 
   if (!permissions.accessibility) {
     return (
-      <Banner
-        icon={ShieldWarningIcon}
-        title={t('wellbeing.protection.off')}
-        message={t('wellbeing.permissions.accessibility.missing')}
-        actions={[
-          {
-            label: t('wellbeing.permissions.accessibility.action'),
-            onPress: () => router.push('/wellbeing/consent?permission=accessibility'),
-          },
-        ]}
-      />
+      <Card style={{ gap: SPACING.md }}>
+        <Row gap={SPACING.md}>
+          <IconTile icon={ShieldWarningIcon} tone="accent" size={48} />
+          <View style={{ flex: 1 }}>
+            <Text role="heading" variant="heading">
+              {t('wellbeing.protection.off')}
+            </Text>
+            <Text variant="label" color="textMuted">
+              {t('wellbeing.permissions.accessibility.missing')}
+            </Text>
+          </View>
+        </Row>
+        <Button
+          label={t('wellbeing.permissions.accessibility.action')}
+          onPress={() => router.push('/wellbeing/consent?permission=accessibility')}
+        />
+      </Card>
     );
   }
   const lastOff = lastOffMs === null ? null : new Date(lastOffMs);

@@ -23,6 +23,8 @@ export function useWellbeingStatus(): UseQueryResult<WellbeingStatus> {
 }
 
 export interface SearchableApp extends InstalledApp {
+  /** The package name. */
+  id: string;
   /** The name after `normalizeSearchText`. */
   searchText: string;
 }
@@ -30,7 +32,7 @@ export interface SearchableApp extends InstalledApp {
 /** Sorts by the search text, because each comparison of `Intl.Collator` is a native call on Hermes. */
 function indexApps(apps: InstalledApp[]): SearchableApp[] {
   return apps
-    .map((app) => ({ ...app, searchText: normalizeSearchText(app.name) }))
+    .map((app) => ({ ...app, id: app.packageName, searchText: normalizeSearchText(app.name) }))
     .sort((first, second) => (first.searchText < second.searchText ? -1 : 1));
 }
 

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BlockRule } from '../../domain/wellbeing';
 import { useLocalization } from '../../i18n';
-import { Card, IconButton, SPACING, SwitchRow } from '../../ui';
+import { IconButton, Row, SPACING, SwitchRow } from '../../ui';
 import { useChangeRules } from './use-rules';
 
 export function WebsiteRow({ rule }: { rule: BlockRule }): ReactNode {
   const { t } = useLocalization();
   const changeRules = useChangeRules();
   return (
-    <Card isPadded={false} style={styles.card}>
+    <Row gap={0}>
       <View style={styles.switch}>
         <SwitchRow
           title={rule.value}
@@ -25,16 +25,10 @@ export function WebsiteRow({ rule }: { rule: BlockRule }): ReactNode {
         label={t('wellbeing.websites.remove', { domain: rule.value })}
         onPress={() => changeRules({ deleted: [rule] })}
       />
-    </Card>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: SPACING.lg,
-    marginBottom: SPACING.sm,
-  },
   switch: { flex: 1, marginEnd: -SPACING.sm },
 });

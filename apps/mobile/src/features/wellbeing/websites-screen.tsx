@@ -4,13 +4,13 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getRuleId, WEBSITE_RULE_TYPES, type WebsiteRuleType } from '../../domain/wellbeing';
 import { useLocalization } from '../../i18n';
-import { ChipGroup, Screen, SPACING, StateView, Text } from '../../ui';
+import { CardSlice, ChipGroup, Screen, SPACING, StateView, Text } from '../../ui';
 import { PermissionBanner } from './permission-banner';
 import { useRules } from './use-rules';
 import { WebsiteForm } from './website-form';
 import { WebsiteRow } from './website-row';
 
-const ESTIMATED_ROW_HEIGHT = 66;
+const ESTIMATED_ROW_HEIGHT = 57;
 
 export function WebsitesScreen(): ReactNode {
   const { t, direction } = useLocalization();
@@ -35,9 +35,16 @@ export function WebsitesScreen(): ReactNode {
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         keyboardShouldPersistTaps="handled"
         keyExtractor={getRuleId}
-        renderItem={({ item }) => <WebsiteRow rule={item} />}
+        extraData={listedRules}
+        renderItem={({ item, index }) => (
+          <View style={styles.gutters}>
+            <CardSlice isFirst={index === 0} isLast={index === listedRules.length - 1}>
+              <WebsiteRow rule={item} />
+            </CardSlice>
+          </View>
+        )}
         ListHeaderComponent={
-          <View style={styles.section}>
+          <View style={styles.header}>
             <PermissionBanner permission="accessibility" />
             <ChipGroup<WebsiteRuleType>
               label={title}
@@ -59,7 +66,7 @@ export function WebsitesScreen(): ReactNode {
           />
         }
         ListFooterComponent={
-          <View style={styles.section}>
+          <View style={styles.footer}>
             <Text variant="label" color="textMuted">
               {t('wellbeing.websites.supportedBrowsers')}
             </Text>
@@ -73,7 +80,9 @@ export function WebsitesScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  section: {
+  gutters: { paddingHorizontal: SPACING.lg },
+  footer: { padding: SPACING.lg },
+  header: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,

@@ -71,7 +71,7 @@ test('no wellbeing data is in a backup, so an import cannot bypass the PIN', () 
 
 test('blocks the selected apps after one PIN entry', async () => {
   const app = await renderApp('/wellbeing/apps', PROTECTED_PHONE);
-  await layOutList('app-list');
+  await layOutList('item-list');
 
   await pressControl('Facebook', 'switch');
   await pressControl('Chrome', 'switch');
@@ -81,9 +81,21 @@ test('blocks the selected apps after one PIN entry', async () => {
   expect(getPolicy(app).blockedPackages).toEqual(['com.android.chrome', 'com.facebook.katana']);
 });
 
+test('an app that the social media switch blocks says so', async () => {
+  await renderApp('/wellbeing/apps', {
+    seed: (store) => seedRules(store, [{ type: 'socialMedia' }]),
+  });
+
+  await layOutList('item-list');
+
+  expect(
+    screen.getByRole('switch', { name: 'Facebook, Already blocked as social media' }),
+  ).toBeOnTheScreen();
+});
+
 test('sets a daily limit', async () => {
   const app = await renderApp('/wellbeing/limits', PROTECTED_PHONE);
-  await layOutList('app-list');
+  await layOutList('item-list');
 
   await pressControl(/^Facebook/);
   await pressControl('1 h', 'radio');
@@ -147,7 +159,7 @@ test('allowing a blocked website replaces its block', async () => {
 
 test.each([
   ['1,000 websites', '/wellbeing/websites', 'website-list'],
-  ['500 apps', '/wellbeing/apps', 'app-list'],
+  ['500 apps', '/wellbeing/apps', 'item-list'],
 ])('a list of %s mounts at most three screens of rows', async (_, path, testId) => {
   const rules = Array.from({ length: 1000 }, (_, index) => ({
     type: 'domain',
@@ -167,7 +179,7 @@ test('"Show all apps" lists the apps beyond the three most used', async () => {
   await renderApp('/wellbeing', PROTECTED_PHONE);
 
   await pressControl('Show all apps');
-  await layOutList('usage-list');
+  await layOutList('item-list');
 
   expect(screen.getByText('Chrome')).toBeOnTheScreen();
 });
