@@ -6,7 +6,7 @@ import { useLocalization } from '../../i18n';
 import type { InstalledApp, WellbeingPermission } from '../../services/wellbeing';
 import { ErrorState, ItemList, ListSkeleton, SearchField, SPACING, StateView } from '../../ui';
 import { PermissionBanner } from './permission-banner';
-import { useInstalledApps } from './queries';
+import { type SearchableApp, useInstalledApps } from './queries';
 
 const ESTIMATED_ROW_HEIGHT = 61;
 
@@ -39,7 +39,7 @@ export function AppList({ permissions, pinnedPackages, renderApp }: AppListProps
       <View style={styles.search}>
         <SearchField label={t('wellbeing.apps.search')} value={query} onChangeText={setQuery} />
       </View>
-      <ItemList
+      <ItemList<SearchableApp>
         variant="grouped"
         items={listedApps}
         estimatedItemHeight={ESTIMATED_ROW_HEIGHT}
