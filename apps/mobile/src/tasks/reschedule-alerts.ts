@@ -19,6 +19,7 @@ import {
   type StoreReader,
   zakatRecordsTable,
 } from '../store';
+import { createRunQueue } from './create-run-queue';
 import { createNotificationRequest } from './notification-request';
 import type { TaskContext } from './task-context';
 
@@ -34,17 +35,8 @@ export const SCHEDULE_DEPENDENCIES = [
   zakatRecordsTable,
 ];
 
-const lastRuns = new WeakMap<NotificationScheduler, Promise<unknown>>();
-
-/** Starts `run` after the previous one has settled, so that their native calls never interleave. */
-function enqueueRun<Result>(
-  scheduler: NotificationScheduler,
-  run: () => Promise<Result>,
-): Promise<Result> {
-  const result = (lastRuns.get(scheduler) ?? Promise.resolve()).then(run, run);
-  lastRuns.set(scheduler, result);
-  return result;
-}
+/** Runs wait for each other, so that their native calls never interleave. */
+const enqueueRun = createRunQueue<NotificationScheduler>();
 
 function readScheduleInput({ services, store }: TaskContext<StoreReader>): ScheduleInput {
   return {
