@@ -16,6 +16,7 @@ test.each([
   ['rayer', []],
   ['gift keep', []],
   ['p', []],
+  ['2:255', []],
 ])('finds "%s" in %j', (query, expectedReferences) => {
   const references = searchTranslation(translation, query);
 

@@ -31,7 +31,9 @@ function getSearchIndex(translation: Translation): LineIndex {
 /** A match starts at the start of a word: "pray" finds "prayer", and "art" does not find "heart". */
 function createNeedle(query: string): string | null {
   const text = normalizeSearchText(query);
-  return text.length < MIN_QUERY_LENGTH ? null : ` ${text}`;
+  // Digits alone are a reference, whose typing must not wait for the index to be built.
+  const isReference = /^[\d ]*$/.test(text);
+  return isReference || text.length < MIN_QUERY_LENGTH ? null : ` ${text}`;
 }
 
 export function searchTranslation(translation: Translation, query: string): AyahReference[] {
