@@ -1,6 +1,10 @@
 import { NO_HEIRS } from '../apps/mobile/src/domain/faraidh';
 import { createBackupJson } from '../apps/mobile/src/features/backup/create-backup';
 import {
+  markPrayer,
+  setDayExcused,
+} from '../apps/mobile/src/features/prayer-log/prayer-log-actions';
+import {
   faraidhDraftValue,
   fitraDraftValue,
   prayerLogPausedSinceValue,
@@ -43,7 +47,11 @@ const zakatScenario = {
 };
 const prayerLogScenario = {
   now: '2027-01-21T16:40:00+06:00',
-  seed: (store) => logPrayers(store, '2027-01-01', 20),
+  seed(store) {
+    logPrayers(store, '2027-01-01', 19);
+    markPrayer(store, '2027-01-18', 'asr', 'madeUp');
+    setDayExcused(store, '2027-01-20', true);
+  },
 };
 
 function createFaraidhScenario(heirs, otherRelatives = []) {

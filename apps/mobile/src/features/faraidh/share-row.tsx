@@ -7,6 +7,8 @@ import type { ShareExplanation } from './share-explanations';
 
 const DOT_SIZE = 10;
 const INDENT = DOT_SIZE + SPACING.sm;
+/** A source must not wrap between its name and its number. */
+const LAST_SPACE = / (?=\S+$)/;
 const NO_BREAK_SPACE = '\u00a0';
 
 export function ShareRow({ explanation }: { explanation: ShareExplanation }): ReactNode {
@@ -46,7 +48,7 @@ export function ShareRow({ explanation }: { explanation: ShareExplanation }): Re
             {text}{' '}
             {source && (
               <Text variant="label" weight="medium" color="primary">
-                {t(`faraidh.sources.${source}`).replaceAll(' ', NO_BREAK_SPACE)}
+                {t(`faraidh.sources.${source}`).replace(LAST_SPACE, NO_BREAK_SPACE)}
               </Text>
             )}
           </Text>

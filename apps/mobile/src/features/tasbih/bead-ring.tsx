@@ -63,8 +63,8 @@ export function BeadRing({ count, target, isPressed }: BeadRingProps): ReactNode
         fill={isPressed ? colors.primarySubtle : colors.surface}
       />
       <Path d={STAR_PATH} fill="none" stroke={colors.border} strokeWidth={0.3} />
-      <Path d={beadPaths.slice(filled).join('')} fill={colors.border} />
-      <Path d={beadPaths.slice(0, filled).join('')} fill={colors.primary} />
+      {filled < total && <Path d={beadPaths.slice(filled).join('')} fill={colors.border} />}
+      {filled > 0 && <Path d={beadPaths.slice(0, filled).join('')} fill={colors.primary} />}
       {filled > 0 && count !== target && (
         <Path d={createBeadPath(filled - 1, total, CURRENT_BEAD_RADIUS)} fill={colors.accent} />
       )}

@@ -10,7 +10,7 @@ import { Screen, SPACING, StateView } from '../../ui';
 import { TotalCard } from '../amounts';
 import { HistoryDayCard } from './history-day-card';
 
-const ESTIMATED_CARD_HEIGHT = 180;
+const ESTIMATED_CARD_HEIGHT = 220;
 
 export function TasbihHistoryScreen(): ReactNode {
   const { t, direction, formatNumber } = useLocalization();
