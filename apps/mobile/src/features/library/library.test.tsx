@@ -164,6 +164,16 @@ describe('imported hadith', () => {
     expect(app.getEvents('toast')).toEqual([expect.stringMatching(/connection|offline/i)]);
   });
 
+  test('clear the search when they are removed', async () => {
+    await renderHadithList();
+    await pressControl(OFFER_LABEL);
+    await typeQuery('Imported');
+
+    await pressControl('Remove downloaded hadith');
+
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+  });
+
   test('leave the list when the user removes them', async () => {
     await renderHadithList();
     await pressControl(OFFER_LABEL);

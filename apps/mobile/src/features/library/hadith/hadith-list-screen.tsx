@@ -45,7 +45,7 @@ export function HadithListScreen(): ReactNode {
         isComplete ? t('library.hadith.count', { count: matches.length }) : t('common.loading')
       }
       isScrollable={false}
-      actions={hasImportedHadith && <RemoveDownloadButton />}
+      actions={hasImportedHadith && <RemoveDownloadButton onRemove={showAll} />}
     >
       <ListFilters>
         <SearchField label={t('library.hadith.search')} value={query} onChangeText={setQuery} />

@@ -7,7 +7,7 @@ import { removeImportedHadith } from '../../../tasks/sync-content';
 import { IconButton, useRunAction } from '../../../ui';
 import { reloadContent } from '../content-queries';
 
-export function RemoveDownloadButton(): ReactNode {
+export function RemoveDownloadButton({ onRemove }: { onRemove(): void }): ReactNode {
   const { t } = useLocalization();
   const { dialogs, textFileStore } = useServices();
   const queryClient = useQueryClient();
@@ -23,6 +23,7 @@ export function RemoveDownloadButton(): ReactNode {
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    onRemove();
     await removeImportedHadith(textFileStore).finally(() => reloadContent(queryClient));
   }
 
