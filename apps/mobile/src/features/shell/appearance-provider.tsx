@@ -30,7 +30,9 @@ export function AppearanceProvider({
     [language, phoneLanguage, uses24HourClock],
   );
 
-  useEffect(() => device.setNativeTheme(theme), [device, theme]);
+  useEffect(() => {
+    device.setNativeTheme(theme);
+  }, [device, theme]);
   const systemScheme = useColorScheme();
   const activeTheme =
     (theme === 'system' ? systemScheme : theme) === 'dark' ? DARK_THEME : LIGHT_THEME;
