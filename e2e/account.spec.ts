@@ -49,10 +49,9 @@ test('an offline sign-out revokes the session at the next start', async ({ page 
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByText('Sign in to continue')).toBeVisible();
-  await page.goto('about:blank');
 
   await reconnectApi();
-  await page.goto('/');
+  await page.reload();
 
   await expect.poll(() => member.call('GET', '/me').catch(String)).toContain('401');
 });

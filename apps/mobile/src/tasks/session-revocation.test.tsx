@@ -1,5 +1,6 @@
 import { createPhone } from '../../test/scenario';
 import { createTestServices } from '../../test/test-services';
+import { refreshInBackground } from './refresh-in-background';
 import { enqueueRevocation, revokeQueuedSessions } from './session-revocation';
 
 /** Returns a phone's services, whose server calls `onRequest` and then records the revoked token. */
@@ -45,4 +46,13 @@ test('keeps a token that is queued during a request', async () => {
   await revokeQueuedSessions(services);
 
   expect(revokedTokens).toEqual(['first', 'second']);
+});
+
+test('the background task revokes a queued token', async () => {
+  const { services, revokedTokens } = await createServices();
+  await enqueueRevocation(services, 'first');
+
+  await refreshInBackground(services);
+
+  expect(revokedTokens).toEqual(['first']);
 });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Profile } from '../../domain/account';
 import { useLocalization } from '../../i18n';
 import { FeatureCard, Row, SPACING, Text } from '../../ui';
+import { MAX_EMAIL_FONT_SCALE } from './email-font-scale';
 
 export function ProfileCard({ user, avatar }: { user: Profile; avatar: ReactNode }): ReactNode {
   const { t } = useLocalization();
@@ -14,7 +15,7 @@ export function ProfileCard({ user, avatar }: { user: Profile; avatar: ReactNode
           <Text variant="heading" color="onImage">
             {user.displayName || t('account.unnamed')}
           </Text>
-          <Text variant="label" color="gold">
+          <Text variant="label" color="gold" maxFontSizeMultiplier={MAX_EMAIL_FONT_SCALE}>
             {user.email}
           </Text>
         </View>

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconSource, SPACING, Star, Text } from '../../ui';
+import { MAX_EMAIL_FONT_SCALE } from './email-font-scale';
 
 /** On a shorter screen, or with large text, the emblem would push the field under the keyboard. */
 const MIN_HEIGHT_FOR_EMBLEM = 640;
-/** An address has no spaces, so larger text breaks it in the middle of a word. */
-const MAX_EMAIL_FONT_SCALE = 1.3;
 
 interface StepIntroProps {
   icon: IconSource;

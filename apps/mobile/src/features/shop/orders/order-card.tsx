@@ -18,7 +18,7 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
   const status = t(`shop.statuses.${order.status}`);
   const total = useFormatPrice()(order.total, order.currency);
   const placedAt = useFormatInstant()(order.createdAt);
-  const productNames = order.items.map((item) => getProductName(item, language)).join(' · ');
+  const productNames = order.items.map((item) => getProductName(item, language)).join(' + ');
   return (
     <Touchable
       label={[title, status, total, placedAt, productNames].join(', ')}
