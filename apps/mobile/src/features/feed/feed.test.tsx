@@ -109,6 +109,25 @@ test('returning to the app requests no page of a feed that has been scrolled', a
   expect(cursors).toEqual([]);
 });
 
+test('a post with 1,000 comments mounts at most three screens of them', async () => {
+  const items = Array.from({ length: 1000 }, (_, index) => ({
+    ...createPost(`comment-${index}`, 'A comment'),
+    postId: '1',
+  }));
+  await renderApp('/posts/1', {
+    fetch: createFetch({
+      '/posts/1': createPost('1', 'A question'),
+      '/posts/1/comments': { items },
+    }),
+  });
+  await advanceTime(100);
+
+  await layOutList('content-list');
+
+  // A list of 700 dp shows seven comments.
+  expect(screen.getAllByText('A comment').length).toBeLessThanOrEqual(21);
+});
+
 test('a post of 2,001 characters is refused beside its field', async () => {
   await renderWithDraft('/posts/new');
 

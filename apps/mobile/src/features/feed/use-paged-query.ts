@@ -22,7 +22,7 @@ export interface PagedQuery<Item> {
 
 /**
  * Loads a list by cursor. react-query reloads a list by requesting each cached page in turn, so a
- * list of several pages is reloaded only on a pull, and then from its first page alone.
+ * pull reloads the first page alone, and a return to the foreground skips a list of several pages.
  */
 export function usePagedQuery<Item>({
   fetchPage,

@@ -8,11 +8,12 @@ import { useScreenTime } from './use-screen-time';
 
 const ESTIMATED_ROW_HEIGHT = 61;
 
-/** Every app that was used on the route's `date`, which the overview has loaded. */
+/** Every app that was used on the route's `date`, or today. The overview loads the days. */
 export function AppUsageScreen(): ReactNode {
   const { t, formatDate, formatDuration, joinDetails } = useLocalization();
   const { date } = useLocalSearchParams();
-  const day = useScreenTime().days.find((candidate) => candidate.date === date);
+  const { days } = useScreenTime();
+  const day = days.find((candidate) => candidate.date === date) ?? days.at(-1);
   if (!day) return <Redirect href="/wellbeing" />;
 
   return (

@@ -39,7 +39,7 @@ export function DailyLimitsScreen(): ReactNode {
             ? t('wellbeing.limits.usedToday', { duration: formatDuration(usedMinutes) })
             : undefined
         }
-        value={limitMinutes ? formatDuration(limitMinutes) : t('wellbeing.limits.none')}
+        value={limitMinutes ? formatDuration(limitMinutes) : undefined}
         onPress={() => setEditedApp(app)}
       />
     );

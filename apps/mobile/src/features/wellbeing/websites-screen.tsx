@@ -45,7 +45,6 @@ export function WebsitesScreen(): ReactNode {
         )}
         ListHeaderComponent={
           <View style={styles.header}>
-            <PermissionBanner permission="accessibility" />
             <ChipGroup<WebsiteRuleType>
               label={title}
               options={WEBSITE_RULE_TYPES.map((value) => ({
@@ -56,6 +55,7 @@ export function WebsitesScreen(): ReactNode {
               onChange={setType}
             />
             <WebsiteForm type={type} />
+            <PermissionBanner permission="accessibility" />
           </View>
         }
         ListEmptyComponent={
