@@ -5,11 +5,14 @@ import { Icon, RADIUS, useTheme } from '../../ui';
 
 const PINS = {
   position: { size: 20, color: 'accent' },
+  distant: { size: 16, color: 'primary' },
   mosque: { size: 28, color: 'primary' },
   selected: { size: 38, color: 'accent' },
 } as const;
 
-export function MapPin({ kind }: { kind: keyof typeof PINS }): ReactNode {
+export type PinKind = keyof typeof PINS;
+
+export function MapPin({ kind }: { kind: PinKind }): ReactNode {
   const { colors } = useTheme();
   const { size, color } = PINS[kind];
   return (
@@ -25,7 +28,7 @@ export function MapPin({ kind }: { kind: keyof typeof PINS }): ReactNode {
         backgroundColor: colors[color],
       }}
     >
-      {kind !== 'position' && (
+      {(kind === 'mosque' || kind === 'selected') && (
         <Icon icon={MosqueIcon} size={size * 0.55} color="onPrimary" weight="fill" />
       )}
     </View>

@@ -5,9 +5,11 @@ import type { Coordinates } from '../../domain/location';
 import { calculateBounds, type Mosque } from '../../domain/mosque';
 import { useServices } from '../../services';
 import { Card, DirectionView, RADIUS, SPACING, Text, useTheme } from '../../ui';
-import { MapPin } from './map-pin';
+import { MapPin, type PinKind } from './map-pin';
 
 const HEIGHT_RATIO = 0.32;
+/** Mosques beyond the nearest ten are dots, so that a dense district stays legible. */
+const FULL_PIN_COUNT = 10;
 
 interface MosqueMapProps {
   position: Coordinates;
@@ -30,12 +32,16 @@ export function MosqueMap({ position, mosques, selectedId, onSelect }: MosqueMap
   const bounds = useMemo(() => calculateBounds({ lat, lon }, mosques), [lat, lon, mosques]);
   if (!hasTiles || hasFailed) return null;
 
-  // A later marker covers an earlier one, so the nearest mosque comes last.
-  const mosqueMarkers = [...mosques].reverse().map((mosque) => ({
+  function getPinKind(mosque: Mosque, index: number): PinKind {
+    if (mosque.id === selectedId) return 'selected';
+    return index < FULL_PIN_COUNT ? 'mosque' : 'distant';
+  }
+
+  const mosqueMarkers = mosques.map((mosque, index) => ({
     id: String(mosque.id),
     lat: mosque.lat,
     lon: mosque.lon,
-    view: <MapPin kind={mosque.id === selectedId ? 'selected' : 'mosque'} />,
+    view: <MapPin kind={getPinKind(mosque, index)} />,
     onPress: () => onSelect(mosque.id),
   }));
   return (
@@ -44,7 +50,8 @@ export function MosqueMap({ position, mosques, selectedId, onSelect }: MosqueMap
         <MapView
           bounds={bounds}
           markers={[
-            ...mosqueMarkers,
+            // A later marker covers an earlier one, so the nearest mosque comes last.
+            ...mosqueMarkers.reverse(),
             { id: 'position', lat, lon, view: <MapPin kind="position" /> },
           ]}
           isDark={isDark}
