@@ -15,7 +15,7 @@ export function ProfileCard({ user, avatar }: { user: Profile; avatar: ReactNode
           <Text variant="heading" color="onImage">
             {user.displayName || t('account.unnamed')}
           </Text>
-          <Text variant="label" color="gold" maxFontSizeMultiplier={MAX_EMAIL_FONT_SCALE}>
+          <Text variant="caption" color="gold" maxFontSizeMultiplier={MAX_EMAIL_FONT_SCALE}>
             {user.email}
           </Text>
         </View>
