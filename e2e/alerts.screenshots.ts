@@ -7,12 +7,7 @@ const NO_EXACT_ALARMS = { deliveryStates: { exactAlarms: 'blocked' } };
 
 defineScreenshots('alerts', [
   { name: 'ready', path },
-  {
-    name: 'upcoming',
-    path,
-    prepare: ({ page, t }) =>
-      page.getByText(t('alerts.diagnostics.upcoming')).evaluate((title) => title.scrollIntoView()),
-  },
+  { name: 'upcoming', path: '/upcoming-alerts' },
   { name: 'ios', path, scenario: { options: { platform: 'ios', hasAzanSound: false } } },
   {
     name: 'problems',

@@ -56,7 +56,6 @@ export function AlertDiagnosticsScreen(): ReactNode {
   return (
     <Screen
       title={t('alerts.diagnostics.title')}
-      isScrollable={false}
       footer={
         isPermitted && (
           <Button
@@ -67,27 +66,26 @@ export function AlertDiagnosticsScreen(): ReactNode {
         )
       }
     >
-      <UpcomingAlertList alerts={upcomingAlerts ?? []}>
-        {upcomingAlerts ? (
-          <DiagnosticSummary
-            states={checks.map(({ state }) => state)}
-            lastAlertTime={upcomingAlerts.at(-1)?.time}
-          />
-        ) : (
-          <Skeleton height={96} radius={RADIUS.card} />
-        )}
-        {!services.notificationScheduler.hasAzanSound && (
-          <Banner message={t('alerts.diagnostics.systemSound')} />
-        )}
-        <ListCard>
-          {checks.map((check) => (
-            <DiagnosticRow key={check.name} {...check} />
-          ))}
-        </ListCard>
-        <Text variant="label" color="textMuted" style={{ paddingHorizontal: SPACING.xs }}>
-          {t(`alerts.diagnostics.platformHints.${services.device.platform}`)}
-        </Text>
-      </UpcomingAlertList>
+      {upcomingAlerts ? (
+        <DiagnosticSummary
+          states={checks.map(({ state }) => state)}
+          lastAlertTime={upcomingAlerts.at(-1)?.time}
+        />
+      ) : (
+        <Skeleton height={96} radius={RADIUS.card} />
+      )}
+      {!services.notificationScheduler.hasAzanSound && (
+        <Banner message={t('alerts.diagnostics.systemSound')} />
+      )}
+      <ListCard>
+        {checks.map((check) => (
+          <DiagnosticRow key={check.name} {...check} />
+        ))}
+      </ListCard>
+      <Text variant="label" color="textMuted" style={{ paddingHorizontal: SPACING.xs }}>
+        {t(`alerts.diagnostics.platformHints.${services.device.platform}`)}
+      </Text>
+      {upcomingAlerts && upcomingAlerts.length > 0 && <UpcomingAlertList alerts={upcomingAlerts} />}
     </Screen>
   );
 }

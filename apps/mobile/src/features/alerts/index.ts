@@ -4,4 +4,5 @@ export { ALERT_TYPE_ICONS } from './alert-type-icons';
 export { AlertsBanner } from './alerts-banner';
 export { NotificationPermissionStep } from './notification-permission-step';
 export { PrayerAlertOptions } from './prayer-alert-options';
+export { UpcomingAlertsScreen } from './upcoming-alerts-screen';
 export { useAlertEffects } from './use-alert-effects';

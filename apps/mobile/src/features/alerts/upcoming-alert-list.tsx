@@ -1,56 +1,30 @@
-import { LegendList } from '@legendapp/list/react-native';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../i18n';
 import type { PendingNotification } from '../../services/alerts';
-import { CardSlice, SectionTitle, SPACING } from '../../ui';
+import { Button, ListCard, SectionTitle } from '../../ui';
 import { UpcomingAlertRow } from './upcoming-alert-row';
 
-const ESTIMATED_ROW_HEIGHT = 78;
+const MAX_ROW_COUNT = 3;
 
-interface UpcomingAlertListProps {
-  alerts: PendingNotification[];
-  /** Scrolls with the list, above its title. */
-  children: ReactNode;
-}
-
-export function UpcomingAlertList({ alerts, children }: UpcomingAlertListProps): ReactNode {
-  const { t, direction } = useLocalization();
+/** The soonest of `alerts`, and a button to all of them. */
+export function UpcomingAlertList({ alerts }: { alerts: PendingNotification[] }): ReactNode {
+  const { t } = useLocalization();
   return (
-    <LegendList
-      testID="upcoming-alerts"
-      data={alerts}
-      rtl={direction === 'rtl'}
-      recycleItems
-      extraData={alerts.length}
-      drawDistance={ESTIMATED_ROW_HEIGHT}
-      contentContainerStyle={styles.content}
-      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
-        <View style={styles.item}>
-          <CardSlice isFirst={index === 0} isLast={index === alerts.length - 1}>
-            <UpcomingAlertRow alert={item} />
-          </CardSlice>
-        </View>
+    <>
+      <SectionTitle>{t('alerts.diagnostics.upcoming')}</SectionTitle>
+      <ListCard>
+        {alerts.slice(0, MAX_ROW_COUNT).map((alert) => (
+          <UpcomingAlertRow key={alert.id} alert={alert} />
+        ))}
+      </ListCard>
+      {alerts.length > MAX_ROW_COUNT && (
+        <Button
+          variant="plain"
+          label={t('alerts.diagnostics.showAll', { total: alerts.length })}
+          onPress={() => router.push('/upcoming-alerts')}
+        />
       )}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {children}
-          {alerts.length > 0 && <SectionTitle>{t('alerts.diagnostics.upcoming')}</SectionTitle>}
-        </View>
-      }
-    />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
-  },
-  item: { paddingHorizontal: SPACING.lg },
-  content: { paddingBottom: SPACING.md },
-});

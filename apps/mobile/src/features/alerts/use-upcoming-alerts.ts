@@ -11,7 +11,7 @@ import { useReschedule } from './use-reschedule';
 
 /**
  * Returns the notifications that the system holds, soonest first, or null until they are read.
- * For each new `status` it reschedules first, because a changed setting can delete alarms.
+ * It reads them again for each new `status`.
  */
 export function useUpcomingAlerts(status: AlertStatus | null): PendingNotification[] | null {
   const { notificationScheduler } = useServices();
@@ -24,6 +24,9 @@ export function useUpcomingAlerts(status: AlertStatus | null): PendingNotificati
   useEffect(() => {
     if (!status) return;
     runAction(async () => {
+      const alerts = await listPendingAlerts(notificationScheduler);
+      if (alerts.length > 0) return setPending(alerts);
+      // A screen that the app launches on renders before the first scheduling run.
       await reschedule();
       setPending(await listPendingAlerts(notificationScheduler));
     });

@@ -1,0 +1,1 @@
+export { UpcomingAlertsScreen as default } from '../features/alerts';
