@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LocationSetting } from '../../domain/location';
 import { getPrayerName, type PrayerOccurrence, type PrayerStatus } from '../../domain/prayer';
 import type { FastCountdown } from '../../domain/ramadan';
@@ -10,6 +10,8 @@ import { FastCountdownLine, useFastCountdown } from '../ramadan';
 
 /** The width that the sun and the moon take at the end of the sky. */
 const CELESTIAL_BODY_WIDTH = 100;
+/** Below this window width, a countdown of ten hours at full size would reach the moon. */
+const COMPACT_WIDTH = 360;
 
 interface HomeCountdownProps {
   location: LocationSetting;
@@ -37,6 +39,7 @@ export function HomeCountdown({
   const { t, formatTime } = useLocalization();
   const fast = useFastCountdown(location);
   const fastPhase = getLeadingFastPhase(fast, next);
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
   return (
     <View style={styles.countdown}>
       <Text variant="heading" weight="medium" color={fastPhase ? 'gold' : 'onImage'}>
@@ -47,6 +50,7 @@ export function HomeCountdown({
       <Countdown
         target={fastPhase ? fast.validUntil : next.time}
         variant="display"
+        style={isCompact && styles.compactDigits}
         color="onImage"
       />
       <View style={styles.captions}>
@@ -66,5 +70,6 @@ export function HomeCountdown({
 
 const styles = StyleSheet.create({
   countdown: { marginTop: SPACING.xl, paddingEnd: SPACING.lg },
+  compactDigits: { fontSize: 46 },
   captions: { marginEnd: CELESTIAL_BODY_WIDTH - SPACING.lg },
 });

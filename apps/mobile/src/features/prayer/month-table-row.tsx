@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
 import type { PrayerDay } from '../../domain/prayer';
 import { FRIDAY, getDayOfMonth, getWeekday } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { Row, Text, useTheme } from '../../ui';
-import { getEstimateMark } from './estimate-mark';
 import { CELL_PROPS, COLUMNS, tableStyles } from './month-table-layout';
 
-interface MonthTableRowProps {
+interface MonthTableRowProps extends Pick<ViewProps, 'onLayout'> {
   day: PrayerDay;
   tz: string;
   isToday: boolean;
 }
 
-export function MonthTableRow({ day, tz, isToday }: MonthTableRowProps): ReactNode {
+export function MonthTableRow({ day, tz, isToday, onLayout }: MonthTableRowProps): ReactNode {
   const { t, formatDate, formatDigits, formatTime, formatWeekday } = useLocalization();
   const { colors } = useTheme();
   const weekday = getWeekday(day.date);
@@ -25,6 +25,7 @@ export function MonthTableRow({ day, tz, isToday }: MonthTableRowProps): ReactNo
       gap={0}
       accessible
       role="row"
+      onLayout={onLayout}
       aria-label={[formatDate(day.date, 'full'), ...spokenTimes].join(', ')}
       style={[
         tableStyles.row,
@@ -46,11 +47,11 @@ export function MonthTableRow({ day, tz, isToday }: MonthTableRowProps): ReactNo
           key={name}
           {...CELL_PROPS}
           weight="medium"
-          color={color}
+          color={!isToday && day.estimatedTimes.includes(name) ? 'accent' : color}
           isTabular
           style={tableStyles.cell}
         >
-          {formatTime(day[name], tz, { omitDayPeriod: true }) + getEstimateMark(day, name)}
+          {formatTime(day[name], tz, { omitDayPeriod: true })}
         </Text>
       ))}
     </Row>

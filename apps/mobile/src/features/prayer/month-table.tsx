@@ -1,12 +1,12 @@
-import { LegendList } from '@legendapp/list/react-native';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 import type { LocationSetting } from '../../domain/location';
 import { calculatePrayerDay } from '../../domain/prayer';
 import { type IsoDate, listMonthDates } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { prayerSettingsValue, useValue } from '../../store';
 import { Divider, Row, SPACING, Text } from '../../ui';
+import { ESTIMATE_MARK } from './estimate-mark';
 import { CELL_PROPS, COLUMNS, ROW_HEIGHT, tableStyles } from './month-table-layout';
 import { MonthTableRow } from './month-table-row';
 import { TimesNotes } from './times-notes';
@@ -22,11 +22,17 @@ interface MonthTableProps {
 }
 
 export function MonthTable({ date, today, location }: MonthTableProps): ReactNode {
-  const { t, direction } = useLocalization();
+  const { t } = useLocalization();
   const settings = useValue(prayerSettingsValue);
   const dates = listMonthDates(date);
   const days = dates.map((monthDate) => calculatePrayerDay(monthDate, location, settings));
-  const firstVisibleIndex = dates.indexOf(today) - CONTEXT_ROW_COUNT;
+  const estimatedTimes = new Set(days.flatMap((day) => day.estimatedTimes));
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function scrollToRow({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const y = Math.max(0, layout.y - CONTEXT_ROW_COUNT * ROW_HEIGHT);
+    scrollViewRef.current?.scrollTo({ y, animated: false });
+  }
 
   return (
     <>
@@ -39,31 +45,25 @@ export function MonthTable({ date, today, location }: MonthTableProps): ReactNod
             color="textMuted"
             style={[tableStyles.cell, styles.headerCell]}
           >
-            {t(`prayer.names.${name}`)}
+            {t(`prayer.names.${name}`) + (estimatedTimes.has(name) ? ESTIMATE_MARK : '')}
           </Text>
         ))}
       </Row>
       <Divider />
-      <LegendList
-        key={dates[0]}
-        testID="month-table"
-        data={days}
-        rtl={direction === 'rtl'}
-        recycleItems
-        drawDistance={ROW_HEIGHT}
-        estimatedItemSize={ROW_HEIGHT}
-        getFixedItemSize={() => ROW_HEIGHT}
-        initialScrollIndex={firstVisibleIndex > 0 ? firstVisibleIndex : undefined}
-        keyExtractor={(day) => day.date}
-        renderItem={({ item }) => (
-          <MonthTableRow day={item} tz={location.tz} isToday={item.date === today} />
-        )}
-        ListHeaderComponent={
-          <View style={styles.notes}>
-            <TimesNotes days={days} location={location} />
-          </View>
-        }
-      />
+      <ScrollView key={dates[0]} ref={scrollViewRef}>
+        <View style={styles.notes}>
+          <TimesNotes days={days} location={location} />
+        </View>
+        {days.map((day) => (
+          <MonthTableRow
+            key={day.date}
+            day={day}
+            tz={location.tz}
+            isToday={day.date === today}
+            onLayout={day.date === today ? scrollToRow : undefined}
+          />
+        ))}
+      </ScrollView>
     </>
   );
 }

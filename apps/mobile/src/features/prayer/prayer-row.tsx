@@ -42,7 +42,9 @@ export function PrayerRow({ day, prayer, tz, isNext, onPress }: PrayerRowProps):
     >
       <Icon icon={PRAYER_ICONS[prayer]} color="primary" weight="duotone" />
       <View style={styles.texts}>
-        <Text weight="semibold">{name + getEstimateMark(day, prayer)}</Text>
+        <Text weight="semibold" maxFontSizeMultiplier={1.5}>
+          {name + getEstimateMark(day, prayer)}
+        </Text>
         {notes.length > 0 && (
           <Text variant="caption" color="textMuted">
             {joinDetails(...notes)}

@@ -1,12 +1,5 @@
 import { DHAKA, ISTANBUL, MAKKAH, OSLO } from '../../../test/locations';
-import {
-  advanceTime,
-  fireEvent,
-  layOutList,
-  pressControl,
-  renderApp,
-  screen,
-} from '../../../test/render-app';
+import { advanceTime, fireEvent, pressControl, renderApp, screen } from '../../../test/render-app';
 import { prayerSettingsValue } from '../../store';
 
 async function submitMosqueTimes(times) {
@@ -72,13 +65,12 @@ describe('Calculation', () => {
   });
 });
 
-test('the timetable starts at the first day of the next month', async () => {
+test('the timetable has a row for each day of the selected month', async () => {
   await renderApp('/timetable');
 
   await pressControl('Next month');
-  await layOutList('month-table');
 
-  expect(screen.getAllByRole('row')[0]).toHaveAccessibleName(/^Monday,? 1 February 2027/);
+  expect(screen.getAllByRole('row')).toHaveLength(28);
 });
 
 describe('Match my mosque', () => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   getPrayerName,
   listPrayerOccurrences,
@@ -10,6 +10,9 @@ import { useLocalization } from '../../i18n';
 import { Icon, RADIUS, Row, SPACING, Text, useTheme } from '../../ui';
 import { getEstimateMark } from './estimate-mark';
 import { PRAYER_ICONS } from './prayer-icons';
+
+/** Below this window width, five 24-hour times at body size would touch. */
+const COMPACT_WIDTH = 360;
 
 interface PrayerStripProps {
   day: PrayerDay;
@@ -22,6 +25,7 @@ interface PrayerStripProps {
 export function PrayerStrip({ day, tz, next }: PrayerStripProps): ReactNode {
   const { t, formatTime } = useLocalization();
   const { colors } = useTheme();
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
   return (
     <Row gap={0}>
       {listPrayerOccurrences(day).map(({ prayer, date, time }) => {
@@ -42,6 +46,7 @@ export function PrayerStrip({ day, tz, next }: PrayerStripProps): ReactNode {
             </Text>
             <Icon icon={PRAYER_ICONS[prayer]} size={22} color={color} weight="duotone" />
             <Text
+              variant={isCompact ? 'label' : 'body'}
               weight="semibold"
               color={color}
               align="center"
