@@ -47,7 +47,7 @@ func publishDocument(operator *apptest.Client, kind content.Kind, document appte
 // setField replaces the field at a dotted path, in which "0" selects the first element of an array.
 func setField(document apptest.JSON, path string, value any) {
 	names := strings.Split(path, ".")
-	var parent any = map[string]any(document)
+	var parent any = document
 	for _, name := range names[:len(names)-1] {
 		if elements, isArray := parent.([]any); isArray {
 			parent = elements[0]
