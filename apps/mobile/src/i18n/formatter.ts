@@ -11,6 +11,7 @@ import {
   SECOND_MS,
 } from '../domain/time';
 import { formatDecimal } from './format-decimal';
+import { loadMessages } from './locales';
 import { getTranslator } from './translator';
 
 const DATE_LOCALES: Record<Language, string> = {
@@ -74,8 +75,8 @@ export function createFormatter(language: Language, uses24HourClock: boolean): F
   const t = getTranslator(language);
   const formatDigits: Formatter['formatDigits'] = (value) =>
     localizeDigits(String(value), language);
-  const formatHijriMonth = (month: number): string =>
-    t('common.hijriMonths', { returnObjects: true })[month - 1] ?? '';
+  const { hijriMonths, weekdays } = loadMessages(language).common;
+  const formatHijriMonth = (month: number): string => hijriMonths[month - 1] ?? '';
 
   const formatClockTime: Formatter['formatClockTime'] = ({ hour, minute }, options) => {
     if (uses24HourClock) return formatDigits(`${padTwoDigits(hour)}:${padTwoDigits(minute)}`);
@@ -98,7 +99,7 @@ export function createFormatter(language: Language, uses24HourClock: boolean): F
       formatDigits(
         normalizeDigits(getDateTimeFormat(language, style).format(getUtcMidnightMs(date))),
       ),
-    formatWeekday: (weekday) => t('common.weekdays', { returnObjects: true })[weekday] ?? '',
+    formatWeekday: (weekday) => weekdays[weekday] ?? '',
     formatHijriDate: ({ year, month, day }) =>
       formatDigits(`${day} ${formatHijriMonth(month)} ${year}`),
     formatCountdown(durationMs) {
