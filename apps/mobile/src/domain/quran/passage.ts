@@ -7,6 +7,7 @@ import { getSurah } from './surah';
 /** One row of the reader: consecutive ayahs on one page. */
 export interface Passage extends AyahRange {
   page: number;
+  startsPage: boolean;
   /** True if no later ayah of the surah is on this page. */
   endsPage: boolean;
   /** The juz that starts with this passage, if any. */
@@ -34,6 +35,7 @@ export function listAyahPassages(surah: number): Passage[] {
       firstAyah: ayah,
       lastAyah: ayah,
       page,
+      startsPage: pageStartIndexes[page - 1] === ayahIndex,
       endsPage: ayah === ayahCount || pageStartIndexes[page] === ayahIndex + 1,
       startedJuz: juzIndex === -1 ? null : juzIndex + 1,
     };
@@ -42,13 +44,15 @@ export function listAyahPassages(surah: number): Passage[] {
 
 /**
  * Returns one passage for each page of `surah`. A juz and `anchorAyah` also start a passage: a list
- * can scroll to a row exactly, but not to a line inside a paragraph.
+ * can scroll to a row exactly, but not to a line inside a paragraph. So does the ayah before it,
+ * because the list mounts the row above, and a page is taller than the screen.
  */
 export function listPagePassages(surah: number, anchorAyah: number): Passage[] {
   const passages: Passage[] = [];
   for (const passage of listAyahPassages(surah)) {
     const previous = passages.at(-1);
-    const startsPassage = passage.firstAyah === anchorAyah || passage.startedJuz !== null;
+    const isAtAnchor = passage.firstAyah === anchorAyah || passage.firstAyah === anchorAyah - 1;
+    const startsPassage = isAtAnchor || passage.startedJuz !== null;
     if (!previous || previous.endsPage || startsPassage) passages.push(passage);
     else Object.assign(previous, { lastAyah: passage.lastAyah, endsPage: passage.endsPage });
   }

@@ -93,9 +93,10 @@ test('covers each ayah once in the page layout', () => {
   );
 });
 
-test('starts a passage at the anchor ayah in the page layout', () => {
+test('starts a passage at the anchor ayah and at the one before it in the page layout', () => {
   expect(listPagePassages(2, 255).filter(({ page }) => page === 42)).toMatchObject([
-    { firstAyah: 253, lastAyah: 254, endsPage: false },
+    { firstAyah: 253, lastAyah: 253, endsPage: false },
+    { firstAyah: 254, lastAyah: 254, endsPage: false },
     { firstAyah: 255, lastAyah: 256, endsPage: true },
   ]);
 });

@@ -7,7 +7,6 @@ const LINE_HEIGHT = 2.1;
 const FRAME_HEIGHT = 64;
 /** A translation adds about this much of the height of the Arabic. */
 const TRANSLATION_RATIO = 0.6;
-const SAMPLE_ROW_COUNT = 2;
 
 interface RowLayout {
   textSize: number;
@@ -16,18 +15,17 @@ interface RowLayout {
 }
 
 /**
- * Estimates the height of the rows from `firstAyah` on. Rows differ twentyfold, and the list
- * mounts as many as fill the screen at the estimated height.
+ * Estimates the height of the tallest of the rows around `ayah`. The list mounts as
+ * many rows as fill the screen at the estimated height, so an underestimate mounts many screens.
  */
 export function estimateRowHeight(
   passages: readonly Passage[],
-  firstAyah: number,
+  ayah: number,
   { textSize, width, hasTranslation }: RowLayout,
 ): number {
-  const firstIndex = findPassageIndex(passages, firstAyah);
-  const sample = passages.slice(firstIndex, firstIndex + SAMPLE_ROW_COUNT);
-  const characterCount = sample.reduce((sum, passage) => sum + countCharacters(passage), 0);
-  const textWidth = (characterCount / sample.length) * CHARACTER_WIDTH * textSize;
+  const index = findPassageIndex(passages, ayah);
+  const nearbyPassages = passages.slice(Math.max(index - 2, 0), index + 2);
+  const textWidth = Math.max(...nearbyPassages.map(countCharacters)) * CHARACTER_WIDTH * textSize;
   const textHeight = Math.ceil(textWidth / width) * LINE_HEIGHT * textSize;
   return FRAME_HEIGHT + textHeight * (hasTranslation ? 1 + TRANSLATION_RATIO : 1);
 }

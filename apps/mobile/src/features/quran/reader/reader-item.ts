@@ -16,6 +16,7 @@ export function getItemKey(item: ReaderItem): string {
   return typeof item === 'string' ? item : String(item.firstAyah);
 }
 
+/** The list averages the heights of each type, so a part of a page must not count as a page. */
 export function getItemType(item: ReaderItem): string {
-  return typeof item === 'string' ? item : 'passage';
+  return typeof item === 'string' ? item : `passage ${item.startsPage} ${item.endsPage}`;
 }

@@ -13,6 +13,8 @@ const FOLLOW_DELAY_MS = 6 * SECOND_MS;
 const PARAGRAPH_MARGIN = 80;
 /** How far beyond the screen rows are mounted, once the user has scrolled. */
 const DRAW_DISTANCE = 250;
+/** Above 0, because the list lands on an ayah exactly only if it has measured the row above. */
+const INITIAL_DRAW_DISTANCE = 16;
 
 interface ReaderScrollOptions {
   listRef: RefObject<LegendListRef | null>;
@@ -74,8 +76,8 @@ export function useReaderScroll({
     setHasScrolled(true);
   };
   return {
-    // One row can be taller than the screen, so the reader opens with the visible rows only.
-    drawDistance: hasScrolled ? DRAW_DISTANCE : 0,
+    // One row can be taller than the screen, so the reader opens with few rows.
+    drawDistance: hasScrolled ? DRAW_DISTANCE : INITIAL_DRAW_DISTANCE,
     onUserScroll: recordGesture,
     onScrollEndDrag: recordGesture,
     onFirstVisibleItemChanged({ item }) {
