@@ -9,8 +9,7 @@ import {
 } from '../apps/mobile/src/store';
 import { createTranslation, ENTITLEMENT } from '../apps/mobile/test/quran-fixtures';
 import { disconnectApi } from './support/api';
-import { expect } from './support/app';
-import { serveTranslations } from './support/quran';
+import { openReference, serveTranslations } from './support/quran';
 import { defineScreenshots } from './support/screenshots';
 
 const PLAN = {
@@ -141,11 +140,7 @@ defineScreenshots('quran', [
   createSearchState('search-invalid', '2:300'),
   createSearchState('search-empty', 'patience'),
   { name: 'reader', path: '/surah/2?ayah=255', scenario: { seed: seedReading } },
-  {
-    name: 'reader-sajdah',
-    path: '/surah/96?ayah=19',
-    prepare: ({ page, t }) => expect(page.getByText(t('quran.reader.textCredit'))).toBeInViewport(),
-  },
+  { name: 'reader-sajdah', path: '/quran', prepare: ({ page }) => openReference(page, '96:19') },
   {
     name: 'reader-page',
     path: '/surah/19?ayah=10',

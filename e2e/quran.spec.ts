@@ -8,7 +8,7 @@ import { entitlementValue, readerSettingsValue } from '../apps/mobile/src/store'
 import { createTranslation, ENTITLEMENT } from '../apps/mobile/test/quran-fixtures';
 import { disconnectApi } from './support/api';
 import { expect, getEvents, openApp, test } from './support/app';
-import { getPassageOffset, serveTranslations } from './support/quran';
+import { getPassageOffset, openReference, serveTranslations } from './support/quran';
 
 const AYAT_AL_KURSI = formatAyahWithMarker({ surah: 2, ayah: 255 });
 const MAX_OFFSET_PIXELS = 2;
@@ -91,7 +91,8 @@ test('fits every unbreakable word on a 320 dp line at the largest text size', as
 });
 
 test('continues at the scrolled position after a restart', async ({ page }) => {
-  await openApp(page, '/surah/18?ayah=10');
+  await openApp(page, '/quran');
+  await openReference(page, '18:10');
   await expectAyahAtTop(page, 10);
   await page.getByTestId('reader-viewport').hover();
   await page.mouse.wheel(0, (await getPassageOffset(page, 12)) + 10);

@@ -20,3 +20,19 @@ export async function getPassageOffset(page, ayah) {
   const passageBox = await page.getByTestId(`passage-${ayah}`).boundingBox();
   return Math.abs(passageBox.y - listBox.y);
 }
+
+/**
+ * Opens `reference` from the Quran tab's search, once its result has loaded the Quran's font. The
+ * browser loads a font on first use, which would change the rows' heights after the reader opens.
+ */
+export async function openReference(page, reference) {
+  await page.getByRole('searchbox').fill(reference);
+  await page.getByRole('radiogroup').waitFor({ state: 'detached' });
+  await page
+    .getByRole('button', { name: /[\u064b-\u0652]/ })
+    .last()
+    .waitFor();
+  await page.evaluate(() => document.fonts.ready);
+  await page.keyboard.press('Enter');
+  await page.getByTestId(`passage-${reference.split(':')[1]}`).hover();
+}
