@@ -1,6 +1,6 @@
 import type { Icon as PhosphorIcon } from 'phosphor-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../i18n';
 import { useTheme } from '../theme/theme-context';
 import type { ColorName } from '../theme/tokens';
@@ -26,12 +26,18 @@ export function Icon({
 }: IconProps): ReactNode {
   const { colors } = useTheme();
   const { direction } = useLocalization();
-  return (
-    <View
-      aria-hidden
-      style={isDirectional && direction === 'rtl' && { transform: [{ scaleX: -1 }] }}
-    >
-      <Glyph size={size} color={colors[color]} weight={weight} />
-    </View>
+  const glyph = (
+    <Glyph aria-hidden size={size} color={colors[color]} weight={weight} style={styles.glyph} />
+  );
+  // react-native-svg reads a transform in its own style as an SVG transform, so a View mirrors it.
+  return isDirectional && direction === 'rtl' ? (
+    <View style={styles.mirrored}>{glyph}</View>
+  ) : (
+    glyph
   );
 }
+
+const styles = StyleSheet.create({
+  glyph: { flexShrink: 0 },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});
