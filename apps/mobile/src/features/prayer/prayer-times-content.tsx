@@ -10,7 +10,7 @@ import { calculatePrayerDay, calculatePrayerWindows } from '../../domain/prayer'
 import { useLocalization } from '../../i18n';
 import { useServices } from '../../services';
 import { hijriSettingsValue, prayerSettingsValue, useValue } from '../../store';
-import { Button, IconButton, ListCard, ListRow, Screen } from '../../ui';
+import { Button, Deferred, IconButton, ListCard, ListRow, Screen } from '../../ui';
 import { DateStrip } from './date-strip';
 import { DayTimeline } from './day-timeline';
 import { SunArc } from './sun-arc';
@@ -66,27 +66,29 @@ export function PrayerTimesContent({ location }: { location: LocationSetting }):
         tz={location.tz}
         next={next}
       />
-      <ListCard>
-        {FAST_TIMES.map((name) => (
-          <ListRow
-            key={name}
-            title={t(`prayer.names.${name}`)}
-            trailing={<TimeText time={day[name]} tz={location.tz} />}
-          />
-        ))}
-      </ListCard>
-      <Button
-        variant="secondary"
-        icon={TableIcon}
-        label={t('prayer.timetable.title')}
-        onPress={() => router.push({ pathname: '/timetable', params: { date } })}
-      />
-      <Button
-        variant="secondary"
-        icon={MosqueIcon}
-        label={t('prayer.match.title')}
-        onPress={() => router.push('/match-mosque')}
-      />
+      <Deferred>
+        <ListCard>
+          {FAST_TIMES.map((name) => (
+            <ListRow
+              key={name}
+              title={t(`prayer.names.${name}`)}
+              trailing={<TimeText time={day[name]} tz={location.tz} />}
+            />
+          ))}
+        </ListCard>
+        <Button
+          variant="secondary"
+          icon={TableIcon}
+          label={t('prayer.timetable.title')}
+          onPress={() => router.push({ pathname: '/timetable', params: { date } })}
+        />
+        <Button
+          variant="secondary"
+          icon={MosqueIcon}
+          label={t('prayer.match.title')}
+          onPress={() => router.push('/match-mosque')}
+        />
+      </Deferred>
       {isDatePickerOpen && (
         <DatePicker
           title={t('prayer.chooseDate')}
