@@ -41,6 +41,11 @@ const featureZones = features.flatMap((feature) => {
   ];
 });
 
+const EXPORT_ALL_RESTRICTION = {
+  selector: 'ExportAllDeclaration[exportKind="value"]',
+  message: 'Name each export: `export *` evaluates its module at once, which slows start-up.',
+};
+
 export default defineConfig(
   {
     ignores: [
@@ -106,6 +111,7 @@ export default defineConfig(
     files: [`${SOURCE}/**`],
     ignores: TEST_FILES,
     rules: {
+      'no-restricted-syntax': ['error', EXPORT_ALL_RESTRICTION],
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', '__DEV__'],
       'no-restricted-properties': [
         'error',
@@ -138,6 +144,7 @@ export default defineConfig(
       ],
       'no-restricted-syntax': [
         'error',
+        EXPORT_ALL_RESTRICTION,
         {
           selector:
             'NewExpression[callee.name="Date"][arguments.length=0], MemberExpression[object.name="Date"][property.name="now"]',

@@ -7,7 +7,8 @@ const { t } = createLocalization('bn', false);
 const getInstant = (localTime) => `2027-02-20T${localTime}:00+06:00`;
 
 test('a day of Ramadan in Dhaka, in Bangla and offline, from a fresh install', async ({ page }) => {
-  const findButton = (name) => page.getByRole('button', { name, exact: true }).filter({ visible: true }).first();
+  const findButton = (name) =>
+    page.getByRole('button', { name, exact: true }).filter({ visible: true }).first();
   const findText = (text) => page.getByText(text).filter({ visible: true }).first();
   const selectOption = (name) => page.getByRole('radio', { name }).click();
   const navigateBack = () => findButton(t('common.back')).click();

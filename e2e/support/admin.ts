@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { API_URL, createOperator } from './api';
 import { test as appTest, expect } from './app';
 
-export const CONSOLE_URL = `${API_URL}/console/`;
+const CONSOLE_URL = `${API_URL}/console/`;
 
 export function findButton(scope, name) {
   return scope.getByRole('button', { name, exact: typeof name === 'string' });

@@ -25,7 +25,7 @@ export function generateEmail() {
 }
 
 /** Returns the `{ to, subject, body }` of each email to the address, oldest first. */
-export function listMail(email) {
+function listMail(email) {
   return callApi('GET', `/dev/mail?${new URLSearchParams({ to: email })}`);
 }
 

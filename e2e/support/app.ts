@@ -36,13 +36,6 @@ export async function getEvents(page, name) {
   return events.filter((event) => event.name === name).map((event) => event.payload);
 }
 
-export function setOption(page, name, value) {
-  return page.evaluate(
-    ([key, json]) => localStorage.setItem(key, json),
-    [`option.${name}`, JSON.stringify(value)],
-  );
-}
-
 /** Playwright's `test`, which also fails on an uncaught error in the page. */
 export const test = baseTest.extend({
   async page({ page }, runTest) {

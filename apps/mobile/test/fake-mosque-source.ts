@@ -1,5 +1,5 @@
 /** North of `DHAKA` in test/locations.ts, by 3.3 km, 220 m and 1.1 km. */
-export const SAMPLE_MOSQUES = [
+const SAMPLE_MOSQUES = [
   { id: 1, lat: 23.7589, lon: 90.3944, name: 'Far Sample Masjid' },
   { id: 2, lat: 23.7309, lon: 90.3944, name: 'Sample Jame Masjid' },
   { id: 3, lat: 23.7389, lon: 90.3944, name: '' },

@@ -1,5 +1,5 @@
-export * from './context';
+export { ServicesContext, useServices } from './context';
 export type * from './core';
 export type * from './services';
-export * from './use-clock-value';
-export * from './use-foreground-listener';
+export { useClockValue, useNow } from './use-clock-value';
+export { useForegroundListener } from './use-foreground-listener';

@@ -1,3 +1,3 @@
 export { type City, getCountryName } from './city-data';
-export * from './nearest-cities';
+export { createCityLocation, createPositionLocation, listNearbyTimeZones } from './nearest-cities';
 export { searchCities } from './search-cities';

@@ -5,7 +5,7 @@ const MEGABYTE = 1024 * 1024;
 export const MAX_IMAGE_COUNT = 4;
 export const MAX_IMAGE_BYTES = 10 * MEGABYTE;
 export const MAX_VIDEO_BYTES = 50 * MEGABYTE;
-export const MAX_VIDEO_DURATION_MS = 60 * SECOND_MS;
+const MAX_VIDEO_DURATION_MS = 60 * SECOND_MS;
 
 export type MediaRejection = 'imageTooLarge' | 'videoTooLarge' | 'compressedVideoTooLarge';
 

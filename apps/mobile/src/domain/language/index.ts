@@ -1,2 +1,9 @@
 export { localizeDigits, normalizeDigits } from './digits';
-export * from './language';
+export {
+  type Direction,
+  getDirection,
+  type Language,
+  LANGUAGE_NAMES,
+  LANGUAGES,
+  selectLanguage,
+} from './language';

@@ -1,3 +1,9 @@
-export * from './location-setting';
-export * from './moves';
+export {
+  calculateDistanceKm,
+  type Coordinates,
+  getLocationLabel,
+  type LocationSetting,
+  locationSettingSchema,
+} from './location-setting';
+export { isLongMove, requiresRecalculation } from './moves';
 export { parseDegrees } from './parse-degrees';

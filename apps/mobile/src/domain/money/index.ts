@@ -1,2 +1,2 @@
-export * from './decimal';
-export * from './parse-amount';
+export { decimalSchema, MONEY_FRACTION_DIGITS, roundMoney } from './decimal';
+export { parseAmount, readAmount } from './parse-amount';

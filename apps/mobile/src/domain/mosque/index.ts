@@ -1,3 +1,12 @@
-export * from './map-bounds';
-export * from './maps-url';
-export * from './nearby-mosques';
+export { type Bounds, calculateBounds, unwrapLongitude } from './map-bounds';
+export { createMapsUrl } from './maps-url';
+export {
+  MAX_SHOWN_MOSQUE_COUNT,
+  mergeCachedMosques,
+  type Mosque,
+  mosqueSchema,
+  type NearbyMosque,
+  RADIUS_OPTIONS_KM,
+  roundCoordinates,
+  selectNearestMosques,
+} from './nearby-mosques';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { PRAYERS } from '../prayer';
 
-export const MAX_LEAD_MINUTES = 120;
+const MAX_LEAD_MINUTES = 120;
 
 /** The minutes by which an alert precedes its event. 0 turns the alert off. */
 const leadMinutesSchema = z.int().min(0).max(MAX_LEAD_MINUTES);

@@ -1,2 +1,7 @@
-export * from './compass';
-export * from './qibla';
+export {
+  type CompassReading,
+  createCompassFilter,
+  type SensorSample,
+  type Vector,
+} from './compass';
+export { calculateQibla } from './qibla';

@@ -1,2 +1,12 @@
-export * from './translation';
-export * from './translation-search';
+export {
+  getTranslationDirection,
+  getTranslationTypeface,
+  parseTranslationFile,
+  removeFootnoteMarkers,
+  splitFootnoteMarkers,
+  type Translation,
+  translationSchema,
+  type TranslationSummary,
+  translationSummarySchema,
+} from './translation';
+export { highlightTranslation, searchTranslation } from './translation-search';

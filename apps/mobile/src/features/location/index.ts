@@ -1,4 +1,3 @@
-export { LocationNeeded } from './location-needed';
 export { LocationPicker } from './location-picker';
 export { LocationScreen } from './location-screen';
 export { MovePrompt } from './move-prompt';

@@ -1,19 +1,45 @@
 // Exports store definitions only: the backup enumerates this module.
-export * from './account';
-export * from './alerts';
-export * from './billing';
-export * from './faraidh';
-export * from './feed';
-export * from './learning';
-export * from './library';
-export * from './prayer-log';
-export * from './push';
-export * from './quran';
-export * from './ramadan';
-export * from './recitation';
-export * from './reminders';
-export * from './settings';
-export * from './shop';
-export * from './tasbih';
-export * from './wellbeing';
-export * from './zakat';
+export { codeRequestValue, profileValue } from './account';
+export { hasSchedulingFailedValue, preAlertMinutesValue } from './alerts';
+export { entitlementValue, purchaseProblemValue } from './billing';
+export { faraidhDraftValue } from './faraidh';
+export { archivedPostDraftsTable, postDraftValue } from './feed';
+export { courseProgressTable } from './learning';
+export { adhkarProgressTable, libraryFavouritesTable } from './library';
+export { prayerBacklogTable, prayerLogPausedSinceValue, prayerLogTable } from './prayer-log';
+export { pushTokenOwnerIdValue } from './push';
+export {
+  bookmarksTable,
+  downloadedTranslationsTable,
+  khatmPlanValue,
+  lastReadValue,
+  readerSettingsValue,
+  selectedTranslationIdValue,
+} from './quran';
+export { fastDaysTable, ramadanAlertsValue, routineItemsValue, routineLogTable } from './ramadan';
+export { recitationSettingsValue, recitersValue } from './recitation';
+export { remindersTable } from './reminders';
+export {
+  hijriSettingsValue,
+  isMonitoringEnabledValue,
+  isOnboardedValue,
+  languageValue,
+  locationValue,
+  prayerSettingsValue,
+  settingsLocationValue,
+  themeValue,
+} from './settings';
+export { cartValue, pendingCheckoutValue, recipientValue } from './shop';
+export {
+  customDhikrTable,
+  selectedDhikrValue,
+  tasbihHistoryTable,
+  tasbihSessionsTable,
+} from './tasbih';
+export {
+  autoSilentSettingsValue,
+  blockRulesTable,
+  isFeedHiddenValue,
+  screenTimeValue,
+} from './wellbeing';
+export { fitraDraftValue, zakatDraftValue, zakatRecordsTable } from './zakat';
