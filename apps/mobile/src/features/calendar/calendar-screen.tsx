@@ -48,8 +48,8 @@ export function CalendarScreen(): ReactNode {
         onChange={setSystem}
       />
       <MonthCard system={system} selectedDate={selectedDate} onSelect={setPickedDate} />
-      <DayCard date={selectedDate} />
       <Deferred>
+        <DayCard date={selectedDate} />
         <SectionTitle>{t('calendar.upcoming')}</SectionTitle>
         <UpcomingEvents />
         <ListCard>

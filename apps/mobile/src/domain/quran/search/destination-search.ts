@@ -14,7 +14,7 @@ export type Destination =
 type SectionKind = 'surah' | 'juz' | 'page';
 
 /** Bangla keyboards offer the visarga for a colon, and pasted text has brackets and bidi marks. */
-const SEPARATORS = /[\s:.,،/()[\]\-ঃ\u061c\u200e\u200f\u2066-\u2069]+/g;
+const SEPARATORS = /(?:[\s:.,،/()[\]\-\u061c\u200e\u200f\u2066-\u2069]|\u0983)+/g;
 
 /** Accents count here: "şûrâ" is the Turkish name of surah 42, and not a keyword. */
 const SECTION_KEYWORDS: Record<SectionKind, RegExp> = {
