@@ -1,16 +1,9 @@
 import { MAKKAH, OSLO, REYKJAVIK, TROMSO } from '../apps/mobile/test/locations';
 import { PRAYERS } from '../apps/mobile/src/domain/prayer';
-import { defineScreenshots } from './support/screenshots';
+import { defineScreenshots, pressButton } from './support/screenshots';
 
 const FRESH_INSTALL = { isFreshInstall: true };
 
-const pressButton =
-  (key) =>
-  ({ page, t }) =>
-    page
-      .getByRole('button', { name: t(key) })
-      .first()
-      .click();
 const searchCity =
   (query) =>
   ({ page }) =>

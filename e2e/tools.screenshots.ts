@@ -12,15 +12,8 @@ import {
   zakatRecordsTable,
 } from '../apps/mobile/src/store';
 import { countTaps, logPrayers, ZAKAT_RECORD } from '../apps/mobile/test/tool-records';
-import { defineScreenshots } from './support/screenshots';
+import { defineScreenshots, pressButton } from './support/screenshots';
 
-const pressButton =
-  (key) =>
-  ({ page, t }) =>
-    page
-      .getByRole('button', { name: t(key) })
-      .first()
-      .click();
 const chooseOption =
   (key) =>
   ({ page, t }) =>

@@ -85,3 +85,12 @@ export function defineScreenshots(feature, states) {
     }
   }
 }
+
+/** Returns a `prepare` that presses the first button named by the translation `key`. */
+export const pressButton =
+  (key) =>
+  ({ page, t }) =>
+    page
+      .getByRole('button', { name: t(key) })
+      .first()
+      .click();
