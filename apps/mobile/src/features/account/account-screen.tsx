@@ -7,7 +7,7 @@ import { LANGUAGE_OPTIONS, useLocalization } from '../../i18n';
 import { useServices } from '../../services';
 import { languageValue, useStore } from '../../store';
 import { signOut } from '../../tasks/session';
-import { Banner, ListCard, ListRow, Screen, SelectRow, useRunAction } from '../../ui';
+import { Banner, Deferred, ListCard, ListRow, Screen, SelectRow, useRunAction } from '../../ui';
 import { NameEditor } from './name-editor';
 import { ProfileCard } from './profile-card';
 import { SignInNeeded } from './sign-in-needed';
@@ -47,35 +47,37 @@ export function AccountScreen({ avatar, children }: AccountScreenProps): ReactNo
   return (
     <Screen title={t('account.title')}>
       <ProfileCard user={user} avatar={avatar} />
-      {user.isSuspended ? (
-        <Banner tone="danger" message={t('api.apiErrors.account_suspended')} />
-      ) : (
-        <NameEditor displayName={user.displayName} />
-      )}
-      <ListCard>
-        <SelectRow
-          icon={TranslateIcon}
-          title={t('account.language')}
-          options={LANGUAGE_OPTIONS}
-          value={language}
-          onChange={(value) => store.setValue(languageValue, value)}
-        />
-        {children}
-      </ListCard>
-      <ListCard>
-        <ListRow
-          icon={DoorOpenIcon}
-          title={t('account.signOut.action')}
-          trailing={null}
-          onPress={() => runAction(confirmSignOut)}
-        />
-        <ListRow
-          icon={TrashIcon}
-          tone="danger"
-          title={t('account.deletion.title')}
-          onPress={() => router.push('/account/delete')}
-        />
-      </ListCard>
+      <Deferred>
+        {user.isSuspended ? (
+          <Banner tone="danger" message={t('api.apiErrors.account_suspended')} />
+        ) : (
+          <NameEditor displayName={user.displayName} />
+        )}
+        <ListCard>
+          <SelectRow
+            icon={TranslateIcon}
+            title={t('account.language')}
+            options={LANGUAGE_OPTIONS}
+            value={language}
+            onChange={(value) => store.setValue(languageValue, value)}
+          />
+          {children}
+        </ListCard>
+        <ListCard>
+          <ListRow
+            icon={DoorOpenIcon}
+            title={t('account.signOut.action')}
+            trailing={null}
+            onPress={() => runAction(confirmSignOut)}
+          />
+          <ListRow
+            icon={TrashIcon}
+            tone="danger"
+            title={t('account.deletion.title')}
+            onPress={() => router.push('/account/delete')}
+          />
+        </ListCard>
+      </Deferred>
     </Screen>
   );
 }

@@ -77,11 +77,13 @@ export const CalendarDay = memo(function CalendarDay({
       >
         {formatDigits(dayNumbers[system === 'hijri' ? 'gregorian' : 'hijri'])}
       </Text>
-      <Row gap={2} style={styles.markers}>
-        {markerNames.map((name) => (
-          <DayMarker key={name} name={name} color={isSelected ? 'onPrimary' : undefined} />
-        ))}
-      </Row>
+      {markerNames.length > 0 && (
+        <Row gap={2} style={styles.markers}>
+          {markerNames.map((name) => (
+            <DayMarker key={name} name={name} color={isSelected ? 'onPrimary' : undefined} />
+          ))}
+        </Row>
+      )}
     </Touchable>
   );
 });
@@ -89,10 +91,10 @@ export const CalendarDay = memo(function CalendarDay({
 const styles = StyleSheet.create({
   day: {
     minHeight: MIN_TOUCH_SIZE,
-    paddingBottom: 3,
+    paddingBottom: MARKER_SIZE + 3,
     borderRadius: RADIUS.small,
     borderWidth: 1.5,
   },
   otherDay: { marginTop: -4 },
-  markers: { height: MARKER_SIZE, justifyContent: 'center' },
+  markers: { height: MARKER_SIZE, marginBottom: -MARKER_SIZE, justifyContent: 'center' },
 });

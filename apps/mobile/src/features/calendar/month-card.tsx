@@ -8,7 +8,7 @@ import { convertToHijriDate } from '../../domain/hijri';
 import { addDays, type IsoDate } from '../../domain/time';
 import { useLocalization } from '../../i18n';
 import { useToday } from '../../store';
-import { Card, PeriodHeader, SPACING } from '../../ui';
+import { Card, Deferred, PeriodHeader, SPACING } from '../../ui';
 import { CalendarDay } from './calendar-day';
 import { DayGrid } from './day-grid';
 import { DayMarker, MARKER_NAMES } from './day-marker';
@@ -68,12 +68,14 @@ export function MonthCard({ system, selectedDate, onSelect }: MonthCardProps): R
           />
         )}
       />
-      <Legend
-        items={MARKER_NAMES.map((name) => ({
-          label: t(`calendar.legend.${name}`),
-          marker: <DayMarker name={name} />,
-        }))}
-      />
+      <Deferred>
+        <Legend
+          items={MARKER_NAMES.map((name) => ({
+            label: t(`calendar.legend.${name}`),
+            marker: <DayMarker name={name} />,
+          }))}
+        />
+      </Deferred>
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { getLocationLabel } from '../../domain/location';
 import { addMonths } from '../../domain/time';
 import { useLocalization } from '../../i18n';
-import { PeriodHeader, Screen } from '../../ui';
+import { Deferred, PeriodHeader, Screen } from '../../ui';
 import { WithLocation } from '../location';
 import { MonthTable } from './month-table';
 import { useDateParameter } from './use-date-parameter';
@@ -21,7 +21,9 @@ export function TimetableScreen(): ReactNode {
             onPrevious={() => setDate(addMonths(date, -1))}
             onNext={() => setDate(addMonths(date, 1))}
           />
-          <MonthTable date={date} today={today} location={location} />
+          <Deferred>
+            <MonthTable date={date} today={today} location={location} />
+          </Deferred>
         </Screen>
       )}
     </WithLocation>

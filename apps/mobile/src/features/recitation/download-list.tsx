@@ -3,6 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import type { Reciter } from '../../domain/recitation';
 import { useLocalization } from '../../i18n';
 import { useEntitlement } from '../billing';
+import { LIST_DRAW_DISTANCE } from '../../ui';
 import { DownloadFailureBanner } from './download-failure-banner';
 import { DownloadRow } from './download-row';
 import { DownloadSummary } from './download-summary';
@@ -10,7 +11,6 @@ import { useDownloadState } from './use-downloads';
 
 const ESTIMATED_ROW_HEIGHT = 69;
 const ESTIMATED_HEADER_HEIGHT = 280;
-const DRAW_DISTANCE = 100;
 /** The first rows are on screen already, under the summary. */
 const UNSCROLLED_ROW_COUNT = 4;
 
@@ -44,7 +44,7 @@ export function DownloadList({
         extraData={extraData}
         keyExtractor={String}
         recycleItems
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={LIST_DRAW_DISTANCE}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         estimatedHeaderSize={ESTIMATED_HEADER_HEIGHT}
         initialScrollIndex={initialIndex >= UNSCROLLED_ROW_COUNT ? initialIndex : undefined}

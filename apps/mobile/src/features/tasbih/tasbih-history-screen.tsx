@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { listTasbihDays } from '../../domain/tasbih';
 import { useLocalization } from '../../i18n';
 import { tasbihHistoryTable, useRows } from '../../store';
-import { Screen, SPACING, StateView } from '../../ui';
+import { Deferred, Screen, SPACING, StateView } from '../../ui';
 import { TotalCard } from '../amounts';
 import { HistoryDayCard } from './history-day-card';
 
@@ -35,22 +35,24 @@ export function TasbihHistoryScreen(): ReactNode {
 
   return (
     <Screen title={t('tasbih.history.title')} isScrollable={false}>
-      <LegendList
-        data={days}
-        rtl={direction === 'rtl'}
-        recycleItems
-        estimatedItemSize={ESTIMATED_CARD_HEIGHT}
-        keyExtractor={(day) => day.date}
-        renderItem={({ item }) => <HistoryDayCard day={item} />}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <TotalCard
-            label={t('tasbih.history.total')}
-            total={formatNumber(days.reduce((sum, day) => sum + day.total, 0))}
-            note={t('common.dayCount', { count: days.length })}
-          />
-        }
-      />
+      <Deferred>
+        <LegendList
+          data={days}
+          rtl={direction === 'rtl'}
+          recycleItems
+          estimatedItemSize={ESTIMATED_CARD_HEIGHT}
+          keyExtractor={(day) => day.date}
+          renderItem={({ item }) => <HistoryDayCard day={item} />}
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={
+            <TotalCard
+              label={t('tasbih.history.total')}
+              total={formatNumber(days.reduce((sum, day) => sum + day.total, 0))}
+              note={t('common.dayCount', { count: days.length })}
+            />
+          }
+        />
+      </Deferred>
     </Screen>
   );
 }

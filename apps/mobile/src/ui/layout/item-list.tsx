@@ -2,8 +2,9 @@ import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../i18n';
-import { SPACING } from '../theme/tokens';
+import { LIST_DRAW_DISTANCE, SPACING } from '../theme/tokens';
 import { CardSlice } from './card-slice';
+import { Deferred } from './deferred';
 
 interface ItemListProps<Item> {
   items: readonly Item[];
@@ -53,23 +54,27 @@ export function ItemList<Item extends { id: string | number }>({
       </ScrollView>
     );
   }
+  // The list has no rows until it is measured, so the screen need not wait for it.
   return (
-    <LegendList
-      key={filterKey}
-      testID="item-list"
-      data={items}
-      keyExtractor={(item) => String(item.id)}
-      renderItem={renderRow}
-      // Without it, a row renders again only when its item changes.
-      extraData={renderItem}
-      estimatedItemSize={estimatedItemHeight}
-      recycleItems={false}
-      rtl={direction === 'rtl'}
-      keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={<View style={[styles.gutters, styles.header]}>{header}</View>}
-      ListFooterComponent={<View style={[styles.gutters, styles.gap]}>{footer}</View>}
-      style={styles.list}
-    />
+    <Deferred>
+      <LegendList
+        key={filterKey}
+        testID="item-list"
+        data={items}
+        keyExtractor={(item) => String(item.id)}
+        renderItem={renderRow}
+        // Without it, a row renders again only when its item changes.
+        extraData={renderItem}
+        estimatedItemSize={estimatedItemHeight}
+        drawDistance={LIST_DRAW_DISTANCE}
+        recycleItems={false}
+        rtl={direction === 'rtl'}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={<View style={[styles.gutters, styles.header]}>{header}</View>}
+        ListFooterComponent={<View style={[styles.gutters, styles.gap]}>{footer}</View>}
+        style={styles.list}
+      />
+    </Deferred>
   );
 }
 

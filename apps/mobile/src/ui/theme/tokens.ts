@@ -64,3 +64,6 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const RADIUS = { small: 12, button: 16, card: 20, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 48;
 export const MOTION_DURATION_MS = 200;
+
+/** How far beyond the screen a list mounts rows, in dp. The library's 250 slows a screen's opening. */
+export const LIST_DRAW_DISTANCE = 100;

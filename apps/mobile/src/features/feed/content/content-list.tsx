@@ -2,7 +2,7 @@ import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp
 import { useFocusEffect } from 'expo-router';
 import { type ReactNode, type Ref, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../../ui';
+import { LIST_DRAW_DISTANCE, SPACING } from '../../../ui';
 import { useRequireSignIn } from '../../account';
 import type { usePagedList } from '../../api';
 import { useSetLike } from '../posts/use-likes';
@@ -10,8 +10,6 @@ import type { Content } from '../types';
 import { ContentOptionsSheet, type ContentOptionsHandlers } from './content-options-sheet';
 import { type Interactions, InteractionsContext } from './interactions-context';
 
-/** How far beyond the screen rows are mounted, in dp. */
-const DRAW_DISTANCE = 100;
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10 };
 
 type ContentListProps<Item> = ReturnType<typeof usePagedList> &
@@ -60,7 +58,7 @@ export function ContentList<Item extends Content>({
         keyExtractor={(content) => content.id}
         renderItem={({ item }) => <View style={styles.item}>{renderContent(item)}</View>}
         recycleItems={false}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={LIST_DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         viewabilityConfig={VIEWABILITY_CONFIG}

@@ -10,7 +10,7 @@ export function KalimasScreen(): ReactNode {
     <Screen title={t('library.kalimas.title')} isScrollable={false}>
       <ItemList
         items={loadKalimas()}
-        estimatedItemHeight={450}
+        estimatedItemHeight={550}
         renderItem={(kalima, index) => <KalimaCard kalima={kalima} number={index + 1} />}
         footer={<Banner message={t('library.kalimas.introduction')} />}
       />

@@ -10,7 +10,7 @@ import {
   listSurahs,
 } from '../../../domain/quran';
 import { useLocalization } from '../../../i18n';
-import { ChipGroup, SPACING, StateView } from '../../../ui';
+import { ChipGroup, LIST_DRAW_DISTANCE, SPACING, StateView } from '../../../ui';
 import { BookmarkRow } from './bookmark-row';
 import { ContinueCard } from './continue-card';
 import { SectionRow } from './section-row';
@@ -20,7 +20,6 @@ import { useBookmarkList } from './use-bookmark-list';
 const LIST_KINDS = ['surah', 'juz', 'bookmark'] as const;
 const ESTIMATED_ROW_HEIGHT = 69;
 const ESTIMATED_HEADER_HEIGHT = 200;
-const DRAW_DISTANCE = 100;
 
 type BrowseItem =
   { kind: 'surah' | 'juz'; number: number } | { kind: 'bookmark'; reference: AyahReference };
@@ -58,7 +57,7 @@ export function BrowseList(): ReactNode {
       getItemType={(item) => item.kind}
       renderItem={renderItem}
       recycleItems
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={LIST_DRAW_DISTANCE}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       estimatedHeaderSize={ESTIMATED_HEADER_HEIGHT}
       keyboardShouldPersistTaps="handled"

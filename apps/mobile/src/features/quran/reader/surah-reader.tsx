@@ -5,7 +5,7 @@ import { getSurah } from '../../../domain/quran';
 import { useLocalization } from '../../../i18n';
 import { readerSettingsValue, useToday, useValue } from '../../../store';
 import type { ReadingTracker } from '../../../tasks/quran/reading-tracker';
-import { IconButton, ListSkeleton, Screen, Sheet } from '../../../ui';
+import { Deferred, IconButton, ListSkeleton, Screen, Sheet } from '../../../ui';
 import { ReaderPlayer } from '../../recitation';
 import { useTranslation } from '../translations/use-translation';
 import { useReferenceFormatter } from '../use-reference-formatter';
@@ -96,19 +96,21 @@ export function SurahReader({
       {isLoading ? (
         <ListSkeleton rowCount={2} />
       ) : (
-        <PassageList
-          // Each of these changes every row's height, so the list restarts at the current ayah.
-          key={[layout, textSize, translation?.id, target.jumpCount].join()}
-          surah={surah}
-          initialAyah={currentAyah}
-          markedAyah={isSheetOpen && sheet === 'ayah' ? selectedAyah : target.ayah}
-          layout={layout}
-          textSize={textSize}
-          translation={translation}
-          footer={<SurahFooter surah={surah} translation={translation} onNext={showNextSurah} />}
-          onChangeAyah={setCurrentAyah}
-          onSelectAyah={selectAyah}
-        />
+        <Deferred>
+          <PassageList
+            // Each of these changes every row's height, so the list restarts at the current ayah.
+            key={[layout, textSize, translation?.id, target.jumpCount].join()}
+            surah={surah}
+            initialAyah={currentAyah}
+            markedAyah={isSheetOpen && sheet === 'ayah' ? selectedAyah : target.ayah}
+            layout={layout}
+            textSize={textSize}
+            translation={translation}
+            footer={<SurahFooter surah={surah} translation={translation} onNext={showNextSurah} />}
+            onChangeAyah={setCurrentAyah}
+            onSelectAyah={selectAyah}
+          />
+        </Deferred>
       )}
       <ReaderPlayer />
       {sheet && (

@@ -6,7 +6,7 @@ import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Product } from '../../../domain/shop';
 import { useLocalization } from '../../../i18n';
-import { Icon, Row, SPACING, StateView, Text } from '../../../ui';
+import { Icon, LIST_DRAW_DISTANCE, Row, SPACING, StateView, Text } from '../../../ui';
 import { ApiErrorState, PageFooter, usePagedList } from '../../api';
 import { PendingOrderBanner } from '../cart/pending-order-banner';
 import { ListState } from '../list-state';
@@ -15,8 +15,6 @@ import { ProductCard } from './product-card';
 import { ProductGridSkeleton } from './product-grid-skeleton';
 
 const ESTIMATED_ROW_HEIGHT = 270;
-/** How far beyond the screen rows are mounted, in dp. */
-const DRAW_DISTANCE = 100;
 const COLUMN_COUNT = 2;
 
 /** A flex row mirrors in Arabic and gives its cards one height; LegendList's columns do neither. */
@@ -69,7 +67,7 @@ export function ProductGrid({ filter, onClearFilter }: ProductGridProps): ReactN
       testID="product-grid"
       data={rows}
       recycleItems
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={LIST_DRAW_DISTANCE}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       keyExtractor={(row) => row.map((product) => product.id).join()}
       renderItem={({ item: row }) => (
