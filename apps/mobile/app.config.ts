@@ -29,7 +29,7 @@ const appConfig: ExpoConfig = {
   name: 'Islamic All One',
   slug: 'islamic-all-one',
   scheme: 'islamicallone',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['android', 'ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
