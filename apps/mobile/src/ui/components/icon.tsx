@@ -38,6 +38,7 @@ export function Icon({
 }
 
 const styles = StyleSheet.create({
-  glyph: { flexShrink: 0 },
+  // A View's defaults. Without them, a browser paints the icon under an absolute sibling.
+  glyph: { flexShrink: 0, position: 'relative' },
   mirrored: { transform: [{ scaleX: -1 }] },
 });
